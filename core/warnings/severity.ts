@@ -1,0 +1,37 @@
+import {
+  severityColourSchema,
+  warningTypeSchema,
+  type SeverityColour,
+  type Warning,
+  type WarningType,
+} from './warning';
+
+const CRITICAL_CODES = ['TRW', 'STW'];
+// The issuer's codes for hurricane and tsunami warnings are undocumented, so match names too.
+const CRITICAL_EVENT_PATTERN = /tornado|severe thunderstorm|hurricane|tsunami/i;
+
+type RankedWarning = Pick<Warning, 'type' | 'event' | 'severityColour'> & { code?: string };
+
+/** Returns true for tornado, severe thunderstorm, hurricane and tsunami warnings, not watches. */
+export function isCriticalWarning({ type, event, code = '' }: RankedWarning): boolean {
+  return (
+    CRITICAL_CODES.includes(code) || (type === 'warning' && CRITICAL_EVENT_PATTERN.test(event))
+  );
+}
+
+export function getColourRank(colour: SeverityColour | null): number {
+  return colour === null ? 0 : severityColourSchema.options.indexOf(colour) + 1;
+}
+
+export function getTypeRank(type: WarningType): number {
+  return warningTypeSchema.options.indexOf(type);
+}
+
+/** Sorts the most severe first: critical warnings, then by colour, then by type. */
+export function compareSeverity(left: RankedWarning, right: RankedWarning): number {
+  return (
+    Number(isCriticalWarning(right)) - Number(isCriticalWarning(left)) ||
+    getColourRank(right.severityColour) - getColourRank(left.severityColour) ||
+    getTypeRank(right.type) - getTypeRank(left.type)
+  );
+}

@@ -1,0 +1,45 @@
+import { resolveFeedView, retainKnownData } from '@nordet/core/feeds/feedView';
+import { MINUTE_MS } from '@nordet/core/time/durations';
+import { expect, it } from 'vitest';
+
+import { buildEnvelope } from '../../builders/envelope';
+import { TEST_NOW_MS } from '../../support/fakeClock';
+
+const INPUT = {
+  feedName: 'warnings',
+  envelope: buildEnvelope([]),
+  hasFailed: false,
+  nowMs: TEST_NOW_MS,
+} as const;
+
+it('is loading before any response', () => {
+  expect(resolveFeedView({ ...INPUT, envelope: undefined }).status).toBe('loading');
+});
+
+it('is unavailable when the first request fails', () => {
+  expect(resolveFeedView({ ...INPUT, envelope: undefined, hasFailed: true }).status).toBe(
+    'unavailable',
+  );
+});
+
+it('is stale when a later request fails', () => {
+  expect(resolveFeedView({ ...INPUT, hasFailed: true }).status).toBe('stale');
+});
+
+it.each([
+  [15 * MINUTE_MS, 'fresh'],
+  [15 * MINUTE_MS + 1, 'stale'],
+])('treats warnings fetched %i ms ago as %s', (ageMs, expectedStatus) => {
+  expect(resolveFeedView({ ...INPUT, nowMs: TEST_NOW_MS + ageMs }).status).toBe(expectedStatus);
+});
+
+it('keeps earlier data and its time when the server has none', () => {
+  const previous = buildEnvelope(['warning']);
+
+  const envelope = retainKnownData(
+    { status: 'unavailable', fetchedAt: null, data: null },
+    previous,
+  );
+
+  expect(envelope).toEqual({ ...previous, status: 'unavailable' });
+});
