@@ -1,0 +1,50 @@
+import pg from 'pg';
+
+import { createConnectionError } from '../../server/database/connection';
+
+export const DEV_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://nordet:nordet@127.0.0.1:5432/nordet_dev';
+
+const DUPLICATE_DATABASE_CODE = '42P04';
+
+/** Returns the URL of `databaseName` on the dev PostgreSQL server. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(DEV_DATABASE_URL);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+async function runMaintenanceStatement(statement: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+  } catch (error) {
+    throw createConnectionError(DEV_DATABASE_URL, error);
+  }
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates `databaseName` unless it exists, and returns its URL. */
+export async function createDatabase(databaseName: string): Promise<string> {
+  try {
+    await runMaintenanceStatement(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === DUPLICATE_DATABASE_CODE)) {
+      throw error;
+    }
+  }
+  return getDatabaseUrl(databaseName);
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runMaintenanceStatement(
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+  );
+}

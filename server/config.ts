@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { StartupError } from './startupError';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  /** The origin that clients reach. Tile URLs use the request's own origin when it is unset. */
+  PUBLIC_URL: httpUrlSchema.optional(),
+  ECCC_API_URL: httpUrlSchema.default('https://api.weather.gc.ca'),
+  ECCC_WMS_URL: httpUrlSchema.default('https://geo.weather.gc.ca/geomet'),
+  CIFFC_WFS_URL: httpUrlSchema.default('https://geoserver.ciffc.net/geoserver/ows'),
+  CWFIF_WFS_URL: httpUrlSchema.default('https://geoserver.cwfif.nrcan.gc.ca/geoserver/wfs'),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
+  /** The number of reverse proxies in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+});
+export type Config = z.infer<typeof configSchema>;
+
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    const problems = result.error.issues.map(
+      ({ path, message }) => `${path.join('.')}: ${message}`,
+    );
+    throw new StartupError(`Invalid settings. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,21 @@
+import type { Router } from 'express';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { FeedScheduler } from './feeds/feedScheduler';
+import type { ProviderClient } from './feeds/providerClient';
+import type { WorkerPool } from './workers/workerPool';
+
+/** What a feature receives to register its feeds and routes. */
+export interface FeatureContext {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  database: Pool;
+  provider: ProviderClient;
+  workers: WorkerPool;
+  feeds: FeedScheduler;
+  router: Router;
+}

@@ -1,0 +1,22 @@
+import { registerAqhi } from './aqhi/aqhiFeature';
+import type { FeatureContext } from './feature';
+import { registerHealth } from './health/healthFeature';
+import { registerLightning } from './lightning/lightningFeature';
+import { registerNowcast } from './nowcast/nowcastFeature';
+import { registerRadar } from './radar/radarFeature';
+import { registerStorms } from './storms/stormsFeature';
+import { registerWarnings } from './warnings/warningsFeature';
+import { registerWeather } from './weather/weatherFeature';
+import { registerWildfires } from './wildfires/wildfiresFeature';
+
+export function registerFeatures(context: FeatureContext): void {
+  registerWarnings(context);
+  registerWeather(context);
+  registerAqhi(context);
+  registerRadar(context);
+  registerNowcast(context);
+  registerStorms(context);
+  registerLightning(context);
+  registerWildfires(context);
+  registerHealth(context);
+}

@@ -1,0 +1,47 @@
+import type { FeedName } from '@nordet/core/feeds/feedName';
+
+import type { Queryable } from '../database/connection';
+
+export interface FeedState {
+  attemptedAt: Date;
+  fetchedAt: Date | null;
+  hasFailed: boolean;
+  revision: number;
+}
+
+export interface PollOutcome {
+  attemptedAt: Date;
+  hasFailed: boolean;
+  hasChanged: boolean;
+}
+
+export async function findFeedState(
+  database: Queryable,
+  name: FeedName,
+): Promise<FeedState | null> {
+  const { rows } = await database.query<FeedState>(
+    `SELECT attempted_at AS "attemptedAt", fetched_at AS "fetchedAt",
+            has_failed AS "hasFailed", revision
+     FROM feed_states
+     WHERE name = $1`,
+    [name],
+  );
+  return rows[0] ?? null;
+}
+
+export async function recordPollOutcome(
+  database: Queryable,
+  name: FeedName,
+  { attemptedAt, hasFailed, hasChanged }: PollOutcome,
+): Promise<void> {
+  await database.query(
+    `INSERT INTO feed_states (name, attempted_at, fetched_at, has_failed, revision)
+     VALUES ($1, $2, $3, $4, 1)
+     ON CONFLICT (name) DO UPDATE
+     SET attempted_at = excluded.attempted_at,
+         fetched_at = coalesce(excluded.fetched_at, feed_states.fetched_at),
+         has_failed = excluded.has_failed,
+         revision = feed_states.revision + $5`,
+    [name, attemptedAt, hasFailed ? null : attemptedAt, hasFailed, Number(hasChanged)],
+  );
+}

@@ -1,0 +1,41 @@
+import type { FeedHealth, Health } from '@nordet/core/feeds/health';
+import { SECOND_MS } from '@nordet/core/time/durations';
+import { getAgeMs } from '@nordet/core/time/timestamp';
+
+import type { Queryable } from '../database/connection';
+import type { FeatureContext } from '../feature';
+import type { FeedFreshness } from '../feeds/feedRunner';
+
+async function checkDatabase(database: Queryable): Promise<Health['database']> {
+  try {
+    await database.query('SELECT 1');
+    return 'ok';
+  } catch {
+    return 'unavailable';
+  }
+}
+
+function describeFeed({ status, fetchedAt }: FeedFreshness, nowMs: number): FeedHealth {
+  const ageSeconds = fetchedAt === null ? null : Math.floor(getAgeMs(fetchedAt, nowMs) / SECOND_MS);
+  return { status, fetchedAt, ageSeconds };
+}
+
+export function registerHealth({ router, database, feeds, clock }: FeatureContext): void {
+  router.get('/health', async (_request, response) => {
+    const databaseStatus = await checkDatabase(database);
+    const healthByFeed = Object.fromEntries(
+      feeds
+        .listFeedNames()
+        .map((name) => [name, describeFeed(feeds.getFreshness(name), clock.getTimeMs())]),
+    );
+    const isHealthy =
+      databaseStatus === 'ok' &&
+      Object.values(healthByFeed).every(({ status }) => status === 'fresh');
+    const health: Health = {
+      status: isHealthy ? 'ok' : 'degraded',
+      database: databaseStatus,
+      feeds: healthByFeed,
+    };
+    response.status(isHealthy ? 200 : 503).json(health);
+  });
+}

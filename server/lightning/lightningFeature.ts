@@ -1,0 +1,5 @@
+import type { FeatureContext } from '../feature';
+
+export function registerLightning({ logger }: FeatureContext): void {
+  logger.debug('The lightning feature has no routes');
+}

@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@nordet/core/time/durations';
+import { Router, type Express } from 'express';
+import type { Logger } from 'pino';
+
+import type { Clock } from './clock';
+import type { Config } from './config';
+import { connectDatabase } from './database/connection';
+import { applyMigrations } from './database/migrations';
+import type { FeatureContext } from './feature';
+import { registerFeatures } from './features';
+import { createFeedScheduler } from './feeds/feedScheduler';
+import { createProviderClient } from './feeds/providerClient';
+import { createHttpApp } from './http/httpApp';
+import type { WorkerPool } from './workers/workerPool';
+
+/** What an entry point hands in. */
+export interface ServerOptions {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  workers: WorkerPool;
+  providerRetryDelayMs?: number;
+}
+
+export interface NordetServer {
+  app: Express;
+  context: FeatureContext;
+  startBackgroundWork(): void;
+  /** Stops background work and closes the database connections. */
+  stopServer(): Promise<void>;
+}
+
+/** Connects to PostgreSQL, applies migrations and registers every feature. It does not listen. */
+export async function createServer(options: ServerOptions): Promise<NordetServer> {
+  const { config, clock, logger, workers, providerRetryDelayMs = SECOND_MS } = options;
+  const database = await connectDatabase(config.DATABASE_URL, logger);
+  await applyMigrations(config.DATABASE_URL, logger);
+
+  const provider = createProviderClient({
+    publicUrl: config.PUBLIC_URL,
+    retryDelayMs: providerRetryDelayMs,
+  });
+  const feeds = createFeedScheduler({ database, clock, logger });
+  const context = { config, clock, logger, workers, database, provider, feeds, router: Router() };
+  registerFeatures(context);
+
+  return {
+    app: createHttpApp(context),
+    context,
+    startBackgroundWork: () => feeds.startTimer(),
+    async stopServer() {
+      provider.abortRequests();
+      await feeds.stopTimer();
+      await database.end();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { FeatureContext } from '../feature';
+
+export function registerWarnings({ logger }: FeatureContext): void {
+  logger.debug('The warnings feature has no routes');
+}

@@ -1,0 +1,58 @@
+import axios from 'axios';
+import { pino } from 'pino';
+import { afterAll, onTestFinished } from 'vitest';
+
+import { parseConfig } from '../../server/config';
+import { startListener } from '../../server/http/httpListener';
+import { createServer, type ServerOptions } from '../../server/server';
+import { createWorkerPool } from '../../server/workers/workerPool';
+import { createFakeClock, type FakeClock } from './fakeClock';
+import { startStubProvider, type StubProvider } from './stubProvider';
+import { TEST_DATABASE_URL } from './testDatabase';
+
+const workers = createWorkerPool();
+afterAll(workers.destroyWorkers);
+
+interface TestServerOptions extends Partial<ServerOptions> {
+  clock?: FakeClock;
+  provider?: StubProvider;
+  environment?: Record<string, string>;
+}
+
+/**
+ * Starts the real server for the current test, with no timer: call `feeds.pollFeed(name)` or
+ * `feeds.runTick()`. Servers of one test share a database, as processes of a deployment do.
+ */
+export async function createTestServer(options: TestServerOptions = {}) {
+  const {
+    clock = createFakeClock(),
+    provider = await startStubProvider(),
+    environment,
+    ...overrides
+  } = options;
+  const logLines: string[] = [];
+  const server = await createServer({
+    config: parseConfig({
+      DATABASE_URL: TEST_DATABASE_URL,
+      ...provider.environment,
+      ...environment,
+    }),
+    clock,
+    logger: pino({}, { write: (line) => logLines.push(line) }),
+    workers,
+    providerRetryDelayMs: 0,
+    ...overrides,
+  });
+  const listener = await startListener(server.app, 0, '127.0.0.1');
+  onTestFinished(async () => {
+    await listener.closeListener();
+    await server.stopServer();
+  });
+
+  const origin = `http://127.0.0.1:${listener.port}`;
+  const api = axios.create({ baseURL: origin, validateStatus: null });
+  const { feeds, database } = server.context;
+  return { api, origin, clock, provider, feeds, database, logLines, context: server.context };
+}
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
