@@ -1,0 +1,27 @@
+import { common } from './en/common';
+import { forecast } from './en/forecast';
+import { hazards } from './en/hazards';
+import { interests } from './en/interests';
+import { map } from './en/map';
+import { nowcast } from './en/nowcast';
+import { places } from './en/places';
+import { search } from './en/search';
+import { settings } from './en/settings';
+import { today } from './en/today';
+import { upgrade } from './en/upgrade';
+import { warnings } from './en/warnings';
+
+export const ENGLISH_STRINGS = {
+  common,
+  forecast,
+  hazards,
+  interests,
+  map,
+  nowcast,
+  places,
+  search,
+  settings,
+  today,
+  upgrade,
+  warnings,
+};

@@ -1,0 +1,38 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  official: 'Officiel',
+  estimate: 'Estimation',
+  stale: 'Périmé',
+  staleWithAge: 'Périmé · il y a {{age}}',
+  loading: 'Chargement',
+  retry: 'Réessayer',
+  back: 'Retour',
+  close: 'Fermer',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  offline: 'Vous êtes hors ligne',
+  disclaimer: 'Nordet ne remplace pas les alertes d’urgence officielles.',
+  canadaOnly: 'Seuls les lieux situés au Canada sont pris en charge.',
+  currentLocation: 'Position actuelle',
+  tabs: { today: 'Aujourd’hui', forecast: 'Prévisions', places: 'Lieux', settings: 'Réglages' },
+  crash: {
+    title: 'Nordet a rencontré un problème',
+    message: 'Les alertes ne peuvent pas être affichées. Consultez les sources officielles.',
+  },
+  provinces: {
+    AB: 'Alberta',
+    BC: 'Colombie-Britannique',
+    MB: 'Manitoba',
+    NB: 'Nouveau-Brunswick',
+    NL: 'Terre-Neuve-et-Labrador',
+    NS: 'Nouvelle-Écosse',
+    NT: 'Territoires du Nord-Ouest',
+    NU: 'Nunavut',
+    ON: 'Ontario',
+    PE: 'Île-du-Prince-Édouard',
+    QC: 'Québec',
+    SK: 'Saskatchewan',
+    YT: 'Yukon',
+  },
+};

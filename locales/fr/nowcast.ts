@@ -1,0 +1,3 @@
+import type { nowcast as english } from '../en/nowcast';
+
+export const nowcast: typeof english = {};

@@ -1,0 +1,3 @@
+import type { upgrade as english } from '../en/upgrade';
+
+export const upgrade: typeof english = {};

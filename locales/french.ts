@@ -1,0 +1,27 @@
+import { common } from './fr/common';
+import { forecast } from './fr/forecast';
+import { hazards } from './fr/hazards';
+import { interests } from './fr/interests';
+import { map } from './fr/map';
+import { nowcast } from './fr/nowcast';
+import { places } from './fr/places';
+import { search } from './fr/search';
+import { settings } from './fr/settings';
+import { today } from './fr/today';
+import { upgrade } from './fr/upgrade';
+import { warnings } from './fr/warnings';
+
+export const FRENCH_STRINGS = {
+  common,
+  forecast,
+  hazards,
+  interests,
+  map,
+  nowcast,
+  places,
+  search,
+  settings,
+  today,
+  upgrade,
+  warnings,
+};

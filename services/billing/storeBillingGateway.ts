@@ -1,0 +1,7 @@
+import { requireNativeModule } from 'expo';
+
+import type { BillingGateway } from './billingGateway';
+
+export const storeBillingGateway: BillingGateway = {
+  getProducts: async () => requireNativeModule<BillingGateway>('StoreBilling').getProducts(),
+};

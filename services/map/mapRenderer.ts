@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+export interface MapRendererProps {
+  accessibilityLabel: string;
+}
+
+export type MapRenderer = ComponentType<MapRendererProps>;

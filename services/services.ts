@@ -1,0 +1,15 @@
+import type { BillingGateway } from './billing/billingGateway';
+import type { LocationService } from './location/locationService';
+import type { MapRenderer } from './map/mapRenderer';
+import type { SqlDatabase } from './storage/sqlDatabase';
+import type { SystemService } from './system/systemService';
+
+/** Everything that exists only on a phone. Each entry point hands in its own implementations. */
+export interface Services {
+  apiUrl: string;
+  billing: BillingGateway;
+  location: LocationService;
+  system: SystemService;
+  MapRenderer: MapRenderer;
+  openDatabase(): Promise<SqlDatabase>;
+}

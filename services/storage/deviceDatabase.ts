@@ -1,0 +1,7 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlDatabase } from './sqlDatabase';
+
+export function openDeviceDatabase(): Promise<SqlDatabase> {
+  return openDatabaseAsync('nordet.db');
+}

@@ -1,0 +1,105 @@
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import type { FeedName } from '@nordet/core/feeds/feedName';
+import { resolveFeedView, retainKnownData, type FeedView } from '@nordet/core/feeds/feedView';
+import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
+import { SECOND_MS } from '@nordet/core/time/durations';
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import { useIsOnline } from '../runtime/lifecycle';
+import type { Runtime } from '../runtime/runtime';
+import { useRuntime } from '../runtime/runtimeContext';
+import { useNowMs } from '../time/useNow';
+
+export const FEED_QUERY_KEY = 'feed';
+const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
+
+export interface FeedResource<Data> {
+  feedName: FeedName;
+  path: string;
+  envelopeSchema: z.ZodType<FeedEnvelope<Data>>;
+  refetchIntervalMs: number;
+}
+
+export interface FeedResult<Data> extends FeedView<Data> {
+  /** True if the data is stale only by age and a request is running, as on return to the app. */
+  isRevalidating: boolean;
+  refetch(): void;
+}
+
+function buildQueryOptions<Data>(
+  { api, responseCache }: Runtime,
+  { path, envelopeSchema, refetchIntervalMs }: FeedResource<Data>,
+  precisePoint: Coordinates | null | undefined,
+): UseQueryOptions<FeedEnvelope<Data>> {
+  const point = precisePoint ? roundCoordinates(precisePoint) : undefined;
+  const cacheKey =
+    precisePoint === undefined ? path : `${path}?lat=${point?.lat}&lon=${point?.lon}`;
+  return {
+    queryKey: [FEED_QUERY_KEY, cacheKey],
+    enabled: precisePoint !== null,
+    async queryFn() {
+      const received = await api.sendRequest({ path, point, responseSchema: envelopeSchema });
+      const previous =
+        received.data === null ? responseCache.readResponse(cacheKey, envelopeSchema) : undefined;
+      const envelope = retainKnownData(received, previous);
+      await responseCache.writeResponse(cacheKey, envelope);
+      return envelope;
+    },
+    initialData: () => responseCache.readResponse(cacheKey, envelopeSchema),
+    // Cached data is shown at once and always fetched again.
+    initialDataUpdatedAt: 0,
+    staleTime: refetchIntervalMs / 2,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' || state.data?.status === 'unavailable'
+        ? RECOVERY_INTERVAL_MS
+        : refetchIntervalMs,
+  };
+}
+
+function resolveFeedResult<Data>(
+  feedName: FeedName,
+  query: UseQueryResult<FeedEnvelope<Data>>,
+  { isOnline, nowMs }: { isOnline: boolean; nowMs: number },
+): FeedResult<Data> {
+  // A query without data returns to "pending" on each refetch, which must not clear its failure.
+  const hasOnlyFailed = query.data === undefined && query.errorUpdateCount > 0;
+  const hasFailed = !isOnline || query.isError || hasOnlyFailed;
+  const view = resolveFeedView({ feedName, envelope: query.data, hasFailed, nowMs });
+  const isStaleOnlyByAge = view.status === 'stale' && query.data?.status === 'fresh' && !hasFailed;
+  return {
+    ...view,
+    isRevalidating: isStaleOnlyByAge && query.isFetching,
+    refetch: () => void query.refetch(),
+  };
+}
+
+/** Reads a feed at `point`. Omit `point` for a national resource; null waits for a point. */
+export function useFeed<Data>(
+  resource: FeedResource<Data>,
+  point?: Coordinates | null,
+): FeedResult<Data> {
+  const query = useQuery(buildQueryOptions(useRuntime(), resource, point));
+  return resolveFeedResult(resource.feedName, query, {
+    isOnline: useIsOnline(),
+    nowMs: useNowMs(),
+  });
+}
+
+/** Reads a feed at each of `points`, and returns the results in the same order. */
+export function useFeedAtPoints<Data>(
+  resource: FeedResource<Data>,
+  points: Coordinates[],
+): FeedResult<Data>[] {
+  const runtime = useRuntime();
+  const clientState = { isOnline: useIsOnline(), nowMs: useNowMs() };
+  const queries = useQueries({
+    queries: points.map((point) => buildQueryOptions(runtime, resource, point)),
+  });
+  return queries.map((query) => resolveFeedResult(resource.feedName, query, clientState));
+}

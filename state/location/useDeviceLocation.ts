@@ -1,0 +1,53 @@
+import { isInCanada } from '@nordet/core/geo/canada';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
+import { MINUTE_MS } from '@nordet/core/time/durations';
+import { useQuery } from '@tanstack/react-query';
+
+import type { LocationService } from '../../services/location/locationService';
+import { useServices } from '../runtime/runtimeContext';
+
+export type LocationState =
+  | { status: 'ready'; point: Coordinates }
+  | {
+      status: 'loading' | 'undetermined' | 'denied' | 'unavailable' | 'outside-canada';
+      point: null;
+    };
+
+export type DeviceLocation = LocationState & {
+  /** Asks for permission if it is undetermined, then reads the position again. */
+  requestLocation(): Promise<void>;
+};
+
+const LOADING_STATE: LocationState = { status: 'loading', point: null };
+
+async function readLocation(location: LocationService): Promise<LocationState> {
+  try {
+    const permission = await location.getPermission();
+    if (permission !== 'granted') {
+      return { status: permission, point: null };
+    }
+    const point = await location.getPosition();
+    return isInCanada(point)
+      ? { status: 'ready', point }
+      : { status: 'outside-canada', point: null };
+  } catch {
+    return { status: 'unavailable', point: null };
+  }
+}
+
+export function useDeviceLocation(): DeviceLocation {
+  const { location } = useServices();
+  const { data = LOADING_STATE, refetch } = useQuery({
+    queryKey: ['deviceLocation'],
+    queryFn: () => readLocation(location),
+    staleTime: MINUTE_MS,
+    refetchInterval: MINUTE_MS,
+  });
+
+  async function requestLocation(): Promise<void> {
+    await location.requestPermission();
+    await refetch();
+  }
+
+  return { ...data, requestLocation };
+}

@@ -1,0 +1,48 @@
+import { SECOND_MS } from '@nordet/core/time/durations';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { useSyncExternalStore } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { StoreApi } from 'zustand';
+
+import type { ClockState } from '../time/clockStore';
+
+const CLOCK_TICK_INTERVAL_MS = 15 * SECOND_MS;
+
+function handleNetworkState({ isConnected }: NetworkState): void {
+  onlineManager.setOnline(isConnected !== false);
+}
+
+/** Connects queries and the clock to the foreground and network state. Returns the unsubscriber. */
+export function subscribeToLifecycle(clockStore: StoreApi<ClockState>): () => void {
+  function refreshTimeInForeground(): void {
+    if (focusManager.isFocused()) {
+      clockStore.getState().refreshTime();
+    }
+  }
+
+  function handleAppState(status: AppStateStatus): void {
+    focusManager.setFocused(status === 'active');
+    refreshTimeInForeground();
+    // A suspended app receives no network events.
+    void getNetworkStateAsync().then(handleNetworkState);
+  }
+
+  void getNetworkStateAsync().then(handleNetworkState);
+  const networkSubscription = addNetworkStateListener(handleNetworkState);
+  const appStateSubscription = AppState.addEventListener('change', handleAppState);
+  const clockTimer = setInterval(refreshTimeInForeground, CLOCK_TICK_INTERVAL_MS);
+  return () => {
+    networkSubscription.remove();
+    appStateSubscription.remove();
+    clearInterval(clockTimer);
+  };
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+}

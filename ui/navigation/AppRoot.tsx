@@ -1,0 +1,63 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { RuntimeProvider } from '../../state/runtime/RuntimeProvider';
+import { PreferencesProvider } from '../../state/settings/PreferencesProvider';
+import { useSetting } from '../../state/settings/useSetting';
+import { useAppearance, usePalette } from '../../theme/theme';
+
+const FONTS = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Figtree_700Bold,
+  Figtree_800ExtraBold,
+  ...Ionicons.font,
+};
+
+function RootStack(): ReactNode {
+  const { background } = usePalette();
+  const appearance = useAppearance();
+  useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    void setBackgroundColorAsync(background);
+  }, [background]);
+  return (
+    <>
+      <StatusBar style={appearance === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
+      />
+    </>
+  );
+}
+
+function ConfiguredApp(): ReactNode {
+  const [language] = useSetting('language');
+  const [theme] = useSetting('theme');
+  return (
+    <PreferencesProvider language={language} theme={theme}>
+      <RootStack />
+    </PreferencesProvider>
+  );
+}
+
+export function AppRoot(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  return (
+    <GestureHandlerRootView>
+      <RuntimeProvider>
+        {(areFontsLoaded || fontError !== null) && <ConfiguredApp />}
+      </RuntimeProvider>
+    </GestureHandlerRootView>
+  );
+}
