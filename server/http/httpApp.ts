@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@nordet/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import express, { type Express } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
@@ -22,7 +22,9 @@ export function createHttpApp({ config, clock, logger, router }: FeatureContext)
     rateLimit({
       windowMs: MINUTE_MS,
       limit: config.RATE_LIMIT_PER_MINUTE,
-      handler: (_request, _response, next) => {
+      legacyHeaders: false,
+      handler: (_request, response, next) => {
+        response.setHeader('Retry-After', MINUTE_MS / SECOND_MS);
         const message = `More than ${config.RATE_LIMIT_PER_MINUTE} requests in one minute`;
         next(new HttpError(429, 'RATE_LIMITED', message));
       },
