@@ -8,6 +8,10 @@ const MIGRATIONS = [
      key TEXT PRIMARY KEY,
      body TEXT NOT NULL
    )`,
+  `CREATE TABLE saved_places (
+     id TEXT PRIMARY KEY,
+     body TEXT NOT NULL
+   )`,
 ];
 
 const versionRowsSchema = z.tuple([z.object({ user_version: z.number() })]);

@@ -1,3 +1,4 @@
+import { interestProfileSchema } from '@nordet/core/interests/interest';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
@@ -9,6 +10,7 @@ const KEY_PREFIX = 'settings.';
 const settingsSchema = z.object({
   language: z.enum(['system', 'en', 'fr']).catch('system'),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  interestProfile: interestProfileSchema.nullable().catch(null),
   selectedPlaceId: z.string().nullable().catch(null),
   isWarningLayerVisible: z.boolean().catch(true),
   isWildfireLayerVisible: z.boolean().catch(true),

@@ -1,11 +1,17 @@
-import { findNearestCommunity } from '@nordet/core/communities/communityList';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
-import { getLocalized, type Locale } from '@nordet/core/locale/locale';
+import type { Locale } from '@nordet/core/locale/locale';
+import {
+  getPlaceCommunity,
+  getPlaceName,
+  getShortCommunityName,
+} from '@nordet/core/places/placeCommunity';
+import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { useMemo } from 'react';
 
 import { useDeviceLocation } from '../location/useDeviceLocation';
 import { useLocale } from '../settings/preferences';
 import { useSetting } from '../settings/useSetting';
+import { useSavedPlaces } from './useSavedPlaces';
 
 export const CURRENT_LOCATION_ID = 'current-location';
 
@@ -27,23 +33,42 @@ export interface PlaceSelection {
   selectPlace(id: string): void;
 }
 
-function describeCurrentLocation(point: Coordinates | null, locale: Locale): SelectablePlace[] {
-  const community = point && findNearestCommunity(point)?.community;
-  if (!point || !community) {
-    return [];
-  }
-  const name = getLocalized(community, 'name', locale);
-  return [
-    { id: CURRENT_LOCATION_ID, name, point, timeZone: community.timeZone, isCurrentLocation: true },
-  ];
+function describeCurrentLocation(point: Coordinates, locale: Locale): SelectablePlace {
+  const community = getPlaceCommunity(point);
+  return {
+    id: CURRENT_LOCATION_ID,
+    name: getShortCommunityName(community, locale),
+    point,
+    timeZone: community.timeZone,
+    isCurrentLocation: true,
+  };
+}
+
+export function describeSavedPlace(place: SavedPlace, locale: Locale): SelectablePlace {
+  return {
+    id: place.id,
+    name: getPlaceName(place, locale),
+    point: { lat: place.lat, lon: place.lon },
+    timeZone: getPlaceCommunity(place).timeZone,
+    isCurrentLocation: false,
+  };
 }
 
 /** The place that Today and Forecast both show. */
 export function usePlaceSelection(): PlaceSelection {
-  const { point } = useDeviceLocation();
+  const { point, status } = useDeviceLocation();
+  const { places: savedPlaces } = useSavedPlaces();
   const locale = useLocale();
   const [selectedId, selectPlace] = useSetting('selectedPlaceId');
-  const places = useMemo(() => describeCurrentLocation(point, locale), [point, locale]);
-  const selectedPlace = places.find(({ id }) => id === selectedId) ?? places[0] ?? null;
+  const places = useMemo(
+    () => [
+      ...(point ? [describeCurrentLocation(point, locale)] : []),
+      ...savedPlaces.map((place) => describeSavedPlace(place, locale)),
+    ],
+    [point, savedPlaces, locale],
+  );
+  // Defaulting to a saved place before the first fix would jump to the current location after it.
+  const defaultPlace = status === 'loading' ? null : (places[0] ?? null);
+  const selectedPlace = places.find(({ id }) => id === selectedId) ?? defaultPlace;
   return { places, selectedPlace, selectPlace };
 }

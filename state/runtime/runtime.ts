@@ -7,6 +7,7 @@ import type { Services } from '../../services/services';
 import { migrateDatabase } from '../../services/storage/migrations';
 import { loadResponseCache, type ResponseCache } from '../../services/storage/responseCache';
 import { loadSettings, type Settings } from '../../services/storage/settingsStorage';
+import { loadPlacesStore, type PlacesState } from '../places/placesStore';
 import { createClockStore, type ClockState } from '../time/clockStore';
 
 /** The clients and stores that live as long as the app, loaded before its first screen. */
@@ -16,6 +17,7 @@ export interface Runtime {
   responseCache: ResponseCache;
   clockStore: StoreApi<ClockState>;
   settingsStore: StoreApi<Settings>;
+  placesStore: StoreApi<PlacesState>;
 }
 
 function createQueryClient(): QueryClient {
@@ -48,5 +50,6 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     responseCache: await loadResponseCache(database),
     clockStore,
     settingsStore: createStore(() => settings),
+    placesStore: await loadPlacesStore(database),
   };
 }
