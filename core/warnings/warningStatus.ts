@@ -1,0 +1,51 @@
+import type { FeedView } from '../feeds/feedView';
+import { isFeedStale } from '../feeds/staleness';
+import type { Coordinates } from '../geo/coordinates';
+import type { Timestamp } from '../time/timestamp';
+import type { Warning } from './warning';
+import { selectWarningsAtPoint } from './warningAreas';
+
+export type WarningAvailability = 'loading' | 'unavailable' | 'available';
+
+export interface WarningStatus {
+  /** An empty `warnings` list is an all-clear only when this is "available". */
+  status: WarningAvailability;
+  /** Most severe first. Unless `status` is "available", these are the last known ones. */
+  warnings: Warning[];
+  /** The last complete fetch from the provider. */
+  checkedAt: Timestamp | null;
+}
+
+type WarningFeed<Data> = FeedView<Data> & { isRevalidating?: boolean };
+
+export function getWarningAvailability(
+  { status, fetchedAt, data, isRevalidating }: WarningFeed<unknown>,
+  nowMs: number,
+): WarningAvailability {
+  if (status === 'loading' || isRevalidating) {
+    return 'loading';
+  }
+  const isRecent = fetchedAt !== null && !isFeedStale('warnings', fetchedAt, nowMs);
+  return status === 'fresh' && isRecent && data !== null ? 'available' : 'unavailable';
+}
+
+/** Returns true once both the bulletin's expiry and the end of its hazard have passed. */
+export function hasWarningLapsed(
+  { expiresAt, hazardEndsAt }: Pick<Warning, 'expiresAt' | 'hazardEndsAt'>,
+  nowMs: number,
+): boolean {
+  return nowMs >= Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt));
+}
+
+/** Returns what is known about the alerts at the precise `point`. */
+export function resolveWarningStatus(
+  feed: WarningFeed<Warning[]>,
+  point: Coordinates,
+  nowMs: number,
+): WarningStatus {
+  const status = getWarningAvailability(feed, nowMs);
+  const warnings = selectWarningsAtPoint(feed.data ?? [], point).filter(
+    (warning) => status === 'available' || !hasWarningLapsed(warning, nowMs),
+  );
+  return { status, warnings, checkedAt: feed.fetchedAt };
+}

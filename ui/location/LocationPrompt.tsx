@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDeviceLocation, type LocationState } from '../../state/location/useDeviceLocation';
+import { useServices } from '../../state/runtime/runtimeContext';
+import { useTranslator } from '../../state/settings/preferences';
+import { SPACING } from '../../theme/tokens';
+import { Button } from '../components/Button';
+import type { IconName } from '../components/Icon';
+import { Notice } from '../components/Notice';
+
+type PromptStatus = Exclude<LocationState['status'], 'ready'>;
+
+interface PromptAction {
+  label: string;
+  onPress(): void;
+}
+
+const ICONS: Record<PromptStatus, IconName> = {
+  loading: 'locate-outline',
+  undetermined: 'navigate-outline',
+  denied: 'location-outline',
+  unavailable: 'locate-outline',
+  'outside-canada': 'earth-outline',
+};
+
+/** Card content that says why there is no current location, and offers the next action. */
+export function LocationPrompt(): ReactNode {
+  const t = useTranslator();
+  const { system } = useServices();
+  const { status, requestLocation } = useDeviceLocation();
+  if (status === 'ready') {
+    return null;
+  }
+
+  const actions: Partial<Record<PromptStatus, PromptAction>> = {
+    undetermined: { label: t('forecast.location.continue'), onPress: requestLocation },
+    denied: { label: t('forecast.location.openSettings'), onPress: system.openSettings },
+    unavailable: { label: t('common.retry'), onPress: requestLocation },
+  };
+  const action = actions[status];
+  return (
+    <View style={styles.prompt}>
+      <Notice
+        icon={ICONS[status]}
+        title={t(`forecast.location.${status}.title`)}
+        message={t(`forecast.location.${status}.message`)}
+        titleVariant="headline"
+      />
+      <View style={styles.actions}>
+        {action && <Button label={action.label} onPress={action.onPress} />}
+        <Button
+          variant={action ? 'plain' : 'secondary'}
+          icon="search"
+          label={t('forecast.location.search')}
+          onPress={() => router.push('/search')}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: SPACING.gap },
+  actions: { gap: SPACING.tiny },
+});

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { SelectablePlace } from '../../state/places/usePlaceSelection';
+import { useTranslator } from '../../state/settings/preferences';
+import { useNationalWarningStatus, useWarningStatus } from '../../state/warnings/useWarningStatus';
+import { usePalette } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../components/AppText';
+import { FloatingSurface } from '../components/FloatingSurface';
+import { Sheet } from '../components/Sheet';
+import { openWarning } from './openWarning';
+import { UnavailableBanner } from './UnavailableBanner';
+import { WarningRow } from './WarningRow';
+
+function CheckingIndicator(): ReactNode {
+  const t = useTranslator();
+  return (
+    <FloatingSurface style={styles.checking}>
+      <ActivityIndicator aria-hidden color={usePalette().textSecondary} />
+      <AppText variant="caption" weight="semibold" style={styles.checkingText}>
+        {t('warnings.checking')}
+      </AppText>
+    </FloatingSurface>
+  );
+}
+
+function NationalBanner(): ReactNode {
+  const { status, checkedAt } = useNationalWarningStatus();
+  return status === 'unavailable' && <UnavailableBanner checkedAt={checkedAt} />;
+}
+
+function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
+  const t = useTranslator();
+  const { status, warnings, checkedAt } = useWarningStatus(place.point);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [leadingWarning, ...otherWarnings] = warnings;
+
+  function showDetail(warningId: string): void {
+    setIsListOpen(false);
+    openWarning(warningId);
+  }
+
+  if (status === 'available' && leadingWarning === undefined) {
+    return null;
+  }
+  return (
+    <View style={styles.stack}>
+      {status === 'unavailable' && (
+        <UnavailableBanner checkedAt={checkedAt} timeZone={place.timeZone} />
+      )}
+      {leadingWarning && (
+        <WarningRow
+          warning={leadingWarning}
+          timeZone={place.timeZone}
+          otherCount={otherWarnings.length}
+          onPress={() =>
+            otherWarnings.length > 0 ? setIsListOpen(true) : showDetail(leadingWarning.id)
+          }
+        />
+      )}
+      {status === 'loading' && <CheckingIndicator />}
+      {isListOpen && (
+        <Sheet
+          title={t('warnings.listTitle', { place: place.name })}
+          onClose={() => setIsListOpen(false)}
+        >
+          {warnings.map((warning) => (
+            <WarningRow
+              key={warning.id}
+              warning={warning}
+              timeZone={place.timeZone}
+              onPress={() => showDetail(warning.id)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+/**
+ * The most severe alert at `place`, with a count of the others. It renders nothing when there is
+ * confirmed to be none. With a null `place`, it only reports a failed feed.
+ */
+export function WarningBanner({ place }: { place: SelectablePlace | null }): ReactNode {
+  return place === null ? <NationalBanner /> : <PlaceBanner key={place.id} place={place} />;
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.small, pointerEvents: 'box-none' },
+  checking: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.small,
+  },
+  checkingText: { flexShrink: 1 },
+});
