@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { FeedScheduler } from './feeds/feedScheduler';
 import type { ProviderClient } from './feeds/providerClient';
+import type { Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
 /** What a feature receives to register its feeds and routes. */
@@ -18,4 +19,6 @@ export interface FeatureContext {
   workers: WorkerPool;
   feeds: FeedScheduler;
   router: Router;
+  /** The area for which radar and lightning are ingested. */
+  radarExtent: Extent;
 }

@@ -11,6 +11,7 @@ import { registerFeatures } from './features';
 import { createFeedScheduler } from './feeds/feedScheduler';
 import { createProviderClient } from './feeds/providerClient';
 import { createHttpApp } from './http/httpApp';
+import { NATIONAL_EXTENT, type Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
 /** What an entry point hands in. */
@@ -20,6 +21,8 @@ export interface ServerOptions {
   logger: Logger;
   workers: WorkerPool;
   providerRetryDelayMs?: number;
+  /** The area of radar and lightning, widened to whole zoom-7 tiles. The default is national. */
+  radarExtent?: Extent;
 }
 
 export interface NordetServer {
@@ -41,7 +44,17 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     retryDelayMs: providerRetryDelayMs,
   });
   const feeds = createFeedScheduler({ database, clock, logger });
-  const context = { config, clock, logger, workers, database, provider, feeds, router: Router() };
+  const context = {
+    config,
+    clock,
+    logger,
+    workers,
+    database,
+    provider,
+    feeds,
+    router: Router(),
+    radarExtent: options.radarExtent ?? NATIONAL_EXTENT,
+  };
   registerFeatures(context);
 
   return {
