@@ -20,8 +20,11 @@ const MAX_RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 export interface Feed {
   name: FeedName;
   pollIntervalMs: number;
-  /** Fetches, parses and stores, in one process at a time. Throws if the fetch is incomplete. */
-  pollProvider(): Promise<{ hasChanged: boolean }>;
+  /**
+   * Fetches, parses and stores, in one process at a time. Throws if the fetch is incomplete.
+   * A long poll calls `publishProgress` to serve what it has stored so far as a complete fetch.
+   */
+  pollProvider(publishProgress: () => Promise<void>): Promise<{ hasChanged: boolean }>;
   /** Rebuilds this process's in-memory snapshot from PostgreSQL. */
   loadSnapshot(): Promise<void>;
 }
@@ -63,8 +66,13 @@ export function createFeedRunner(
 
   async function attemptPoll(): Promise<PollOutcome> {
     const attemptedAt = new Date(clock.getTimeMs());
+    async function publishProgress(): Promise<void> {
+      const outcome = { attemptedAt, hasFailed: false, hasChanged: true };
+      await recordPollOutcome(database, feed.name, outcome);
+      await reloadSnapshot();
+    }
     try {
-      const { hasChanged } = await feed.pollProvider();
+      const { hasChanged } = await feed.pollProvider(publishProgress);
       return { attemptedAt, hasFailed: false, hasChanged };
     } catch (error) {
       logger.warn({ feed: feed.name, reason: String(error) }, 'Feed poll failed');
