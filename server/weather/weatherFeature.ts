@@ -1,5 +1,50 @@
-import type { FeatureContext } from '../feature';
+import { MINUTE_MS } from '@nordet/core/time/durations';
 
-export function registerWeather({ logger }: FeatureContext): void {
-  logger.debug('The weather feature has no routes');
+import { splitIntoBatches } from '../database/batches';
+import { runInTransaction } from '../database/transaction';
+import type { FeatureContext } from '../feature';
+import { sendEnvelope } from '../http/envelopeResponse';
+import { parsePointQuery } from '../http/pointQuery';
+import { CITY_PAGES_TASK } from './cityPageParser';
+import { listWeather, upsertWeather } from './weatherRepository';
+import { createWeatherSnapshot } from './weatherSnapshot';
+
+async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+  const { config, clock, database, logger, provider, workers } = context;
+  const { rows, unreadableCount } = await provider.fetchDocument({
+    url: `${config.ECCC_API_URL}/collections/citypageweather-realtime/items`,
+    query: { f: 'json', limit: 2000 },
+    timeoutMs: 2 * MINUTE_MS,
+    maxBytes: 150_000_000,
+    parseBody: (body) => workers.runTask(CITY_PAGES_TASK, body),
+  });
+  if (unreadableCount > 0) {
+    logger.warn({ unreadableCount }, 'City pages are unreadable');
+  }
+  const now = new Date(clock.getTimeMs());
+  await runInTransaction(database, async (client) => {
+    for (const batch of splitIntoBatches(rows)) {
+      await upsertWeather(client, batch, now);
+    }
+  });
+  return { hasChanged: true };
+}
+
+export function registerWeather(context: FeatureContext): void {
+  const { database, feeds, router } = context;
+  let snapshot = createWeatherSnapshot([]);
+
+  feeds.addFeed({
+    name: 'weather',
+    pollIntervalMs: 15 * MINUTE_MS,
+    pollProvider: () => pollWeather(context),
+    async loadSnapshot() {
+      snapshot = createWeatherSnapshot(await listWeather(database));
+    },
+  });
+
+  router.get('/weather', (request, response) => {
+    const data = snapshot.findWeatherJson(parsePointQuery(request.query));
+    sendEnvelope(response, { ...feeds.getFreshness('weather'), data });
+  });
 }

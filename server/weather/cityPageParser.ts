@@ -1,0 +1,122 @@
+import { provinceSchema, type Community } from '@nordet/core/communities/community';
+import { findCommunity, findNearestCommunity } from '@nordet/core/communities/communityList';
+import type { Timestamp } from '@nordet/core/time/timestamp';
+import type { Weather } from '@nordet/core/weather/weather';
+
+import { parseCompleteCollection } from '../feeds/featureCollection';
+import { FeedError } from '../feeds/feedError';
+import type { WorkerTask } from '../workers/workerPool';
+import { cityPageSchema, type CityPage } from './cityPageSchema';
+import { convertHour, convertObservation, getEnglishText } from './conditions';
+import { convertDailyPeriods } from './dailyPeriods';
+
+export interface CommunityWeather extends Weather {
+  /** When the provider last rewrote the record. It is neither an observation nor an issue time. */
+  updatedAt: Timestamp | null;
+}
+
+export interface ParsedCityPages {
+  /** Each is a `community_weather` row serialized as JSON. */
+  rows: string[];
+  unreadableCount: number;
+}
+
+/** The provider adds city codes, so a record can describe a community that is not bundled. */
+function resolveCommunity({ id, geometry, properties }: CityPage): Community | null {
+  const code = properties.identifier ?? id ?? '';
+  const bundledCommunity = findCommunity(code);
+  if (bundledCommunity !== null) {
+    return bundledCommunity;
+  }
+  const province = provinceSchema.safeParse(code.slice(0, 2).toUpperCase()).data;
+  const nameEn = getEnglishText(properties.name);
+  if (province === undefined || nameEn === null || geometry === null) {
+    return null;
+  }
+  const neighbor = findNearestCommunity(geometry, (community) => community.province === province);
+  const nameFr = properties.name?.fr ?? nameEn;
+  return (
+    neighbor && {
+      code,
+      nameEn,
+      nameFr,
+      province,
+      ...geometry,
+      timeZone: neighbor.community.timeZone,
+    }
+  );
+}
+
+function convertForecasts(
+  { properties }: CityPage,
+  timeZone: string,
+): Pick<Weather, 'hourly' | 'daily'> {
+  const { forecastGroup, hourlyForecastGroup } = properties;
+  // The hourly group's own time has been seen 4 hours early.
+  const issuedAt = forecastGroup?.timestamp?.en ?? hourlyForecastGroup?.timestamp?.en;
+  if (issuedAt === undefined) {
+    return { hourly: [], daily: [] };
+  }
+  return {
+    hourly: (hourlyForecastGroup?.hourlyForecasts ?? []).map((hour) => convertHour(hour, issuedAt)),
+    daily: convertDailyPeriods(forecastGroup?.forecasts ?? [], issuedAt, timeZone),
+  };
+}
+
+/** Returns null if `feature` names no community, or has neither an observation nor a forecast. */
+export function parseCityPage(feature: unknown): CommunityWeather | null {
+  const cityPage = cityPageSchema.safeParse(feature).data;
+  const community = cityPage && resolveCommunity(cityPage);
+  if (!cityPage || !community) {
+    return null;
+  }
+  const { currentConditions, riseSet, lastUpdated } = cityPage.properties;
+  const { hourly, daily } = convertForecasts(cityPage, community.timeZone);
+  if (currentConditions === null && hourly.length === 0 && daily.length === 0) {
+    return null;
+  }
+  return {
+    community,
+    observation: currentConditions && convertObservation(currentConditions),
+    hourly,
+    daily,
+    sunriseAt: riseSet?.sunrise?.en ?? null,
+    sunsetAt: riseSet?.sunset?.en ?? null,
+    updatedAt: lastUpdated,
+  };
+}
+
+function serializeRow(weather: CommunityWeather): string {
+  const { community, hourly, daily } = weather;
+  return JSON.stringify({
+    code: community.code,
+    lat: community.lat,
+    lon: community.lon,
+    updated_at: weather.updatedAt,
+    community,
+    observation: weather.observation,
+    hourly: hourly.length > 0 ? hourly : null,
+    daily: daily.length > 0 ? daily : null,
+    sunrise_at: weather.sunriseAt,
+    sunset_at: weather.sunsetAt,
+  });
+}
+
+/** Parses the national `citypageweather-realtime` collection, which is never validly empty. */
+export function parseCityPages(body: Uint8Array): ParsedCityPages {
+  const results = parseCompleteCollection(body).map(parseCityPage);
+  const readable = results.filter((weather) => weather !== null);
+  if (readable.length === 0) {
+    throw new FeedError(`None of ${results.length} city pages is readable`);
+  }
+  const weatherByCode = new Map(readable.map((weather) => [weather.community.code, weather]));
+  return {
+    rows: [...weatherByCode.values()].map(serializeRow),
+    unreadableCount: results.length - readable.length,
+  };
+}
+
+export const CITY_PAGES_TASK: WorkerTask<Uint8Array, ParsedCityPages> = {
+  moduleUrl: import.meta.url,
+  runTask: parseCityPages,
+};
