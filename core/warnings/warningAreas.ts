@@ -48,9 +48,16 @@ export function composeWarning(
   };
 }
 
+export function isPointInArea(
+  { lat, lon }: Coordinates,
+  { polygon }: Pick<WarningArea, 'polygon'>,
+): boolean {
+  return booleanPointInPolygon([lon, lat], polygon);
+}
+
 /** Returns the alert as it applies at `point`, or null if none of its areas contains `point`. */
-export function narrowWarningToPoint(warning: Warning, { lat, lon }: Coordinates): Warning | null {
-  const areas = warning.areas.filter((area) => booleanPointInPolygon([lon, lat], area.polygon));
+export function narrowWarningToPoint(warning: Warning, point: Coordinates): Warning | null {
+  const areas = warning.areas.filter((area) => isPointInArea(point, area));
   return composeWarning(warning, areas);
 }
 

@@ -1,0 +1,72 @@
+import type { Coordinates } from '@nordet/core/geo/coordinates';
+import { MINUTE_MS } from '@nordet/core/time/durations';
+import { LRUCache } from 'lru-cache';
+
+import type { Queryable } from '../database/connection';
+import { serializeJson } from '../http/envelopeResponse';
+import type { UnreadableAlert } from './alertParser';
+import { createAreaIndex } from './areaIndex';
+import { createUnreadablePredicate } from './unreadableCoverage';
+import { composeShapes, composeWarnings } from './warningComposition';
+import { listWarningRecords, type StoredAlertRecord } from './warningRepository';
+
+const CACHE_OPTIONS = {
+  maxSize: 32_000_000,
+  sizeCalculation: (json: Buffer): number => json.length,
+};
+
+export type RecordFilter = (record: StoredAlertRecord) => boolean;
+
+/** The active alerts, with responses serialized on first use. */
+export interface WarningSnapshot {
+  unreadableAlerts: UnreadableAlert[];
+  isUnreadableAt(point: Coordinates): boolean;
+  serializeWarningsAt(point: Coordinates, isIncluded: RecordFilter): Buffer;
+  serializeShapes(isIncluded: RecordFilter): Buffer;
+  /** Reads from PostgreSQL, which also has the ended areas. Undefined if the id is unknown. */
+  serializeWarning(warningId: string): Promise<Buffer | undefined>;
+}
+
+export function createWarningSnapshot(
+  database: Queryable,
+  records: StoredAlertRecord[],
+  unreadableAlerts: UnreadableAlert[],
+): WarningSnapshot {
+  const areaIndex = createAreaIndex(records.map(({ area }) => area.polygon));
+
+  /** Caches by the set of records, since every point of a zone selects the same ones. */
+  function createSerializer(
+    composeData: (selected: StoredAlertRecord[]) => unknown,
+  ): (indexes: number[], isIncluded: RecordFilter) => Buffer {
+    const cache = new LRUCache<string, Buffer, number[]>({
+      ...CACHE_OPTIONS,
+      memoMethod: (_key, _staleValue, { context: indexes }) =>
+        serializeJson(composeData(indexes.map((index) => records[index]))),
+    });
+    return (indexes, isIncluded) => {
+      const includedIndexes = indexes.filter((index) => isIncluded(records[index]));
+      return cache.memo(includedIndexes.join(), { context: includedIndexes });
+    };
+  }
+
+  const serializeWarnings = createSerializer(composeWarnings);
+  const serializeShapes = createSerializer(composeShapes);
+  const detailCache = new LRUCache<string, Buffer>({
+    ...CACHE_OPTIONS,
+    ttl: MINUTE_MS,
+    ignoreFetchAbort: true,
+    async fetchMethod(warningId) {
+      const warning = composeWarnings(await listWarningRecords(database, warningId)).at(0);
+      return warning && serializeJson(warning);
+    },
+  });
+
+  return {
+    unreadableAlerts,
+    isUnreadableAt: createUnreadablePredicate(unreadableAlerts),
+    serializeWarningsAt: (point, isIncluded) =>
+      serializeWarnings(areaIndex.searchCell(point), isIncluded),
+    serializeShapes: (isIncluded) => serializeShapes([...records.keys()], isIncluded),
+    serializeWarning: (warningId) => detailCache.fetch(warningId),
+  };
+}
