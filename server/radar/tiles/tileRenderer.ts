@@ -1,0 +1,58 @@
+import { RADAR_TILE_SIZE_PX } from '@nordet/core/radar/radarFrame';
+import { LRUCache } from 'lru-cache';
+import sharp from 'sharp';
+
+import type { Queryable } from '../../database/connection';
+import { decodeBlocks, type TileAddress } from '../raster/blocks';
+import type { Raster } from '../raster/raster';
+import { listBlocks } from '../raster/rasterRepository';
+import { getSourceWindow } from './tileSampling';
+
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+const MAX_CACHED_TILE_COUNT = 20_000;
+
+export interface TileRequest extends TileAddress {
+  rasterId: string;
+}
+
+/** Returns RGBA pixels, or null for a transparent tile. */
+export type TilePainter = (source: Raster, address: TileAddress) => Uint8ClampedArray | null;
+
+export type TileRenderer = (tile: TileRequest) => Promise<Buffer>;
+
+function encodePng(rgba: Uint8ClampedArray): Promise<Buffer> {
+  return sharp(rgba, {
+    raw: { width: RADAR_TILE_SIZE_PX, height: RADAR_TILE_SIZE_PX, channels: 4 },
+  })
+    .png({ compressionLevel: 3 })
+    .toBuffer();
+}
+
+let transparentPng: Promise<Buffer> | undefined;
+
+/** Encodes the result of a TilePainter. */
+export function encodeTile(rgba: Uint8ClampedArray | null): Promise<Buffer> {
+  if (rgba !== null) {
+    return encodePng(rgba);
+  }
+  transparentPng ??= encodePng(new Uint8ClampedArray(RADAR_TILE_SIZE_PX ** 2 * 4));
+  return transparentPng;
+}
+
+/** Renders PNG tiles of stored rasters through an LRU cache. Concurrent requests share a render. */
+export function createTileRenderer(database: Queryable, paintTile: TilePainter): TileRenderer {
+  const cache = new LRUCache<string, Buffer, TileRequest>({
+    max: MAX_CACHED_TILE_COUNT,
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: (png) => png.length,
+    // A render that is evicted while it runs must still answer its requests.
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stalePng, { context: tile }) {
+      const window = getSourceWindow(tile);
+      const blocks = await listBlocks(database, tile.rasterId, window);
+      return encodeTile(paintTile(decodeBlocks(blocks, window), tile));
+    },
+  });
+  return (tile) =>
+    cache.forceFetch(`${tile.rasterId}/${tile.zoom}/${tile.x}/${tile.y}`, { context: tile });
+}
