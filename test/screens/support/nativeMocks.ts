@@ -22,3 +22,10 @@ jest.mock('expo-network', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('../../../services/map/deviceMapAssets', () => ({
+  loadMapAssetUrls: async () => ({
+    basemapUrl: 'pmtiles://file:///basemap.pmtiles',
+    glyphsUrl: 'file:///map-glyphs/{fontstack}-{range}.pbf',
+  }),
+}));

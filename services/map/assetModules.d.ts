@@ -1,0 +1,14 @@
+declare module '*.pbf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,74 @@
+import { isReadingStale } from '@nordet/core/feeds/staleness';
+import { getPolygonBounds } from '@nordet/core/geo/polygonBounds';
+import { formatTime } from '@nordet/core/locale/timeFormat';
+import type { RadarFrame } from '@nordet/core/radar/radarFrame';
+import type { Warning } from '@nordet/core/warnings/warning';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADAR_FRAMES } from '../../state/feeds/resources';
+import { useFeed } from '../../state/feeds/useFeed';
+import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useTranslator } from '../../state/settings/preferences';
+import { useNowMs, useTimeFormat } from '../../state/time/useNow';
+import { SPACING } from '../../theme/tokens';
+import { Chip } from '../components/Chip';
+import { BaseMap } from './BaseMap';
+import { CANADA_BOUNDS } from './cameras';
+import { buildPositionOverlay } from './positionOverlay';
+import { buildCoverageOverlay, buildFrameOverlay } from './radarOverlays';
+import { buildWarningOverlay } from './warningOverlay';
+
+const MAP_HEIGHT = 190;
+const AREA_PADDING = { top: 36, right: 24, bottom: 22, left: 24 };
+
+/** Returns the newest radar frame, or null if it is not current. */
+function useCurrentFrame(): RadarFrame | null {
+  const { status, data } = useFeed(RADAR_FRAMES);
+  const nowMs = useNowMs();
+  const frame = data?.at(-1);
+  return status === 'fresh' && frame && !isReadingStale('radar', frame.time, nowMs) ? frame : null;
+}
+
+/** A static map of a warning's area, with the newest radar frame and the user's position. */
+export function WarningAreaMap({ warning }: { warning: Warning }): ReactNode {
+  const t = useTranslator();
+  const timeFormat = useTimeFormat();
+  const { point } = useDeviceLocation();
+  const currentFrame = useCurrentFrame();
+  const [failedFrame, setFailedFrame] = useState<RadarFrame | null>(null);
+  const frame = currentFrame === failedFrame ? null : currentFrame;
+  const overlays = useMemo(
+    () => [
+      buildWarningOverlay([warning]),
+      ...(frame ? [buildCoverageOverlay(frame), buildFrameOverlay(frame, true)] : []),
+      ...(point ? [buildPositionOverlay(point)] : []),
+    ],
+    [warning, frame, point],
+  );
+  const hasArea = warning.polygon.coordinates.length > 0;
+  const bounds = hasArea ? getPolygonBounds(warning.polygon) : CANADA_BOUNDS;
+  return (
+    <View style={styles.container}>
+      <BaseMap
+        isInteractive={false}
+        camera={{ bounds, padding: AREA_PADDING }}
+        overlays={overlays}
+        accessibilityLabel={t('map.warningArea')}
+        onTileError={() => setFailedFrame(currentFrame)}
+      />
+      {frame && (
+        <Chip
+          size="small"
+          tone="estimate"
+          icon="pulse"
+          label={t('map.radarEstimateAt', { time: formatTime(Date.parse(frame.time), timeFormat) })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { height: MAP_HEIGHT, alignItems: 'flex-start', padding: SPACING.gap },
+});
