@@ -69,8 +69,8 @@ function NativeMap({
   const [isMapReady, setIsMapReady] = useState(false);
   const mapStyle = useMemo(() => JSON.stringify(buildStyle(assetUrls)), [buildStyle, assetUrls]);
 
-  useCameraMoves(camera, isMapReady, (stop) => {
-    void cameraRef.current?.setStop({ ...stop, duration: cameraDurationMs, easing: 'ease' });
+  useCameraMoves({ camera, cameraDurationMs }, isMapReady, (stop, duration) => {
+    void cameraRef.current?.setStop({ ...stop, duration, easing: 'ease' });
   });
   useEffect(() => onTileError && subscribeToTileErrors(onTileError), [onTileError]);
 

@@ -1,6 +1,10 @@
+import { getDistanceKm } from '@nordet/core/geo/coordinates';
 import { useEffect, useRef } from 'react';
 
-import type { MapBounds, MapCamera, MapPadding } from './mapRenderer';
+import type { MapBounds, MapCamera, MapPadding, MapRendererProps } from './mapRenderer';
+
+// A longer animation would request every radar frame's tiles along its way.
+const MAX_ANIMATED_DISTANCE_KM = 300;
 
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
@@ -15,18 +19,27 @@ export function convertToCameraStop(camera: MapCamera): CameraStop {
     : { center: [camera.center.lon, camera.center.lat], zoom: camera.zoom, padding };
 }
 
+function isShortMove(from: MapCamera, to: MapCamera): boolean {
+  return (
+    'center' in from &&
+    'center' in to &&
+    getDistanceKm(from.center, to.center) <= MAX_ANIMATED_DISTANCE_KM
+  );
+}
+
 /** Calls `moveCamera` when the map is ready and `camera` differs by value from the last one. */
 export function useCameraMoves(
-  camera: MapCamera,
+  { camera, cameraDurationMs }: Pick<MapRendererProps, 'camera' | 'cameraDurationMs'>,
   isMapReady: boolean,
-  moveCamera: (stop: CameraStop) => void,
+  moveCamera: (stop: CameraStop, durationMs: number) => void,
 ): void {
-  const cameraKey = JSON.stringify(camera);
-  const appliedKeyRef = useRef(cameraKey);
+  const appliedCameraRef = useRef(camera);
   useEffect(() => {
-    if (isMapReady && appliedKeyRef.current !== cameraKey) {
-      appliedKeyRef.current = cameraKey;
-      moveCamera(convertToCameraStop(camera));
+    const appliedCamera = appliedCameraRef.current;
+    if (isMapReady && JSON.stringify(appliedCamera) !== JSON.stringify(camera)) {
+      appliedCameraRef.current = camera;
+      const durationMs = isShortMove(appliedCamera, camera) ? cameraDurationMs : 0;
+      moveCamera(convertToCameraStop(camera), durationMs);
     }
   });
 }

@@ -34,7 +34,7 @@ function moveCamera(map: BrowserMap, stop: CameraStop, duration: number): void {
 
 /** Draws with maplibre-gl. Its element's data attributes describe the canvas to browser tests. */
 export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
-  const { buildStyle, overlays, camera, cameraDurationMs } = props;
+  const { buildStyle, overlays, camera } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const mountedOverlaysRef = useRef<MapOverlay[]>([]);
   const [readyMap, setReadyMap] = useState<BrowserMap | null>(null);
@@ -114,9 +114,9 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
     }
   }, [readyMap, buildStyle, overlays]);
 
-  useCameraMoves(camera, readyMap !== null, (stop) => {
+  useCameraMoves(props, readyMap !== null, (stop, durationMs) => {
     if (readyMap) {
-      moveCamera(readyMap, stop, cameraDurationMs);
+      moveCamera(readyMap, stop, durationMs);
     }
   });
 

@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { RadarPlayback } from './useRadarPlayback';
+
+// Shorter loads happen at every pan, and naming them would make the label blink.
+const SLOW_LOAD_MS = 600;
+
+export function useAreTilesSlow({ store }: RadarPlayback): boolean {
+  const areTilesLoading = useStore(store, (state) => state.areTilesLoading);
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    if (!areTilesLoading) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsSlow(false);
+    };
+  }, [areTilesLoading]);
+  return isSlow;
+}
