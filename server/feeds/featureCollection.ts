@@ -20,3 +20,23 @@ export function parseCompleteCollection(body: Uint8Array): unknown[] {
   }
   return features;
 }
+
+export interface ParsedFeatures<Item> {
+  items: Item[];
+  unreadableCount: number;
+}
+
+/** Skips features that do not match `schema`. Throws if none does, since the format has changed. */
+export function parseFeatures<Item>(
+  features: unknown[],
+  schema: z.ZodType<Item>,
+): ParsedFeatures<Item> {
+  const items = features
+    .map((feature) => schema.safeParse(feature))
+    .filter((result) => result.success)
+    .map((result) => result.data);
+  if (items.length === 0 && features.length > 0) {
+    throw new FeedError(`None of ${features.length} features is readable`);
+  }
+  return { items, unreadableCount: features.length - items.length };
+}
