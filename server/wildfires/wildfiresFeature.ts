@@ -1,5 +1,71 @@
-import type { FeatureContext } from '../feature';
+import { createPointIndex } from '@nordet/core/geo/pointIndex';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
+import { DAY_MS, MINUTE_MS } from '@nordet/core/time/durations';
+import { formatTimestamp } from '@nordet/core/time/timestamp';
+import type { Wildfire } from '@nordet/core/wildfires/wildfire';
 
-export function registerWildfires({ logger }: FeatureContext): void {
-  logger.debug('The wildfires feature has no routes');
+import { runInTransaction } from '../database/transaction';
+import type { FeatureContext } from '../feature';
+import { sendEnvelope, serializeJson } from '../http/envelopeResponse';
+import { parsePointQuery } from '../http/pointQuery';
+import { computeWildfireUpdates } from './wildfireChanges';
+import { fetchWildfires } from './wildfireProvider';
+import {
+  deleteFireHistory,
+  insertFireChanges,
+  listActiveFires,
+  listTrackedFires,
+  upsertFires,
+} from './wildfireRepository';
+
+const NEARBY_RADIUS_KM = 100;
+const RETENTION_MS = 30 * DAY_MS;
+
+interface WildfireSnapshot {
+  nationalJson: Buffer;
+  serializeNearbyFires(point: Coordinates): Buffer;
+}
+
+function createWildfireSnapshot(fires: Wildfire[]): WildfireSnapshot {
+  const index = createPointIndex(fires);
+  return {
+    nationalJson: serializeJson(fires),
+    serializeNearbyFires: (point) => serializeJson(index.listWithinRadius(point, NEARBY_RADIUS_KM)),
+  };
+}
+
+async function pollWildfires(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+  const listing = await fetchWildfires(context);
+  const now = new Date(context.clock.getTimeMs());
+  await runInTransaction(context.database, async (client) => {
+    const trackedFires = await listTrackedFires(client);
+    const { fires, changes } = computeWildfireUpdates(listing, trackedFires, formatTimestamp(now));
+    await upsertFires(client, fires, now);
+    await insertFireChanges(client, changes);
+    await deleteFireHistory(client, new Date(now.getTime() - RETENTION_MS));
+  });
+  return { hasChanged: true };
+}
+
+export function registerWildfires(context: FeatureContext): void {
+  const { database, feeds, router } = context;
+  let snapshot = createWildfireSnapshot([]);
+
+  feeds.addFeed({
+    name: 'wildfires',
+    pollIntervalMs: 15 * MINUTE_MS,
+    pollProvider: () => pollWildfires(context),
+    async loadSnapshot() {
+      snapshot = createWildfireSnapshot(await listActiveFires(database));
+    },
+  });
+
+  router.get('/wildfires', ({ query }, response) => {
+    const isNational = query.lat === undefined && query.lon === undefined;
+    const firesJson = isNational
+      ? snapshot.nationalJson
+      : snapshot.serializeNearbyFires(parsePointQuery(query));
+    const { status, fetchedAt } = feeds.getFreshness('wildfires');
+    sendEnvelope(response, { status, fetchedAt, data: fetchedAt === null ? null : firesJson });
+  });
 }
