@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import type { z } from 'zod';
 
+import { ApiError } from '../../services/api/apiError';
 import { useIsOnline } from '../runtime/lifecycle';
 import type { Runtime } from '../runtime/runtime';
 import { useRuntime } from '../runtime/runtimeContext';
@@ -29,6 +30,8 @@ export interface FeedResource<Data> {
 export interface FeedResult<Data> extends FeedView<Data> {
   /** True if the data is stale only by age and a request is running, as on return to the app. */
   isRevalidating: boolean;
+  /** True if the last request was answered with HTTP 404. */
+  isNotFound: boolean;
   refetch(): void;
 }
 
@@ -75,6 +78,7 @@ function resolveFeedResult<Data>(
   return {
     ...view,
     isRevalidating: isStaleOnlyByAge && query.isFetching,
+    isNotFound: query.error instanceof ApiError && query.error.statusCode === 404,
     refetch: () => void query.refetch(),
   };
 }
