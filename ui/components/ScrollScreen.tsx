@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ interface ScrollScreenProps extends PropsWithChildren {
   hasTabBar?: boolean;
   /** Enables pull to refresh. */
   isRefreshable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling column of cards, clear of the status bar, home indicator, tab bar and keyboard. */
@@ -20,6 +21,7 @@ export function ScrollScreen({
   header,
   hasTabBar,
   isRefreshable,
+  scrollRef,
   children,
 }: ScrollScreenProps): ReactNode {
   const styles = useStyles();
@@ -32,6 +34,7 @@ export function ScrollScreen({
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
         refreshControl={

@@ -15,6 +15,7 @@ import { RuntimeProvider } from '../../state/runtime/RuntimeProvider';
 import { PreferencesProvider } from '../../state/settings/PreferencesProvider';
 import { useSetting } from '../../state/settings/useSetting';
 import { useAppearance, usePalette } from '../../theme/theme';
+import { ToastProvider } from '../components/Toast';
 
 const FONTS = {
   Figtree_400Regular,
@@ -46,7 +47,9 @@ function ConfiguredApp(): ReactNode {
   const [theme] = useSetting('theme');
   return (
     <PreferencesProvider language={language} theme={theme}>
-      <RootStack />
+      <ToastProvider>
+        <RootStack />
+      </ToastProvider>
     </PreferencesProvider>
   );
 }
