@@ -1,0 +1,105 @@
+import type { AqhiReading } from '../aqhi/aqhiReading';
+import { isReadingStale } from '../feeds/staleness';
+import { HOUR_MS } from '../time/durations';
+import type { Timestamp } from '../time/timestamp';
+import type { Weather, Wind } from '../weather/weather';
+
+const DAILY_PERIOD_MS = 12 * HOUR_MS;
+
+/** An observation, a forecast hour or a forecast day or night, in one shape for the rules. */
+export interface Sample {
+  kind: 'observation' | 'hour' | 'period';
+  startMs: number;
+  endMs: number;
+  /** When it was observed or issued. */
+  sourceTime: Timestamp;
+  tempC?: number | null;
+  humidex?: number | null;
+  windChill?: number | null;
+  wind?: Wind | null;
+  popPct?: number | null;
+  conditionCode?: string | null;
+  summaryEn?: string | null;
+  aqhi?: number | null;
+}
+
+function createSample(
+  kind: Sample['kind'],
+  start: Timestamp,
+  durationMs: number,
+  sourceTime = start,
+): Sample {
+  const startMs = Date.parse(start);
+  return { kind, startMs, endMs: startMs + durationMs, sourceTime };
+}
+
+/** Returns the observation, then the hours, then the periods: the most precise samples first. */
+export function listWeatherSamples({ observation, hourly, daily }: Weather): Sample[] {
+  return [
+    ...(observation
+      ? [{ ...observation, ...createSample('observation', observation.observedAt, 0) }]
+      : []),
+    ...hourly.map((hour) => ({
+      ...hour,
+      ...createSample('hour', hour.start, HOUR_MS, hour.issuedAt),
+    })),
+    ...daily.map((period) => ({
+      ...period,
+      ...createSample('period', period.start, DAILY_PERIOD_MS, period.issuedAt),
+    })),
+  ];
+}
+
+export function listAqhiSamples({
+  value,
+  observedAt,
+  forecast,
+  forecastIssuedAt,
+}: AqhiReading): Sample[] {
+  const samples: Sample[] = observedAt
+    ? [{ ...createSample('observation', observedAt, 0), aqhi: value }]
+    : [];
+  if (forecastIssuedAt === null) {
+    return samples;
+  }
+  return samples.concat(
+    forecast.map((period) => ({
+      kind: 'period',
+      startMs: Date.parse(period.start),
+      endMs: Date.parse(period.end),
+      sourceTime: forecastIssuedAt,
+      aqhi: Math.max(period.value, period.valueInSmoke ?? period.value),
+    })),
+  );
+}
+
+export function getMidpointMs({ startMs, endMs }: Sample): number {
+  return (startMs + endMs) / 2;
+}
+
+export function isSampleStale({ kind, sourceTime }: Sample, nowMs: number): boolean {
+  return isReadingStale(kind === 'observation' ? 'observation' : 'forecast', sourceTime, nowMs);
+}
+
+/** Returns the samples that describe the `hourCount` hours from `nowMs`. */
+export function selectUpcomingSamples(
+  samples: Sample[],
+  nowMs: number,
+  hourCount: number,
+): Sample[] {
+  const limitMs = nowMs + hourCount * HOUR_MS;
+  const overlapping = samples.filter((sample) =>
+    sample.kind === 'observation'
+      ? !isSampleStale(sample, nowMs)
+      : sample.endMs > nowMs && sample.startMs < limitMs,
+  );
+  if (!overlapping.some(({ kind }) => kind === 'hour')) {
+    return overlapping;
+  }
+  // The extreme of a period that is mostly outside the range may be too; the hours cover the rest.
+  return overlapping.filter(
+    (sample) =>
+      sample.kind !== 'period' ||
+      (getMidpointMs(sample) >= nowMs && getMidpointMs(sample) < limitMs),
+  );
+}
