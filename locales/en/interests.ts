@@ -1,1 +1,42 @@
-export const interests = {};
+export const interests = {
+  title: 'Interests',
+  notChosen: 'Choose what to watch for',
+  heading: 'What should we watch for?',
+  introduction:
+    'Pick one, and Places points out what matters to you in the next 24\u00a0hours. These tips aren’t official alerts, which always show.',
+  rulesTitle: 'When you’ll see a tip',
+  clear: 'Turn off tips',
+  profiles: {
+    parents: 'Parent',
+    drivers: 'Driver',
+    gardeners: 'Gardener',
+    cyclists: 'Cyclist',
+    seniors: 'Senior',
+    'outdoor-workers': 'Outdoor worker',
+  },
+  rules: {
+    frost: {
+      name: 'Frost',
+      threshold: 'A low of {{frostLowC}}° or less after a day above {{frostPreviousHighC}}°',
+    },
+    heat: { name: 'Heat', threshold: '{{heatC}}° or more, or a humidex of {{humidex}}' },
+    cold: { name: 'Cold', threshold: 'A temperature or wind chill of {{coldC}} or colder' },
+    'air-quality': { name: 'Air quality', threshold: 'An AQHI of {{aqhi}} or more' },
+    wind: {
+      name: 'Wind',
+      threshold: '{{windKmh}}\u00a0km/h or more, or gusts of {{gustKmh}}\u00a0km/h',
+    },
+    precipitation: {
+      name: 'Precipitation',
+      threshold: 'A {{popPct}}% chance or more within 12\u00a0hours',
+    },
+    'slippery-roads': {
+      name: 'Slippery roads',
+      threshold: 'Snow or freezing precipitation within 12\u00a0hours',
+    },
+    'school-drop-off': {
+      name: 'School drop-off',
+      threshold: 'Precipitation, cold or poor air at {{time}} on a weekday',
+    },
+  },
+};

@@ -1,3 +1,48 @@
 import type { interests as english } from '../en/interests';
 
-export const interests: typeof english = {};
+export const interests: typeof english = {
+  title: 'Intérêts',
+  notChosen: 'Choisissez quoi surveiller',
+  heading: 'Que faut-il surveiller?',
+  introduction:
+    'Choisissez un profil et l’onglet Lieux signalera ce qui compte pour vous d’ici 24\u00a0heures. Ces conseils ne sont pas des alertes officielles, qui s’affichent toujours.',
+  rulesTitle: 'Quand un conseil s’affiche',
+  clear: 'Désactiver les conseils',
+  profiles: {
+    parents: 'Parent',
+    drivers: 'Automobiliste',
+    gardeners: 'Jardinage',
+    cyclists: 'Cycliste',
+    seniors: 'Personne aînée',
+    'outdoor-workers': 'Travail à l’extérieur',
+  },
+  rules: {
+    frost: {
+      name: 'Gel',
+      threshold:
+        'Minimum de {{frostLowC}}° ou moins après une journée à plus de {{frostPreviousHighC}}°',
+    },
+    heat: { name: 'Chaleur', threshold: '{{heatC}}° ou plus, ou humidex de {{humidex}}' },
+    cold: {
+      name: 'Froid',
+      threshold: 'Température ou refroidissement éolien de {{coldC}} ou moins',
+    },
+    'air-quality': { name: 'Qualité de l’air', threshold: 'Cote air santé de {{aqhi}} ou plus' },
+    wind: {
+      name: 'Vent',
+      threshold: '{{windKmh}}\u00a0km/h ou plus, ou rafales de {{gustKmh}}\u00a0km/h',
+    },
+    precipitation: {
+      name: 'Précipitations',
+      threshold: 'Probabilité de {{popPct}}\u00a0% ou plus d’ici 12\u00a0heures',
+    },
+    'slippery-roads': {
+      name: 'Routes glissantes',
+      threshold: 'Neige ou précipitations verglaçantes d’ici 12\u00a0heures',
+    },
+    'school-drop-off': {
+      name: 'Départ pour l’école',
+      threshold: 'Précipitations, froid ou air pollué à {{time}} en semaine',
+    },
+  },
+};

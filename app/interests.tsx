@@ -1,0 +1,1 @@
+export { InterestsScreen as default } from '../ui/interests/InterestsScreen';

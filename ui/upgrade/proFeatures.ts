@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import type { IconName } from '../components/Icon';
+
+/** The values of `feature` in `/upgrade?feature=…`. */
+export const proFeatureSchema = z.enum([
+  'places',
+  'interests',
+  'brief',
+  'rewind',
+  'history',
+  'compass',
+  'watch',
+]);
+export type ProFeature = z.infer<typeof proFeatureSchema>;
+
+export const PRO_FEATURE_ICONS: Record<ProFeature, IconName> = {
+  places: 'location',
+  interests: 'heart',
+  brief: 'sunny',
+  rewind: 'play-back',
+  history: 'calendar',
+  compass: 'compass',
+  watch: 'watch',
+};
+
+/** Returns every feature, with `firstFeature` moved to the start. */
+export function listProFeatures(firstFeature: ProFeature | undefined): ProFeature[] {
+  const otherFeatures = proFeatureSchema.options.filter((feature) => feature !== firstFeature);
+  return firstFeature ? [firstFeature, ...otherFeatures] : otherFeatures;
+}
