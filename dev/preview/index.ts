@@ -1,20 +1,32 @@
 import '@expo/metro-runtime';
+import './device/safeArea.css';
 
 import { openDeviceDatabase } from '../../services/storage/deviceDatabase';
-import { deviceSystemService } from '../../services/system/deviceSystemService';
 import { registerApp } from '../../ui/registerApp';
+import { API_URL_STORAGE_KEY } from '../controls/deviceControls';
 import { createFakeBillingGateway } from '../fakes/fakeBillingGateway';
+import { connectDeviceControls } from './device/deviceStore';
+import { fakeLocationService } from './device/fakeLocationService';
+import { installFakeNetwork } from './device/fakeNetwork';
+import { fakeSystemService } from './device/fakeSystemService';
+import { SystemDialogHost } from './device/SystemDialogHost';
 import { BrowserMapRenderer } from './map/BrowserMapRenderer';
 
-registerApp({
-  apiUrl: 'http://127.0.0.1:4000',
-  billing: createFakeBillingGateway(),
-  location: {
-    getPermission: async () => 'granted',
-    requestPermission: async () => 'granted',
-    getPosition: async () => ({ lat: 45.4215, lon: -75.6972 }),
+const apiUrl = sessionStorage.getItem(API_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL is not set. Start the preview with "npm run dev"');
+}
+
+connectDeviceControls();
+installFakeNetwork();
+registerApp(
+  {
+    apiUrl,
+    billing: createFakeBillingGateway(),
+    location: fakeLocationService,
+    system: fakeSystemService,
+    MapRenderer: BrowserMapRenderer,
+    openDatabase: openDeviceDatabase,
   },
-  system: deviceSystemService,
-  MapRenderer: BrowserMapRenderer,
-  openDatabase: openDeviceDatabase,
-});
+  SystemDialogHost,
+);

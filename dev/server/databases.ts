@@ -5,6 +5,8 @@ import { createConnectionError } from '../../server/database/connection';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://nordet:nordet@127.0.0.1:5432/nordet_dev';
 
+export const DEV_DATABASE_NAME = new pg.Client(DEV_DATABASE_URL).database ?? 'nordet_dev';
+
 const DUPLICATE_DATABASE_CODE = '42P04';
 
 /** Returns the URL of `databaseName` on the dev PostgreSQL server. */

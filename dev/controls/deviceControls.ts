@@ -1,0 +1,45 @@
+import { coordinatesSchema } from '@nordet/core/geo/coordinates';
+import { z } from 'zod';
+
+/** Keys in the preview's sessionStorage, which tests fill before the app starts. */
+export const DEVICE_STORAGE_KEY = 'preview.device';
+export const API_URL_STORAGE_KEY = 'preview.apiUrl';
+
+const systemCallSchema = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('openSettings') }),
+  z.object({ name: z.literal('openUrl'), url: z.string() }),
+  z.object({ name: z.literal('shareText'), title: z.string(), message: z.string() }),
+]);
+export type SystemCall = z.infer<typeof systemCallSchema>;
+
+export const deviceStateSchema = z.object({
+  locationPermission: z.enum(['undetermined', 'granted', 'denied']),
+  /** Null if the phone has no fix. */
+  position: coordinatesSchema.nullable(),
+  fontScale: z.number().positive(),
+  isOnline: z.boolean(),
+  systemCalls: z.array(systemCallSchema),
+});
+export type DeviceState = z.infer<typeof deviceStateSchema>;
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  locationPermission: 'granted',
+  position: { lat: 45.4215, lon: -75.6972 },
+  fontScale: 1,
+  isOnline: true,
+  systemCalls: [],
+};
+
+/** Posted to the preview's window by the dev page or a test. */
+export const deviceCommandSchema = z.object({
+  type: z.literal('set-device'),
+  changes: deviceStateSchema.partial(),
+});
+export type DeviceCommand = z.infer<typeof deviceCommandSchema>;
+
+/** Posted by the preview to its parent window, at start-up and after each change. */
+export const deviceReportSchema = z.object({
+  type: z.literal('device-changed'),
+  state: deviceStateSchema,
+});
+export type DeviceReport = z.infer<typeof deviceReportSchema>;

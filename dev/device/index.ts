@@ -1,0 +1,19 @@
+import '@expo/metro-runtime';
+
+import Constants from 'expo-constants';
+
+import { createDeviceServices } from '../../services/deviceServices';
+import { registerApp } from '../../ui/registerApp';
+import { createFakeBillingGateway } from '../fakes/fakeBillingGateway';
+
+const metroAddress = Constants.expoConfig?.hostUri;
+const apiPort = process.env.EXPO_PUBLIC_API_PORT;
+if (!metroAddress || !apiPort) {
+  throw new Error('hostUri or EXPO_PUBLIC_API_PORT is not set. Start Metro with "npm run dev"');
+}
+const { hostname } = new URL(`http://${metroAddress}`);
+
+registerApp({
+  ...createDeviceServices(`http://${hostname}:${apiPort}`),
+  billing: createFakeBillingGateway(),
+});

@@ -1,0 +1,52 @@
+import cors from 'cors';
+import express, { type Express } from 'express';
+import onHeaders from 'on-headers';
+
+import type { FeatureContext } from '../../server/feature';
+import { createServer, type ServerOptions } from '../../server/server';
+import { createWorkerPool } from '../../server/workers/workerPool';
+
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+export type DevServerOptions = Omit<ServerOptions, 'workers'>;
+
+export interface DevServer {
+  app: Express;
+  getContext(): FeatureContext;
+  startBackgroundWork(): void;
+  /** Replaces the server behind `app`, which discards its in-memory snapshots and caches. */
+  restartServer(): Promise<void>;
+  stopServer(): Promise<void>;
+}
+
+/** Wraps the production server, so that the browser preview can call it from another origin. */
+export async function createDevServer(options: DevServerOptions): Promise<DevServer> {
+  const workers = createWorkerPool();
+  let server = await createServer({ ...options, workers });
+
+  const app = express();
+  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: ['Date', 'Retry-After'] }));
+  app.use((request, response) => {
+    onHeaders(response, () => {
+      response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
+      // A tile URL is not immutable here: its content depends on the scenario and its start time.
+      response.setHeader('Cache-Control', 'no-store');
+    });
+    server.app(request, response);
+  });
+
+  return {
+    app,
+    getContext: () => server.context,
+    startBackgroundWork: () => server.startBackgroundWork(),
+    async restartServer() {
+      const previousServer = server;
+      server = await createServer({ ...options, workers });
+      await previousServer.stopServer();
+    },
+    async stopServer() {
+      await server.stopServer();
+      await workers.destroyWorkers();
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { parseArgs } from 'node:util';
+
+import { pino } from 'pino';
+
+import { systemClock } from '../server/clock';
+import { parseConfig } from '../server/config';
+import { startListener } from '../server/http/httpListener';
+import { exitOnStartupError } from '../server/startupError';
+import { runMetro } from './metro';
+import { parseDevPorts, type DevPorts } from './ports';
+import { createControlApp } from './server/controlApp';
+import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
+import { createDevServer, type DevServer } from './server/devServer';
+import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
+import { createSampleRoutes } from './server/sampleRoutes';
+import { createSampleServer, type SampleServer } from './server/sampleServer';
+
+const logger = pino({ level: 'warn', base: null });
+
+const { values: flags } = parseArgs({
+  options: {
+    live: { type: 'boolean', default: false },
+    device: { type: 'boolean', default: true },
+  },
+  allowNegative: true,
+});
+
+async function startLiveServer(): Promise<DevServer> {
+  // A separate database keeps sample weather apart from real data.
+  const databaseUrl = await createDatabase(`${DEV_DATABASE_NAME}_live`);
+  const config = parseConfig({ ...process.env, DATABASE_URL: databaseUrl });
+  const server = await createDevServer({ config, clock: systemClock, logger });
+  server.startBackgroundWork();
+  return server;
+}
+
+async function startSampleServer(ports: DevPorts): Promise<SampleServer> {
+  const server = await createSampleServer({
+    environment: { ...process.env, DATABASE_URL: await createDatabase(DEV_DATABASE_NAME) },
+    providerPort: ports.provider,
+    clock: systemClock,
+    logger,
+    hasBackgroundWork: true,
+  });
+  server.controls
+    .startScenario('summer')
+    .then(() => console.log('Sample weather is ready.'), exitOnStartupError);
+  return server;
+}
+
+function printAddresses(ports: DevPorts): void {
+  console.log(`Nordet is running on ${flags.live ? 'live' : 'sample'} weather. Ctrl-C stops it.`);
+  console.log(`  Dev page        http://localhost:${ports.page}`);
+  console.log(`  Preview alone   http://localhost:${ports.preview}`);
+  console.log(`  API             ${getLoopbackUrl(ports.api)} (also on the local network)`);
+  if (flags.device) {
+    console.log(`  Metro (phone)   ${getLoopbackUrl(ports.device)} (also on the local network)`);
+  }
+}
+
+async function runDevStack(): Promise<void> {
+  const ports = parseDevPorts(process.env.DEV_PORT);
+  const sampleServer = flags.live ? null : await startSampleServer(ports);
+  const server = sampleServer ?? (await startLiveServer());
+  const routers = sampleServer ? [createSampleRoutes(sampleServer.controls)] : [];
+  await startListener(server.app, ports.api);
+  await startLoopbackListener(createControlApp(routers, logger), ports.page);
+  printAddresses(ports);
+
+  // Metro exits on its own only if it fails.
+  process.exitCode = 1;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      process.exitCode = 0;
+    });
+  }
+  await runMetro(ports, flags.device);
+  // Everything else runs in this process, and PostgreSQL rolls back an interrupted poll.
+  process.exit();
+}
+
+await runDevStack().catch(exitOnStartupError);
