@@ -1,6 +1,6 @@
-import type { Locale } from '../locale/locale';
+import { getLocalized, type Locale } from '../locale/locale';
 import { capitalizeFirst } from '../locale/textFormat';
-import type { SeverityColour, Warning } from './warning';
+import type { SeverityColour, Warning, WarningArea } from './warning';
 
 export type WarningTone = SeverityColour | 'statement';
 
@@ -14,4 +14,14 @@ export function getWarningTitle(
 
 export function getWarningTone({ severityColour }: Pick<Warning, 'severityColour'>): WarningTone {
   return severityColour ?? 'statement';
+}
+
+/** Returns the active areas, or all areas once the whole alert has ended. */
+export function getAffectedAreas({ areas, status }: Warning): WarningArea[] {
+  return areas.filter((area) => area.status === status);
+}
+
+/** Returns the distinct names of `areas`. A polygon drawn by a forecaster has none. */
+export function getAreaNames(areas: WarningArea[], locale: Locale): string[] {
+  return [...new Set(areas.flatMap((area) => getLocalized(area, 'name', locale) ?? []))];
 }

@@ -16,7 +16,7 @@ export interface WarningStatus {
   checkedAt: Timestamp | null;
 }
 
-type WarningFeed<Data> = FeedView<Data> & { isRevalidating?: boolean };
+export type WarningFeed<Data> = FeedView<Data> & { isRevalidating?: boolean };
 
 export function getWarningAvailability(
   { status, fetchedAt, data, isRevalidating }: WarningFeed<unknown>,

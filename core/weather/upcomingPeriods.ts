@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../time/durations';
-import { addDays, resolveLocalTime } from '../time/timeZone';
+import { addDays, getLocalTime, resolveLocalTime } from '../time/timeZone';
 import { hasConditionTrait } from './conditionCode';
 import type { DailyPeriod, HourlyPeriod } from './weather';
 
@@ -74,4 +74,17 @@ export function getTemperatureRange(periods: { tempC: number | null }[]): Temper
 /** Returns the position of `tempC` in the range, from 0 at `minC` to 1 at `maxC`. */
 export function getRangeFraction(tempC: number, { minC, maxC }: TemperatureRange): number {
   return (tempC - minC) / (maxC - minC);
+}
+
+/** Names an unfinished period relative to `nowMs`. Returns null from tomorrow on. */
+export function getRelativePeriod(
+  { date, isNight }: Pick<DailyPeriod, 'date' | 'isNight'>,
+  timeZone: string,
+  nowMs: number,
+): 'overnight' | 'today' | 'tonight' | null {
+  const today = getLocalTime(nowMs, timeZone).date;
+  if (date === today) {
+    return isNight ? 'tonight' : 'today';
+  }
+  return date < today ? 'overnight' : null;
 }

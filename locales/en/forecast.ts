@@ -21,7 +21,6 @@ export const forecast = {
   },
   pager: {
     label: 'Change place. {{place}}, {{position}} of {{total}}',
-    title: 'Choose a place',
   },
   issued: 'Issued {{time}}',
   latestIssued: 'This is the latest forecast issued',
@@ -80,7 +79,6 @@ export const forecast = {
     forecastTitle: 'Forecast maximum',
     inSmokeValue: '{{value}} in smoke',
     officialMessages: 'Official health messages',
-    officialUrl: 'https://weather.gc.ca/airquality/healthmessage_e.html',
   },
   hourly: { title: 'Next 24 hours' },
   daily: {
@@ -97,8 +95,7 @@ export const forecast = {
     today: 'today',
     tonight: 'tonight',
     overnight: 'overnight',
-    weekday: '{{weekday}}',
     weekdayNight: '{{weekday}} night',
   },
-  sun: { title: 'Sun', sunrise: 'Sunrise', sunset: 'Sunset', uvIndex: 'Max UV' },
+  sun: { title: 'Sun · {{day}}', sunrise: 'Sunrise', sunset: 'Sunset', uvIndex: 'Max UV' },
 };

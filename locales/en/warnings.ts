@@ -37,6 +37,7 @@ export const warnings = {
     source: 'From Environment Canada',
     bulletinFor: 'Bulletin for {{areas}}. It differs in other areas.',
     share: 'Share this alert',
+    shareCaption: '{{level}} · Issued {{date}}, {{time}}',
     attribution: 'Data Source: Environment and Climate Change Canada',
     ended: 'This alert has ended',
     endedHere: 'This alert has ended for {{place}}',

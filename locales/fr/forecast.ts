@@ -27,7 +27,6 @@ export const forecast: typeof english = {
   },
   pager: {
     label: 'Changer de lieu. {{place}}, {{position}} sur {{total}}',
-    title: 'Choisir un lieu',
   },
   issued: 'Émises {{time}}',
   latestIssued: 'Ce sont les prévisions les plus récentes',
@@ -86,7 +85,6 @@ export const forecast: typeof english = {
     forecastTitle: 'Maximum prévu',
     inSmokeValue: '{{value}} dans la fumée',
     officialMessages: 'Messages de santé officiels',
-    officialUrl: 'https://meteo.gc.ca/airquality/healthmessage_f.html',
   },
   hourly: { title: '24 prochaines heures' },
   daily: {
@@ -103,8 +101,7 @@ export const forecast: typeof english = {
     today: 'aujourd’hui',
     tonight: 'ce soir',
     overnight: 'cette nuit',
-    weekday: '{{weekday}}',
     weekdayNight: '{{weekday}} soir',
   },
-  sun: { title: 'Soleil', sunrise: 'Lever', sunset: 'Coucher', uvIndex: 'UV max.' },
+  sun: { title: 'Soleil · {{day}}', sunrise: 'Lever', sunset: 'Coucher', uvIndex: 'UV max.' },
 };

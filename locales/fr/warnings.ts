@@ -39,6 +39,7 @@ export const warnings: typeof english = {
     source: 'Texte d’Environnement Canada',
     bulletinFor: 'Bulletin pour {{areas}}. Il diffère dans d’autres secteurs.',
     share: 'Partager cette alerte',
+    shareCaption: '{{level}} · Émis le {{date}} à {{time}}',
     attribution: 'Source des données\u00a0: Environnement et Changement climatique Canada',
     ended: 'Cette alerte est terminée',
     endedHere: 'Cette alerte est terminée pour {{place}}',

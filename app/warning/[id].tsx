@@ -1,0 +1,1 @@
+export { WarningDetailScreen as default } from '../../ui/warnings/WarningDetailScreen';

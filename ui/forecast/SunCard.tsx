@@ -1,0 +1,51 @@
+import { formatNumber } from '@nordet/core/locale/numberFormat';
+import { formatClockTime, formatRelativeDay } from '@nordet/core/locale/timeFormat';
+import { getLocalTime } from '@nordet/core/time/timeZone';
+import type { Weather } from '@nordet/core/weather/weather';
+import type { ReactNode } from 'react';
+
+import { useTranslator } from '../../state/settings/preferences';
+import { useTimeFormat } from '../../state/time/useNow';
+import { OfficialBadge } from '../components/Badges';
+import { Card, CardHeading } from '../components/Card';
+import { MeasurementRow, type Measurement } from './MeasurementRow';
+
+interface SunCardProps {
+  weather: Weather;
+  timeZone: string;
+}
+
+/** Renders nothing during polar day and night, when the issuer gives no sunrise or sunset. */
+export function SunCard({
+  weather: { sunriseAt, sunsetAt, daily },
+  timeZone,
+}: SunCardProps): ReactNode {
+  const t = useTranslator();
+  const timeFormat = useTimeFormat(timeZone);
+  const { locale } = timeFormat;
+  if (sunriseAt === null || sunsetAt === null) {
+    return null;
+  }
+
+  const sunrise = getLocalTime(Date.parse(sunriseAt), timeZone);
+  const sunset = getLocalTime(Date.parse(sunsetAt), timeZone);
+  const uvIndex =
+    daily.find(({ date, isNight }) => date === sunrise.date && !isNight)?.uvIndex ?? null;
+  const measurements: Measurement[] = [
+    { label: t('forecast.sun.sunrise'), value: formatClockTime(sunrise.time, locale) },
+    { label: t('forecast.sun.sunset'), value: formatClockTime(sunset.time, locale) },
+  ];
+  if (uvIndex !== null) {
+    measurements.push({ label: t('forecast.sun.uvIndex'), value: formatNumber(uvIndex, locale) });
+  }
+  return (
+    <Card>
+      <CardHeading
+        title={t('forecast.sun.title', { day: formatRelativeDay(sunrise.date, timeFormat) })}
+      >
+        <OfficialBadge />
+      </CardHeading>
+      <MeasurementRow measurements={measurements} />
+    </Card>
+  );
+}

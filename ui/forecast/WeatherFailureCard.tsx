@@ -1,0 +1,57 @@
+import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
+import type { Weather } from '@nordet/core/weather/weather';
+import type { ReactNode } from 'react';
+
+import type { FeedResult } from '../../state/feeds/useFeed';
+import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
+import { useIsOnline } from '../../state/runtime/lifecycle';
+import { useTranslator } from '../../state/settings/preferences';
+import { useTimeFormat } from '../../state/time/useNow';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Notice } from '../components/Notice';
+
+interface WeatherFailureCardProps {
+  feed: FeedResult<Weather>;
+  timeZone: string;
+}
+
+/** Says why the weather is missing, or how old the cached weather is. */
+export function WeatherFailureCard({ feed, timeZone }: WeatherFailureCardProps): ReactNode {
+  const t = useTranslator();
+  const isOnline = useIsOnline();
+  const timeFormat = useTimeFormat(timeZone);
+  const { isRefreshing, refreshFeeds } = useFeedRefresh();
+
+  if (feed.status === 'not-covered') {
+    return (
+      <Card>
+        <Notice icon="map-outline" title={t('forecast.notCovered')} />
+      </Card>
+    );
+  }
+  if (feed.data !== null && feed.fetchedAt !== null) {
+    return (
+      <Card>
+        <Notice
+          icon="cloud-offline-outline"
+          tone="stale"
+          title={t(isOnline ? 'forecast.updateFailed' : 'common.offline')}
+          message={t('forecast.updated', {
+            time: formatTimePhrase(Date.parse(feed.fetchedAt), timeFormat),
+          })}
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Notice
+        icon="cloud-offline-outline"
+        title={t(isOnline ? 'forecast.failed' : 'common.offline')}
+        message={t(isOnline ? 'forecast.failedMessage' : 'forecast.offlineMessage')}
+      />
+      <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
+import { usePlaceSelection } from '../../state/places/usePlaceSelection';
+import { useServices } from '../../state/runtime/runtimeContext';
+import { useTranslator } from '../../state/settings/preferences';
+import { useWarningDetail } from '../../state/warnings/useWarningDetail';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Disclaimer } from '../components/Disclaimer';
+import { Notice } from '../components/Notice';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { ScrollScreen } from '../components/ScrollScreen';
+import { Skeleton } from '../components/Skeleton';
+import { UnavailableBanner } from './UnavailableBanner';
+import { WarningBulletin } from './WarningBulletin';
+
+const SKELETON_HEIGHTS = [130, 190, 110];
+
+function DetailSkeleton(): ReactNode {
+  const t = useTranslator();
+  return SKELETON_HEIGHTS.map((height) => (
+    <Card key={height} accessible aria-busy aria-label={t('common.loading')}>
+      <Skeleton height={16} width="45%" />
+      <Skeleton height={height} />
+    </Card>
+  ));
+}
+
+function NotFoundCard(): ReactNode {
+  const t = useTranslator();
+  const { system } = useServices();
+  return (
+    <Card>
+      <Notice
+        icon="help-circle-outline"
+        titleVariant="headline"
+        title={t('warnings.detail.notFound')}
+        message={t('warnings.detail.notFoundMessage')}
+      />
+      <Button
+        icon="open-outline"
+        label={t('warnings.openOfficialSite')}
+        onPress={() => void system.openUrl(t('warnings.officialUrl'))}
+      />
+    </Card>
+  );
+}
+
+function FailureCard(): ReactNode {
+  const t = useTranslator();
+  const { isRefreshing, refreshFeeds } = useFeedRefresh();
+  return (
+    <Card>
+      <Notice
+        icon="cloud-offline-outline"
+        titleVariant="headline"
+        title={t('warnings.detail.failed')}
+        message={t('warnings.detail.failedMessage')}
+      />
+      <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
+    </Card>
+  );
+}
+
+export function WarningDetailScreen(): ReactNode {
+  const t = useTranslator();
+  const { id, placeId } = useLocalSearchParams<{ id: string; placeId?: string }>();
+  const { places, selectedPlace } = usePlaceSelection();
+  const place = places.find((candidate) => candidate.id === placeId) ?? selectedPlace;
+  const { warning, status, checkedAt, isNotFound } = useWarningDetail(id, place?.point ?? null);
+  const title = warning ? t(`warnings.levels.${warning.type}`) : t('warnings.detail.title');
+  const isUnknownId = warning === null && isNotFound;
+
+  function renderContent(): ReactNode {
+    if (warning !== null) {
+      return <WarningBulletin warning={warning} places={place ? [place, ...places] : places} />;
+    }
+    if (status === 'loading') {
+      return <DetailSkeleton />;
+    }
+    return isUnknownId ? <NotFoundCard /> : <FailureCard />;
+  }
+
+  return (
+    <ScrollScreen isRefreshable header={<ScreenHeader title={title} />}>
+      {status === 'unavailable' && !isUnknownId && <UnavailableBanner checkedAt={checkedAt} />}
+      {renderContent()}
+      <Disclaimer />
+    </ScrollScreen>
+  );
+}
