@@ -20,7 +20,7 @@ function buildShoredArea(
       layout: { 'line-join': 'round' },
       paint: {
         'line-color': palette.shoreline,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 4, 0, 7, 1, 10, 1.6],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 4, 0.8, 7, 1.8, 10, 2.4],
       },
     },
     fill: {
@@ -56,12 +56,12 @@ function buildRoadLayer(
 function buildRoadLayers(palette: MapPalette): LayerSpecification[] {
   const { highway, highwayCasing, primaryRoad, minorRoad } = palette;
   return [
-    buildRoadLayer('minor', 'minor', minorRoad, [7, 0.3, 10, 0.9]),
-    buildRoadLayer('secondary', 'secondary', minorRoad, [6, 0.4, 10, 1.5]),
-    buildRoadLayer('primary-casing', 'primary', minorRoad, [4, 0.4, 6, 1, 7, 1.8, 10, 3.4]),
-    buildRoadLayer('highway-casing', 'highway', highwayCasing, [4, 0.5, 7, 2.5, 10, 4.8]),
+    buildRoadLayer('minor', 'minor', minorRoad, [7, 0.2, 8, 0.5, 10, 0.9]),
+    buildRoadLayer('secondary', 'secondary', minorRoad, [6, 0.5, 10, 1.6]),
+    buildRoadLayer('primary-casing', 'primary', highwayCasing, [4, 0.4, 6, 1.1, 7, 2.4, 10, 3.8]),
+    buildRoadLayer('highway-casing', 'highway', highwayCasing, [4, 0.7, 5, 1.7, 7, 3, 10, 5]),
     buildRoadLayer('primary', 'primary', primaryRoad, [6, 0, 7, 0.9, 10, 2.2]),
-    buildRoadLayer('highway', 'highway', highway, [4, 0.2, 7, 1.4, 10, 3.2]),
+    buildRoadLayer('highway', 'highway', highway, [4, 0.2, 5, 0.7, 7, 1.6, 10, 3.2]),
   ];
 }
 
@@ -88,7 +88,7 @@ export function buildGroundLayers(palette: MapPalette): LayerSpecification[] {
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: {
         'line-color': palette.water,
-        'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.6, 6, 1.3],
+        'line-width': ['interpolate', ['linear'], ['zoom'], 3, 0.6, 6, 1.3, 10, 3],
       },
     },
     inlandWater.shore,

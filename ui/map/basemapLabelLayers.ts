@@ -21,7 +21,7 @@ function buildTextPaint(
   return {
     'text-color': color,
     'text-halo-color': haloColor,
-    'text-halo-width': 1.3,
+    'text-halo-width': 1.5,
     'text-halo-blur': 0.3,
   };
 }
