@@ -1,3 +1,4 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 
 import boundary from '../data/canada-boundary.json';
@@ -75,18 +76,25 @@ function getDistanceToSegmentKm(point: Coordinates, { start, end }: Segment): nu
   return Math.hypot(startX + fraction * deltaX, startY + fraction * deltaY);
 }
 
-/** Returns true if `point` is on Canada's land or territorial water. Pass an unrounded point. */
-export function isInCanada(point: Coordinates): boolean {
-  // Ray casting over the index visits a few segments; turf's would visit all 11,000.
+/** Ray casting over the index, which visits a few of the boundary's 11,000 segments. */
+function isInsideIndexedBoundary(point: Coordinates): boolean {
   const crossings = findSegments(point.lon, point.lat, 180, point.lat).filter((segment) =>
     isCrossedByEastwardRay(segment, point),
   );
   return crossings.length % 2 === 1;
 }
 
+/**
+ * Returns true if the unrounded `point` is on Canada's land or territorial water. It scans the
+ * whole boundary, because a phone checks too few points to repay building the index.
+ */
+export function isInCanada({ lat, lon }: Coordinates): boolean {
+  return booleanPointInPolygon([lon, lat], { ...boundary, type: 'MultiPolygon' });
+}
+
 /** Returns true if `point` is in Canada or within 1 km of it, as any rounded Canadian point is. */
 export function isNearCanada(point: Coordinates): boolean {
-  if (isInCanada(point)) {
+  if (isInsideIndexedBoundary(point)) {
     return true;
   }
   const { lat, lon } = point;
