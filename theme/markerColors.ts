@@ -3,6 +3,7 @@ export const MARKER_COLORS = {
   halo: '#FFFFFF',
   outline: '#0D2446',
   position: '#0F6A96',
+  noCoverage: '#808896',
   storm: '#4B2FA3',
   lightning: '#FFF3A8',
   fire: {

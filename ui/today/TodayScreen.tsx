@@ -1,16 +1,84 @@
-import type { ReactNode } from 'react';
+import { resolveNowcastView } from '@nordet/core/nowcast/nowcastView';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+import type { MapPadding } from '../../services/map/mapRenderer';
+import { NOWCAST } from '../../state/feeds/resources';
+import { useFeed } from '../../state/feeds/useFeed';
+import { usePlaceSelection } from '../../state/places/usePlaceSelection';
+import { useHazardLayers } from '../../state/radar/useHazardLayers';
+import { useLiveRadar } from '../../state/radar/useLiveRadar';
 import { useTranslator } from '../../state/settings/preferences';
-import { AppText } from '../components/AppText';
-import { ScrollScreen } from '../components/ScrollScreen';
+import { useNowMs } from '../../state/time/useNow';
+import { createStylesHook } from '../../theme/theme';
+import { IconButton } from '../components/IconButton';
+import { WarningBanner } from '../warnings/WarningBanner';
+import { LayerFailureChip } from './LayerFailureChip';
+import { LayersSheet } from './LayersSheet';
+import { TodayCard } from './TodayCard';
+import { TodayLayout } from './TodayLayout';
+import { TodayMap } from './TodayMap';
+import { useTodayCamera } from './useTodayCamera';
 
 export function TodayScreen(): ReactNode {
   const t = useTranslator();
+  const styles = useStyles();
+  const { selectedPlace: place } = usePlaceSelection();
+  const point = place?.point ?? null;
+  const nowcastView = resolveNowcastView(useFeed(NOWCAST, point), useNowMs());
+  const radar = useLiveRadar(nowcastView.status === 'ready');
+  const layers = useHazardLayers(point);
+  const [mapPadding, setMapPadding] = useState<MapPadding>();
+  const todayCamera = useTodayCamera(place, mapPadding);
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+
+  function openLayersSheet(): void {
+    setIsLayersSheetOpen(true);
+  }
+
   return (
-    <ScrollScreen hasTabBar>
-      <AppText variant="title" role="heading">
-        {t('common.tabs.today')}
-      </AppText>
-    </ScrollScreen>
+    <View style={styles.screen}>
+      {mapPadding && (
+        <TodayMap place={place} radar={radar} layers={layers} todayCamera={todayCamera} />
+      )}
+      <TodayLayout
+        banner={<WarningBanner place={place} />}
+        layersButton={
+          <IconButton
+            icon="layers-outline"
+            label={t('today.layers.title')}
+            onPress={openLayersSheet}
+          />
+        }
+        recenterButton={
+          <IconButton
+            icon="locate-outline"
+            label={t('today.recenter')}
+            onPress={todayCamera.recenterMap}
+          />
+        }
+        layerFailure={
+          radar.status !== 'offline' && (
+            <LayerFailureChip layers={layers} onPress={openLayersSheet} />
+          )
+        }
+        card={
+          <TodayCard
+            place={place}
+            radar={radar}
+            nowcastView={nowcastView}
+            lightningCells={layers.lightning.items}
+          />
+        }
+        onPaddingChange={setMapPadding}
+      />
+      {isLayersSheetOpen && (
+        <LayersSheet layers={layers} place={place} onClose={() => setIsLayersSheetOpen(false)} />
+      )}
+    </View>
   );
 }
+
+const useStyles = createStylesHook((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+}));

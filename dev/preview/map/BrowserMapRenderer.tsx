@@ -1,3 +1,124 @@
-export function BrowserMapRenderer(): null {
-  return null;
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { Map as BrowserMap, type MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+
+import {
+  NO_PADDING,
+  convertToCameraStop,
+  useCameraMoves,
+  type CameraStop,
+} from '../../../services/map/cameraMoves';
+import { buildPressBox, getPressableLayerIds } from '../../../services/map/mapPresses';
+import {
+  MAX_MAP_ZOOM,
+  MIN_MAP_ZOOM,
+  type MapOverlay,
+  type MapRendererProps,
+} from '../../../services/map/mapRenderer';
+import { addMapIcons, registerAssetProtocols } from './browserMapAssets';
+import { syncOverlays } from './browserOverlays';
+import { convertStyle } from './styleConversion';
+
+const ASSET_URLS = registerAssetProtocols();
+
+function moveCamera(map: BrowserMap, stop: CameraStop, duration: number): void {
+  if ('bounds' in stop) {
+    // fitBounds adds its padding to the padding that the last move left on the map.
+    map.setPadding(NO_PADDING);
+    map.fitBounds(stop.bounds, { padding: stop.padding, duration, linear: true });
+  } else {
+    map.easeTo({ ...stop, duration });
+  }
+}
+
+/** Draws with maplibre-gl. Its element's data attributes describe the canvas to browser tests. */
+export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
+  const { buildStyle, overlays, camera } = props;
+  const containerRef = useRef<HTMLDivElement>(null);
+  const mountedOverlaysRef = useRef<MapOverlay[]>([]);
+  const [readyMap, setReadyMap] = useState<BrowserMap | null>(null);
+
+  const handleClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
+    const layers = getPressableLayerIds(mountedOverlaysRef.current);
+    props.onPress?.({
+      coordinates: { lat: lngLat.lat, lon: lngLat.wrap().lng },
+      features: target.queryRenderedFeatures(buildPressBox(point.x, point.y), { layers }),
+    });
+  });
+
+  const handleMoveEnd = useEffectEvent((map: BrowserMap, isUserInteraction: boolean) => {
+    const { lat, lng: lon } = map.getCenter().wrap();
+    map.getContainer().dataset.center = `${lat.toFixed(2)},${lon.toFixed(2)}`;
+    props.onCameraChange?.({ center: { lat, lon }, zoom: map.getZoom(), isUserInteraction });
+  });
+
+  const handleRender = useEffectEvent((map: BrowserMap) => {
+    const isLoading = readyMap === null || !map.areTilesLoaded();
+    map.getContainer().dataset.loading = String(isLoading);
+    props.onRender?.(isLoading);
+  });
+
+  const handleError = useEffectEvent((event: { error: unknown; sourceId?: string }) => {
+    if (event.sourceId === undefined) {
+      console.warn(event.error);
+    } else {
+      props.onTileError?.(event.sourceId);
+    }
+  });
+
+  const handleLoadError = useEffectEvent(() => props.onLoadError());
+
+  const createMap = useEffectEvent((container: HTMLElement) => {
+    const map = new BrowserMap({
+      container,
+      style: convertStyle(buildStyle(ASSET_URLS)),
+      minZoom: MIN_MAP_ZOOM,
+      maxZoom: MAX_MAP_ZOOM,
+      interactive: props.isInteractive,
+      attributionControl: false,
+      dragRotate: false,
+      touchPitch: false,
+    });
+    map.touchZoomRotate.disableRotation();
+    map.on('click', (event) => handleClick(event));
+    map.on('moveend', (event) => handleMoveEnd(map, event.originalEvent !== undefined));
+    map.on('render', () => handleRender(map));
+    map.on('error', (event) => handleError(event));
+    map.once('style.load', () => {
+      addMapIcons(map).then(
+        () => setReadyMap(map),
+        () => handleLoadError(),
+      );
+    });
+    moveCamera(map, convertToCameraStop(camera), 0);
+    return map;
+  });
+
+  useEffect(() => {
+    const map = containerRef.current && createMap(containerRef.current);
+    return () => map?.remove();
+  }, []);
+
+  useEffect(() => {
+    // The new style has no overlays, so the next effect adds them again.
+    readyMap?.setStyle(convertStyle(buildStyle(ASSET_URLS)));
+    mountedOverlaysRef.current = [];
+  }, [readyMap, buildStyle]);
+
+  useEffect(() => {
+    if (readyMap) {
+      syncOverlays(readyMap, mountedOverlaysRef.current, overlays);
+      mountedOverlaysRef.current = overlays;
+      readyMap.triggerRepaint();
+    }
+  }, [readyMap, buildStyle, overlays]);
+
+  useCameraMoves(props, readyMap !== null, (stop, durationMs) => {
+    if (readyMap) {
+      moveCamera(readyMap, stop, durationMs);
+    }
+  });
+
+  return <div ref={containerRef} data-testid="map" style={{ position: 'absolute', inset: 0 }} />;
 }

@@ -1,0 +1,72 @@
+import { estimateArrival } from '@nordet/core/storms/stormArrival';
+import { useState, type ReactNode } from 'react';
+
+import type { SelectablePlace } from '../../state/places/usePlaceSelection';
+import { listNearbyHazards, type HazardLayers } from '../../state/radar/useHazardLayers';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
+import { useNowMs } from '../../state/time/useNow';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import type { HazardSelection } from './hazardSelection';
+import { HazardSheet } from './HazardSheet';
+import { formatPosition, formatStormArrival, formatStormTitle } from './hazardText';
+
+interface NearbyHazardListProps {
+  layers: HazardLayers;
+  place: SelectablePlace;
+}
+
+/** The map's markers near `place` as a list, which a screen reader can reach. */
+export function NearbyHazardList({ layers, place }: NearbyHazardListProps): ReactNode {
+  const t = useTranslator();
+  const locale = useLocale();
+  const nowMs = useNowMs();
+  const [selection, setSelection] = useState<HazardSelection | null>(null);
+  const { storms, wildfires } = listNearbyHazards(layers, place.point);
+
+  const stormRows = storms.map((storm) => {
+    const arrival = formatStormArrival(estimateArrival(storm.item, place.point, nowMs), locale);
+    return (
+      <ListRow
+        key={storm.item.id}
+        icon="thunderstorm-outline"
+        iconTone="estimate"
+        title={formatStormTitle(storm.item, locale)}
+        subtitle={`${formatPosition(storm, locale)} · ${arrival} · ${t('common.estimate')}`}
+        onPress={() => setSelection({ kind: 'storm', item: storm.item })}
+      />
+    );
+  });
+  const wildfireRows = wildfires.map((wildfire) => {
+    const stage = t(`hazards.wildfire.stages.${wildfire.item.stage}`);
+    return (
+      <ListRow
+        key={wildfire.item.id}
+        icon="flame-outline"
+        iconTone="danger"
+        title={t('hazards.wildfire.title')}
+        subtitle={`${formatPosition(wildfire, locale)} · ${stage}`}
+        onPress={() => setSelection({ kind: 'wildfire', item: wildfire.item })}
+      />
+    );
+  });
+
+  return (
+    <>
+      {storms.length + wildfires.length > 0 && (
+        <ListGroup title={t('hazards.nearby')}>
+          {stormRows}
+          {wildfireRows}
+        </ListGroup>
+      )}
+      {selection && (
+        <HazardSheet
+          selection={selection}
+          layers={layers}
+          place={place}
+          onClose={() => setSelection(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import type { LightningCell } from '@nordet/core/lightning/lightningCell';
+import type { Nowcast } from '@nordet/core/nowcast/nowcast';
+import type { NowcastView } from '@nordet/core/nowcast/nowcastView';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { SelectablePlace } from '../../state/places/usePlaceSelection';
+import type { LiveRadar } from '../../state/radar/useLiveRadar';
+import { useTranslator } from '../../state/settings/preferences';
+import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
+import { AppText } from '../components/AppText';
+import { BadgeRow } from '../components/BadgeRow';
+import { StaleBadge } from '../components/Badges';
+import { Card } from '../components/Card';
+import { RetryNotice } from '../components/RetryNotice';
+import { Skeleton } from '../components/Skeleton';
+import { LightningLine } from '../hazards/LightningLine';
+import { LocationPrompt } from '../location/LocationPrompt';
+import { RadarControls } from '../map/RadarControls';
+import { NowcastChart } from '../nowcast/NowcastChart';
+import { NowcastSummary } from '../nowcast/NowcastSummary';
+import { OfflineSummary } from './OfflineSummary';
+import { useIsCompactLayout } from './useIsCompactLayout';
+
+interface TodayCardProps {
+  place: SelectablePlace | null;
+  radar: LiveRadar;
+  nowcastView: NowcastView;
+  lightningCells: LightningCell[];
+}
+
+interface RadarSectionProps {
+  radar: LiveRadar;
+  nowcast: Nowcast | null;
+  timeZone?: string;
+}
+
+function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNode {
+  const t = useTranslator();
+  const isCompact = useIsCompactLayout();
+  const { status, newestFrame, playback, tileFailures, positions } = radar;
+  if (status === 'loading') {
+    return (
+      <View style={styles.loading}>
+        <Skeleton height={MIN_TOUCH_SIZE} width={MIN_TOUCH_SIZE} style={styles.buttonSkeleton} />
+        <AppText variant="caption">{t('map.timeline.loading')}</AppText>
+      </View>
+    );
+  }
+  return (
+    newestFrame && (
+      <View style={styles.radar}>
+        <RadarControls
+          playback={playback}
+          tileFailures={tileFailures}
+          positions={positions}
+          timeZone={timeZone}
+          nextHourChart={nowcast && <NowcastChart nowcast={nowcast} />}
+          isInline={isCompact || nowcast === null}
+        />
+        {status === 'stale' && (
+          <BadgeRow caption={t('today.lastFrames')}>
+            <StaleBadge time={newestFrame.time} />
+          </BadgeRow>
+        )}
+      </View>
+    )
+  );
+}
+
+function CardSummary({
+  place,
+  radar,
+  nowcastView,
+}: Omit<TodayCardProps, 'lightningCells'>): ReactNode {
+  const t = useTranslator();
+  if (radar.status === 'offline') {
+    return <OfflineSummary place={place} />;
+  }
+  const hasRadarFailed = radar.status === 'unavailable';
+  const isNowcastFailureImplied = hasRadarFailed && nowcastView.status === 'unavailable';
+  return (
+    <>
+      {hasRadarFailed && (
+        <RetryNotice title={t('map.unavailable.title')} message={t('map.unavailable.message')} />
+      )}
+      {place === null && <LocationPrompt />}
+      {place && !isNowcastFailureImplied && <NowcastSummary view={nowcastView} place={place} />}
+    </>
+  );
+}
+
+/** When the card has too little room, its text scrolls and the radar controls stay in view. */
+export function TodayCard({
+  place,
+  radar,
+  nowcastView,
+  lightningCells,
+}: TodayCardProps): ReactNode {
+  const nowcast = nowcastView.status === 'ready' ? nowcastView.nowcast : null;
+  return (
+    <Card style={styles.card}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        style={styles.scroller}
+        contentContainerStyle={styles.summary}
+      >
+        <CardSummary place={place} radar={radar} nowcastView={nowcastView} />
+        {place && <LightningLine cells={lightningCells} place={place} />}
+      </ScrollView>
+      <RadarSection radar={radar} nowcast={nowcast} timeZone={place?.timeZone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, gap: SPACING.small, paddingVertical: 14, boxShadow: SHADOWS.floating },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
+  summary: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+  radar: { gap: SPACING.small },
+  loading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  buttonSkeleton: { borderRadius: RADIUS.pill },
+});
