@@ -34,15 +34,25 @@ export function formatHazardPeriod(
   t: Translator,
   timeFormat: TimeFormatContext,
 ): string {
-  const start = hazardStartsAt && formatDayAndTime(Date.parse(hazardStartsAt), timeFormat);
-  const end = hazardEndsAt && formatDayAndTime(Date.parse(hazardEndsAt), timeFormat);
-  if (start && end) {
-    return capitalizeFirst(t('warnings.detail.hazardRange', { start, end }));
+  if (hazardEndsAt === null) {
+    return hazardStartsAt === null
+      ? t('warnings.detail.hazardUnknown')
+      : t('warnings.detail.hazardFrom', {
+          start: formatDayAndTime(Date.parse(hazardStartsAt), timeFormat),
+        });
   }
-  if (start) {
-    return t('warnings.detail.hazardFrom', { start });
+  const endMs = Date.parse(hazardEndsAt);
+  if (hazardStartsAt === null) {
+    return t('warnings.detail.hazardUntil', { end: formatDayAndTime(endMs, timeFormat) });
   }
-  return end ? t('warnings.detail.hazardUntil', { end }) : t('warnings.detail.hazardUnknown');
+
+  const startMs = Date.parse(hazardStartsAt);
+  const { timeZone } = timeFormat;
+  const isSameDay = getLocalTime(startMs, timeZone).date === getLocalTime(endMs, timeZone).date;
+  return t('warnings.detail.hazardRange', {
+    start: formatDayAndTime(startMs, timeFormat),
+    end: isSameDay ? formatTime(endMs, timeFormat) : formatDayAndTime(endMs, timeFormat),
+  });
 }
 
 /** The recipient may read it on another day or in another zone, so its time names both. */

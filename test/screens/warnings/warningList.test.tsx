@@ -1,0 +1,83 @@
+import { MINUTE_MS } from '@nordet/core/time/durations';
+import type { Warning } from '@nordet/core/warnings/warning';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { buildEnvelope } from '../../builders/envelope';
+import { buildWarning } from '../../builders/warning';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { installStubApi } from '../support/stubApi';
+
+const ALL_CLEAR_TEXT = 'No alerts in effect';
+const UNAVAILABLE_TEXT = 'Warnings unavailable — check official sources.';
+const WARNING_TITLE = 'Severe thunderstorm warning';
+
+async function renderWarnings(warnings: Warning[]) {
+  const app = await renderApp('/forecast', {
+    api: installStubApi({ '/warnings': buildEnvelope(warnings) }),
+  });
+  await screen.findByText(warnings.length > 0 ? WARNING_TITLE : ALL_CLEAR_TEXT);
+  return app;
+}
+
+async function setAppState(status: AppStateStatus) {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => subscriptions.forEach(([, listener]) => listener(status)));
+}
+
+it('shows no all-clear while the first request is pending', async () => {
+  const api = installStubApi();
+  api.setHandler('/warnings', () => new Promise(() => undefined));
+
+  await renderApp('/forecast', { api });
+
+  expect(await screen.findByText('Checking for warnings…')).toBeOnTheScreen();
+  expect(screen.queryByText(ALL_CLEAR_TEXT)).toBeNull();
+});
+
+it('shows a new warning within 60 seconds', async () => {
+  const { api } = await renderWarnings([]);
+  api.setBody('/warnings', buildEnvelope([buildWarning()]));
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText(WARNING_TITLE)).toBeOnTheScreen();
+});
+
+it('shows a new warning on return to the foreground', async () => {
+  const { api } = await renderWarnings([]);
+  await setAppState('background');
+  api.setBody('/warnings', buildEnvelope([buildWarning()]));
+
+  await setAppState('active');
+
+  expect(await screen.findByText(WARNING_TITLE)).toBeOnTheScreen();
+});
+
+it('withdraws the all-clear when a refetch fails', async () => {
+  const { api } = await renderWarnings([]);
+  api.failPath('/warnings');
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
+  expect(screen.queryByText(ALL_CLEAR_TEXT)).toBeNull();
+});
+
+it('keeps the last known warning under the unavailable banner', async () => {
+  const { api } = await renderWarnings([buildWarning()]);
+  api.failPath('/warnings');
+
+  await advanceTime(MINUTE_MS);
+
+  expect(await screen.findByText(UNAVAILABLE_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText(WARNING_TITLE)).toBeOnTheScreen();
+});
+
+it('links the unavailable banner to the official site', async () => {
+  const { services } = await renderApp('/forecast');
+
+  fireEvent.press(await screen.findByText(UNAVAILABLE_TEXT));
+
+  expect(services.system.openUrl).toHaveBeenCalledWith('https://weather.gc.ca/index_e.html');
+});
