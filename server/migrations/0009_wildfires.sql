@@ -11,6 +11,8 @@ CREATE TABLE wildfires (
   hectares double precision,
   stage text NOT NULL,
   updated_at timestamptz NOT NULL,
+  -- The greatest updated_at that either source has given.
+  newest_report_at timestamptz NOT NULL,
   -- 'unlisted' means that only the other source knows the fire, which does not show that it ended.
   status text NOT NULL CHECK (status IN ('active', 'unlisted', 'ended')),
   first_seen_at timestamptz NOT NULL,

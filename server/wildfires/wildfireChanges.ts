@@ -40,9 +40,26 @@ function resolveUpdatedAt(
   return tracked && hasSameReport(listed, tracked) ? tracked.updatedAt : now;
 }
 
+function applyReport(
+  listed: Wildfire,
+  tracked: TrackedFire | undefined,
+  now: Timestamp,
+): TrackedFire {
+  const updatedAt = resolveUpdatedAt(listed, tracked, now);
+  return {
+    ...listed,
+    id: tracked?.id ?? listed.id,
+    sourceFireId: listed.id,
+    status: 'active',
+    updatedAt,
+    newestReportAt:
+      tracked && tracked.newestReportAt > updatedAt ? tracked.newestReportAt : updatedAt,
+  };
+}
+
 /** The sources lag one another, so the other source's report counts only if it is newer. */
 function isLagging(fire: TrackedFire, tracked: TrackedFire): boolean {
-  return fire.source !== tracked.source && fire.updatedAt <= tracked.updatedAt;
+  return fire.source !== tracked.source && fire.updatedAt <= tracked.newestReportAt;
 }
 
 function hasProgressed(fire: TrackedFire, tracked: TrackedFire): boolean {
@@ -63,13 +80,7 @@ export function computeWildfireUpdates(
 
   for (const listed of listing.fires) {
     const tracked = matches.get(listed);
-    const fire: TrackedFire = {
-      ...listed,
-      id: tracked?.id ?? listed.id,
-      sourceFireId: listed.id,
-      status: 'active',
-      updatedAt: resolveUpdatedAt(listed, tracked, now),
-    };
+    const fire = applyReport(listed, tracked, now);
     if (tracked?.status === 'ended' && isLagging(fire, tracked)) {
       continue;
     }

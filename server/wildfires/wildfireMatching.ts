@@ -1,5 +1,6 @@
 import { getDistanceKm } from '@nordet/core/geo/coordinates';
 import { createPointIndex } from '@nordet/core/geo/pointIndex';
+import type { Timestamp } from '@nordet/core/time/timestamp';
 import type { Wildfire } from '@nordet/core/wildfires/wildfire';
 
 const MATCH_RADIUS_KM = 1;
@@ -7,6 +8,8 @@ const MATCH_RADIUS_KM = 1;
 export interface TrackedFire extends Wildfire {
   /** The id that `source` uses. `id` is the one first seen, and never changes. */
   sourceFireId: string;
+  /** The greatest `updatedAt` that either source has given. */
+  newestReportAt: Timestamp;
   /** "unlisted" means that only the other source knows the fire. */
   status: 'active' | 'unlisted' | 'ended';
 }

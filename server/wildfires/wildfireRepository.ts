@@ -5,13 +5,13 @@ import type { Queryable } from '../database/connection';
 import type { WildfireChange } from './wildfireChanges';
 import type { TrackedFire } from './wildfireMatching';
 
-type Row<Fire extends Wildfire> = Omit<Fire, 'updatedAt'> & { updatedAt: Date };
+type WithDates<Fire, Field extends keyof Fire> = Omit<Fire, Field> & Record<Field, Date>;
 
 const FIRE_COLUMNS = `
   id, lat, lon, hectares, stage, agency_code AS "agencyCode", source, updated_at AS "updatedAt"`;
 
 export async function listActiveFires(database: Queryable): Promise<Wildfire[]> {
-  const { rows } = await database.query<Row<Wildfire>>(
+  const { rows } = await database.query<WithDates<Wildfire, 'updatedAt'>>(
     `SELECT ${FIRE_COLUMNS}
      FROM wildfires
      WHERE status = 'active'
@@ -21,11 +21,16 @@ export async function listActiveFires(database: Queryable): Promise<Wildfire[]> 
 }
 
 export async function listTrackedFires(database: Queryable): Promise<TrackedFire[]> {
-  const { rows } = await database.query<Row<TrackedFire>>(
-    `SELECT ${FIRE_COLUMNS}, source_fire_id AS "sourceFireId", status
+  const { rows } = await database.query<WithDates<TrackedFire, 'updatedAt' | 'newestReportAt'>>(
+    `SELECT ${FIRE_COLUMNS}, source_fire_id AS "sourceFireId", status,
+            newest_report_at AS "newestReportAt"
      FROM wildfires`,
   );
-  return rows.map((row) => ({ ...row, updatedAt: formatTimestamp(row.updatedAt) }));
+  return rows.map((row) => ({
+    ...row,
+    updatedAt: formatTimestamp(row.updatedAt),
+    newestReportAt: formatTimestamp(row.newestReportAt),
+  }));
 }
 
 export async function upsertFires(
@@ -36,13 +41,14 @@ export async function upsertFires(
   await database.query(
     `INSERT INTO wildfires (
        id, source, source_fire_id, agency_code, lat, lon, hectares, stage, updated_at, status,
-       first_seen_at, last_seen_at
+       newest_report_at, first_seen_at, last_seen_at
      )
      SELECT id, source, "sourceFireId", "agencyCode", lat, lon, hectares, stage, "updatedAt",
-            status, $2, $2
+            status, "newestReportAt", $2, $2
      FROM json_to_recordset($1) AS fire (
        id text, source text, "sourceFireId" text, "agencyCode" text, lat float8, lon float8,
-       hectares float8, stage text, "updatedAt" timestamptz, status text
+       hectares float8, stage text, "updatedAt" timestamptz, status text,
+       "newestReportAt" timestamptz
      )
      ON CONFLICT (id) DO UPDATE
      SET source = excluded.source,
@@ -54,6 +60,7 @@ export async function upsertFires(
          stage = excluded.stage,
          updated_at = excluded.updated_at,
          status = excluded.status,
+         newest_report_at = excluded.newest_report_at,
          last_seen_at = excluded.last_seen_at`,
     [JSON.stringify(fires), now],
   );
