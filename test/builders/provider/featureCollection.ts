@@ -1,0 +1,3 @@
+export function buildCollectionBody(features: unknown[], numberMatched = features.length) {
+  return Buffer.from(JSON.stringify({ type: 'FeatureCollection', features, numberMatched }));
+}
