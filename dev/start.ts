@@ -13,7 +13,11 @@ import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
 import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
 import { createSampleRoutes } from './server/sampleRoutes';
-import { createSampleServer, type SampleServer } from './server/sampleServer';
+import {
+  createSampleServer,
+  SOUTHERN_CANADA_EXTENT,
+  type SampleServer,
+} from './server/sampleServer';
 
 const logger = pino({ level: 'warn', base: null });
 
@@ -40,6 +44,7 @@ async function startSampleServer(ports: DevPorts): Promise<SampleServer> {
     providerPort: ports.provider,
     clock: systemClock,
     logger,
+    radarExtent: SOUTHERN_CANADA_EXTENT,
     hasBackgroundWork: true,
   });
   server.controls

@@ -4,7 +4,11 @@ import type { Feature } from 'geojson';
 import type { Clock } from '../../server/clock';
 import type { ProviderFeedName } from '../controls/weatherControls';
 import { createAlertFeatures } from './alerts/alertFeatures';
+import { listAqhiForecasts, listAqhiObservations, listAqhiStations } from './aqhiFeatures';
+import { listCityPages } from './cityPages/cityPageFeatures';
+import { handleWmsRequest } from './radar/wmsService';
 import { getFeedContext, type SampleContext, type SampleState } from './sampleState';
+import { listCiffcFires, listCwfifFires } from './wildfireFeatures';
 
 interface Collection {
   feedName: ProviderFeedName;
@@ -20,6 +24,12 @@ const COLLECTIONS: Record<string, Collection | undefined> = {
     listFeatures: ({ timeMs }, { alerts }) =>
       alerts.flatMap((alert) => createAlertFeatures(alert, timeMs)),
   },
+  'citypageweather-realtime': { feedName: 'weather', listFeatures: listCityPages },
+  'aqhi-stations': { feedName: 'aqhi', listFeatures: listAqhiStations },
+  'aqhi-observations-realtime': { feedName: 'aqhi', listFeatures: listAqhiObservations },
+  'aqhi-forecasts-realtime': { feedName: 'aqhi', listFeatures: listAqhiForecasts },
+  'ciffc:ytd_fires': { feedName: 'wildfires', listFeatures: listCiffcFires },
+  'public:cwfif_national_activefires': { feedName: 'wildfires', listFeatures: listCwfifFires },
 };
 
 /** Returns the query with lower-case keys, since WMS and WFS ignore their case. */
@@ -41,13 +51,17 @@ export function getProviderEnvironment(origin: string): Record<string, string> {
 
 /** Serves generated weather under the providers' own URL shapes and wire formats. */
 export function createProviderApp(getState: () => SampleState, clock: Clock): Express {
+  function getContext(feedName: ProviderFeedName): SampleContext | null {
+    return getFeedContext(getState(), feedName, clock.getTimeMs());
+  }
+
   function sendPage(response: Response, name: string, offset: number, limit: number): void {
     const collection = COLLECTIONS[name];
     if (collection === undefined) {
       response.sendStatus(404);
       return;
     }
-    const context = getFeedContext(getState(), collection.feedName, clock.getTimeMs());
+    const context = getContext(collection.feedName);
     if (context === null) {
       response.sendStatus(503);
       return;
@@ -72,6 +86,10 @@ export function createProviderApp(getState: () => SampleState, clock: Clock): Ex
   app.get(['/ciffc', '/cwfif'], (request, response) => {
     const { typenames, startindex = 0, count = DEFAULT_WFS_LIMIT } = getQuery(request);
     sendPage(response, typenames, Number(startindex), Number(count));
+  });
+  app.get('/geomet', async (request, response) => {
+    const { status, contentType, body } = await handleWmsRequest(getQuery(request), getContext);
+    response.status(status).type(contentType).send(body);
   });
   return app;
 }

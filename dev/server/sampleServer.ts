@@ -10,12 +10,16 @@ import { createDevServer, type DevServer } from './devServer';
 import { startLoopbackListener } from './loopback';
 import { createSampleControls, type SampleControls } from './sampleControls';
 
+/** Holds every large city, in less than half the pixels of the national extent. */
+export const SOUTHERN_CANADA_EXTENT = { west: -126.5, south: 41, east: -50.7, north: 54.1 };
+
 interface SampleServerOptions {
   /** Server settings. The providers' URLs are replaced. */
   environment: Record<string, string | undefined>;
   providerPort: number;
   clock: Clock;
   logger: Logger;
+  radarExtent: typeof SOUTHERN_CANADA_EXTENT;
   hasBackgroundWork: boolean;
 }
 
@@ -25,16 +29,16 @@ export interface SampleServer extends DevServer {
 
 /** Creates the real server on a sample provider. It polls nothing before `startScenario`. */
 export async function createSampleServer(options: SampleServerOptions): Promise<SampleServer> {
-  const { environment, providerPort, logger, hasBackgroundWork } = options;
+  const { environment, providerPort, hasBackgroundWork, ...serverOptions } = options;
   const store = createStore(() => createSampleState('summer', options.clock.getTimeMs()));
   const providerApp = createProviderApp(store.getState, options.clock);
   const provider = await startLoopbackListener(providerApp, providerPort);
 
   const clock = createBackdatingClock(options.clock);
   const server = await createDevServer({
+    ...serverOptions,
     config: parseConfig({ ...environment, ...getProviderEnvironment(provider.url) }),
     clock,
-    logger,
     providerRetryDelayMs: 0,
   });
 

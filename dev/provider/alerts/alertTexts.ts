@@ -15,13 +15,13 @@ export const ALERT_TEXTS: Record<AlertKind, Bilingual<string[]>> = {
   },
   'thunderstorm-warning': {
     en: [
-      'A line of severe thunderstorms is approaching from the west at 50 km/h.',
+      'A line of severe thunderstorms is approaching from the west at 60 km/h.',
       'Hazards:\nWind gusts up to 100 km/h.\nHail up to the size of a toonie.\nRainfall of 30 to 50 mm in one hour.',
       'Strong gusts can break branches, bring down power lines and overturn boats. Downpours can flood underpasses and low-lying roads.',
       'Go indoors as soon as you hear thunder, and stay away from windows until the storm has passed.',
     ],
     fr: [
-      "Une ligne d'orages violents approche par l'ouest à 50 km/h.",
+      "Une ligne d'orages violents approche par l'ouest à 60 km/h.",
       "Dangers :\nRafales atteignant 100 km/h.\nGrêle pouvant atteindre la taille d'une pièce de deux dollars.\nDe 30 à 50 mm de pluie en une heure.",
       'Les fortes rafales peuvent casser des branches, faire tomber des lignes électriques et renverser des embarcations. Les pluies torrentielles peuvent inonder les passages inférieurs et les routes basses.',
       "Rentrez dès que vous entendez le tonnerre et restez loin des fenêtres jusqu'à la fin de l'orage.",

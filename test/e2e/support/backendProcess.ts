@@ -8,6 +8,9 @@ import { createSampleRoutes } from '../../../dev/server/sampleRoutes';
 import { createSampleServer } from '../../../dev/server/sampleServer';
 import { createFakeClock, TEST_NOW } from '../../support/fakeClock';
 
+/** A small extent keeps the reload of radar between tests short. */
+const TORONTO_TO_MONTREAL_EXTENT = { west: -81.5, south: 43.1, east: -73.2, north: 47 };
+
 process.on('disconnect', () => process.exit());
 
 const clock = createFakeClock();
@@ -17,6 +20,7 @@ const { app, controls } = await createSampleServer({
   providerPort: 0,
   clock,
   logger,
+  radarExtent: TORONTO_TO_MONTREAL_EXTENT,
   hasBackgroundWork: false,
 });
 
