@@ -1,5 +1,50 @@
-import type { FeatureContext } from '../feature';
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import { isReadingStale } from '@nordet/core/feeds/staleness';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
+import type { LightningCell } from '@nordet/core/lightning/lightningCell';
+import { MINUTE_MS } from '@nordet/core/time/durations';
+import type { Timestamp } from '@nordet/core/time/timestamp';
 
-export function registerLightning({ logger }: FeatureContext): void {
-  logger.debug('The lightning feature has no routes');
+import type { FeatureContext } from '../feature';
+import { parsePointQuery } from '../http/pointQuery';
+import { getRadarGrid } from '../radar/raster/raster';
+import { containsPoint, halveWindow } from '../wms/pixelWindow';
+import { createLightningIndex } from './lightningIndex';
+import { createLightningPoller } from './lightningPoller';
+import { listLightningSteps } from './lightningRepository';
+
+export function registerLightning(context: FeatureContext): void {
+  const { clock, database, feeds, radarExtent, router } = context;
+  // At half the radar's resolution a pixel is at most 1.9 km, still less than a 2.5 km cell.
+  const window = halveWindow(getRadarGrid(radarExtent));
+  let index = createLightningIndex([]);
+  let newestTime: Timestamp | undefined;
+
+  function createLightningEnvelope(point: Coordinates): FeedEnvelope<LightningCell[]> {
+    const { status, fetchedAt } = feeds.getFreshness('lightning');
+    if (!containsPoint(window, point)) {
+      return { status: 'not-covered', fetchedAt, data: null };
+    }
+    if (newestTime === undefined) {
+      return { status: 'unavailable', fetchedAt, data: null };
+    }
+    const isFresh =
+      status === 'fresh' && !isReadingStale('lightning', newestTime, clock.getTimeMs());
+    return { status: isFresh ? 'fresh' : 'stale', fetchedAt, data: index.findNearbyCells(point) };
+  }
+
+  feeds.addFeed({
+    name: 'lightning',
+    pollIntervalMs: 2 * MINUTE_MS,
+    pollProvider: createLightningPoller(context, window),
+    async loadSnapshot() {
+      const steps = await listLightningSteps(database);
+      index = createLightningIndex(steps);
+      newestTime = steps.at(-1)?.time;
+    },
+  });
+
+  router.get('/lightning', (request, response) => {
+    response.json(createLightningEnvelope(parsePointQuery(request.query)));
+  });
 }

@@ -27,6 +27,10 @@ export function parseHexColor(hexColor: string): Rgb {
   return [red, green, blue];
 }
 
+export function countPixels(entries: PaletteEntry[]): number {
+  return entries.reduce((sum, { pixelCount }) => sum + pixelCount, 0);
+}
+
 async function decodePng({ body, window }: WmsImage): Promise<Buffer> {
   // The provider reports errors as XML under HTTP 200.
   if (!PNG_SIGNATURE.equals(body.subarray(0, PNG_SIGNATURE.length))) {

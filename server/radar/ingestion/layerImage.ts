@@ -1,7 +1,7 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
 import { FeedError } from '../../feeds/feedError';
-import { decodeIndexedImage, type PaletteEntry, type Rgb } from '../../wms/indexedImage';
+import { countPixels, decodeIndexedImage, type Rgb } from '../../wms/indexedImage';
 import { copyOverlap, type PixelWindow } from '../../wms/pixelWindow';
 import type { WmsImage, WmsLayer } from '../../wms/wmsClient';
 import { NO_DATA_CODE, TYPE_CODES } from '../raster/pixelCodes';
@@ -46,10 +46,6 @@ export const RADAR_LAYERS: Record<RadarLayerKey, RadarLayer> = {
 export interface LayerImage {
   window: PixelWindow;
   deflatedCodes: Uint8Array;
-}
-
-function countPixels(entries: PaletteEntry[]): number {
-  return entries.reduce((sum, { pixelCount }) => sum + pixelCount, 0);
 }
 
 function mapIndexesToCodes(indexes: Uint16Array, codesByIndex: Uint8Array): Uint8Array {
