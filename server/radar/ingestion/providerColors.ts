@@ -51,10 +51,12 @@ function getColorDistance(first: Rgb, second: Rgb): number {
   return Math.hypot(...subtractColors(first, second));
 }
 
-function findStopIndex(color: Rgb): number {
-  return RATE_STOPS.findIndex(
+/** Returns the middle of the class that starts at `color`, or null if `color` is not a stop. */
+function findClassCenter(color: Rgb): RampPosition | null {
+  const stopIndex = RATE_STOPS.findIndex(
     (stop) => getColorDistance(stop.color, color) <= EXACT_COLOR_DISTANCE,
   );
+  return stopIndex === -1 ? null : { stopIndex, fraction: 0.5 };
 }
 
 /** Returns the nearest point on the segments between stops, or null if `color` is off the ramp. */
@@ -86,14 +88,14 @@ function encodeRampPosition({ stopIndex, fraction }: RampPosition): number {
 
 /**
  * Returns the rate code of each distinct color of one image, or null for an off-ramp color.
- * An image of stop colors only has a discrete style, where a color stands for its whole class.
+ * An image with no color between stops has a discrete style: each color stands for a whole class.
  */
 export function decodeRateColors(colors: Rgb[]): (number | null)[] {
-  const stopIndexes = colors.map(findStopIndex);
-  if (!stopIndexes.includes(-1)) {
-    return stopIndexes.map((stopIndex) => encodeRampPosition({ stopIndex, fraction: 0.5 }));
-  }
-  return colors.map(projectOntoRamp).map((position) => position && encodeRampPosition(position));
+  const rampPositions = colors.map(projectOntoRamp);
+  const classCenters = colors.map(findClassCenter);
+  const isDiscrete = rampPositions.every((position, index) => !position || classCenters[index]);
+  const positions = isDiscrete ? classCenters : rampPositions;
+  return positions.map((position) => position && encodeRampPosition(position));
 }
 
 /** Returns the type code of each color, or null for a color that is not in the legend. */

@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+
+import { createLightningIndex, MAX_CELL_COUNT } from '../../../server/lightning/lightningIndex';
+import { OTTAWA } from '../../builders/points';
+import { TEST_NOW } from '../../support/fakeClock';
+
+function buildCellNorthOfOttawa(distanceKm: number) {
+  return { lat: OTTAWA.lat + distanceKm / 111.2, lon: OTTAWA.lon };
+}
+
+describe('findNearbyCells', () => {
+  it('returns the cells within 300 km', () => {
+    const cells = [299, 301].map(buildCellNorthOfOttawa);
+
+    const nearbyCells = createLightningIndex([{ time: TEST_NOW, cells }]).findNearbyCells(OTTAWA);
+
+    expect(nearbyCells).toEqual([{ ...cells[0], time: TEST_NOW }]);
+  });
+
+  it('drops the farthest cells on a very active day', () => {
+    const nearCells = Array.from({ length: MAX_CELL_COUNT }, (_, index) =>
+      buildCellNorthOfOttawa(index / 20),
+    );
+    const cells = [buildCellNorthOfOttawa(250), ...nearCells];
+
+    const nearbyCells = createLightningIndex([{ time: TEST_NOW, cells }]).findNearbyCells(OTTAWA);
+
+    expect(nearbyCells).toMatchObject(nearCells);
+  });
+});
