@@ -1,6 +1,6 @@
 import { isKnownTimeZone } from '@nordet/core/time/timeZone';
 import { useCalendars, useLocales } from 'expo-localization';
-import { Linking, Share, useWindowDimensions } from 'react-native';
+import { Appearance, Linking, Share, useWindowDimensions } from 'react-native';
 
 import type { SystemPreferences, SystemService } from './systemService';
 
@@ -19,6 +19,7 @@ function usePreferences(): SystemPreferences {
 
 export const deviceSystemService: SystemService = {
   usePreferences,
+  setAppearance: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   openSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
   async shareText(content) {

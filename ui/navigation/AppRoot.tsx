@@ -12,6 +12,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RuntimeProvider } from '../../state/runtime/RuntimeProvider';
+import { useServices } from '../../state/runtime/runtimeContext';
 import { PreferencesProvider } from '../../state/settings/PreferencesProvider';
 import { useSetting } from '../../state/settings/useSetting';
 import { useAppearance, usePalette } from '../../theme/theme';
@@ -45,6 +46,8 @@ function RootStack(): ReactNode {
 function ConfiguredApp(): ReactNode {
   const [language] = useSetting('language');
   const [theme] = useSetting('theme');
+  const { system } = useServices();
+  useEffect(() => system.setAppearance(theme), [system, theme]);
   return (
     <PreferencesProvider language={language} theme={theme}>
       <ToastProvider>

@@ -22,6 +22,10 @@ function recordCall(call: SystemCall): void {
 export const fakeSystemService: SystemService = {
   usePreferences,
 
+  setAppearance(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+
   async openSettings() {
     recordCall({ name: 'openSettings' });
     const label = await showSystemDialog({

@@ -46,6 +46,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
     },
     system: {
       usePreferences: () => ({ locale, timeZone, fontScale }),
+      setAppearance: jest.fn(),
       openSettings: jest.fn().mockResolvedValue(undefined),
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
