@@ -7,7 +7,7 @@ const PROVINCE_KEYS: Record<Province, string[]> = {
   MB: ['mb', 'manitoba'],
   NB: ['nb', 'newbrunswick', 'nouveaubrunswick'],
   NL: ['nl', 'tnl', 'nfld', 'labrador', 'newfoundlandandlabrador', 'terreneuveetlabrador'],
-  NS: ['ns', 'novascotia', 'nouvelleecosse'],
+  NS: ['ns', 'ne', 'novascotia', 'nouvelleecosse'],
   NT: ['nt', 'nwt', 'tno', 'northwestterritories', 'territoiresdunordouest'],
   NU: ['nunavut'],
   ON: ['ontario'],

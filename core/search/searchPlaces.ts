@@ -1,5 +1,7 @@
 import { distance as getEditDistance } from 'fastest-levenshtein';
 
+import { listNearbyItems } from '../geo/bearing';
+import type { Coordinates } from '../geo/coordinates';
 import { findProvinces } from './provinceNames';
 import { getSearchIndex, type SearchEntry, type SearchResult } from './searchIndex';
 import { splitWords } from './searchText';
@@ -9,6 +11,9 @@ const MAX_RESULT_COUNT = 12;
 const MAX_SUGGESTION_COUNT = 3;
 const LETTERS_PER_TYPO = 3;
 const MAX_TYPO_COUNT = 2;
+const DEFAULT_RESULT_COUNT = 4;
+const NEARBY_RESULT_COUNT = 2;
+const NEARBY_RADIUS_KM = 100;
 
 export interface SearchOutcome {
   /** "partial" results start with the query. With "none", `results` are spelling suggestions. */
@@ -85,4 +90,16 @@ export function searchPlaces(query: string): SearchOutcome {
   const outcome = matchEntries(getSearchIndex(), words.join('')) ?? matchWithProvince(words);
   const [name = ''] = text.split(',');
   return outcome ?? { match: 'none', results: listSuggestions(splitWords(name).join('')) };
+}
+
+/** Returns what to offer before any query: the places nearest to `origin`, then the largest cities. */
+export function listDefaultResults(origin: Coordinates | null): SearchResult[] {
+  const results = getSearchIndex().map(({ result }) => result);
+  const nearbyResults = origin
+    ? listNearbyItems(results, origin, NEARBY_RADIUS_KM).map(({ item }) => item)
+    : [];
+  return [...new Set([...nearbyResults.slice(0, NEARBY_RESULT_COUNT), ...results])].slice(
+    0,
+    DEFAULT_RESULT_COUNT,
+  );
 }

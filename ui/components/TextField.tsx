@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText, useTextStyle } from './AppText';
+import { ErrorText } from './ErrorText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -18,7 +19,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="cardLabel" style={styles.note}>
+      <AppText aria-hidden variant="cardLabel" style={styles.label}>
         {label}
       </AppText>
       <TextInput
@@ -36,25 +37,14 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         ]}
         {...inputProps}
       />
-      {Boolean(error) && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-          weight="semibold"
-          style={styles.note}
-        >
-          {error}
-        </AppText>
-      )}
+      <ErrorText message={error} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
   field: { gap: 6 },
-  note: { marginHorizontal: 6 },
+  label: { marginHorizontal: 6 },
   input: {
     minHeight: 52,
     paddingHorizontal: SPACING.gutter,

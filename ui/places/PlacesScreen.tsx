@@ -1,16 +1,93 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 
+import { usePlaceSummaries } from '../../state/places/usePlaceSummaries';
+import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useTranslator } from '../../state/settings/preferences';
+import { useSetting } from '../../state/settings/useSetting';
+import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { EmptyState } from '../components/EmptyState';
+import { IconButton } from '../components/IconButton';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { AttentionPanel } from './AttentionPanel';
+import { PlaceList } from './PlaceList';
+import { useAddPlaceNavigation } from './useAddPlaceNavigation';
 
 export function PlacesScreen(): ReactNode {
   const t = useTranslator();
+  const summaries = usePlaceSummaries();
+  const { placeLimit } = useSavedPlaces();
+  const [profile] = useSetting('interestProfile');
+  const isOnline = useIsOnline();
+  const openAddPlace = useAddPlaceNavigation();
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const hasPlaces = summaries.length > 0;
   return (
-    <ScrollScreen hasTabBar>
-      <AppText variant="title" role="heading">
-        {t('common.tabs.places')}
-      </AppText>
+    <ScrollScreen hasTabBar isRefreshable scrollRef={scrollRef}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <AppText variant="title" role="heading">
+            {t('common.tabs.places')}
+          </AppText>
+          <AppText variant="caption">
+            {t('places.savedCount', { count: summaries.length, limit: placeLimit })}
+          </AppText>
+        </View>
+        {hasPlaces && (
+          <IconButton variant="primary" icon="add" label={t('places.add')} onPress={openAddPlace} />
+        )}
+      </View>
+      {hasPlaces ? (
+        <>
+          <AttentionPanel summaries={summaries} />
+          {!isOnline && (
+            <Card>
+              <Notice
+                icon="cloud-offline"
+                title={t('common.offline')}
+                message={t('places.offlineMessage')}
+              />
+            </Card>
+          )}
+          <PlaceList summaries={summaries} scrollRef={scrollRef} />
+          <AppText variant="caption" style={styles.hint}>
+            {t('places.gestureHint', { count: summaries.length })}
+          </AppText>
+          {profile === null && (
+            <ListGroup>
+              <ListRow
+                icon="heart"
+                title={t('interests.notChosen')}
+                subtitle={t('places.interestsHint')}
+                onPress={() => router.push('/interests')}
+              />
+            </ListGroup>
+          )}
+        </>
+      ) : (
+        <EmptyState
+          icon="location"
+          title={t('places.empty.title')}
+          message={t('places.empty.message')}
+        >
+          <Button icon="add" label={t('places.add')} onPress={openAddPlace} />
+        </EmptyState>
+      )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  title: { flex: 1 },
+  hint: { textAlign: 'center' },
+});

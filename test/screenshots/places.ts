@@ -1,0 +1,49 @@
+import { HOUR_MS } from '@nordet/core/time/durations';
+
+import { addPlaces } from '../e2e/support/placeActions';
+import { captureState } from './support/captureState';
+
+captureState('places-empty', async ({ app, page }) => {
+  await app.open('/places');
+  await page.getByRole('tablist').waitFor();
+});
+
+captureState(
+  'places-list',
+  async ({ app, page }) => {
+    await app.open('/interests');
+    await page.getByRole('radio', { name: /^(Gardener|Jardinage)/ }).click();
+    await app.open('/places');
+    await addPlaces(page, ['Ottawa', 'Kelowna', 'Chibougamau']);
+  },
+  { height: 1300 },
+);
+
+captureState('places-offline', async ({ app, page, weather }) => {
+  await weather.delayFeed('weather', 2 * HOUR_MS);
+  await app.open('/places');
+  await addPlaces(page, ['Surrey']);
+  await page.getByText(/^(No warnings|Aucune alerte)$/).waitFor();
+  await app.setDevice({ isOnline: false });
+});
+
+captureState('places-loading', async ({ app, page }) => {
+  await app.open('/places');
+  await page.evaluate(() => {
+    XMLHttpRequest.prototype.send = () => undefined;
+  });
+  await addPlaces(page, ['Halifax']);
+});
+
+captureState('places-edit', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Halifax', 'Surrey']);
+  await page.getByRole('button', { name: /^(Edit|Modifier) Halifax/ }).click();
+});
+
+captureState('places-deleted', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Halifax', 'Surrey']);
+  await page.getByRole('button', { name: /^(Edit|Modifier) Halifax/ }).click();
+  await page.getByRole('button', { name: /^(Delete place|Supprimer le lieu)/ }).click();
+});

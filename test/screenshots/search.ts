@@ -1,0 +1,15 @@
+import { captureState } from './support/captureState';
+
+const QUERIES_BY_STATE = { empty: '', results: 'st jean', 'not-found': 'Boston' };
+
+for (const [stateName, query] of Object.entries(QUERIES_BY_STATE)) {
+  captureState(`search-${stateName}`, async ({ app, page }) => {
+    await app.open('/search');
+    await page.getByRole('searchbox').fill(query);
+  });
+}
+
+captureState('search-pin', async ({ app, page }) => {
+  await app.open('/search');
+  await page.getByRole('button', { name: /^(Drop a pin|Placer un repère)/ }).click();
+});

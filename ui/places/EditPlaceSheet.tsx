@@ -1,0 +1,92 @@
+import { getPlaceName } from '@nordet/core/places/placeCommunity';
+import type { PlaceEdit } from '@nordet/core/places/placeEdit';
+import type { SavedPlace } from '@nordet/core/places/savedPlace';
+import { useState, type ReactNode } from 'react';
+
+import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
+import { Button } from '../components/Button';
+import { ErrorText } from '../components/ErrorText';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { Sheet } from '../components/Sheet';
+import { PlaceNameField, usePlaceNameInput } from './PlaceNameField';
+import { usePlaceActions } from './usePlaceActions';
+
+interface EditPlaceSheetProps {
+  place: SavedPlace;
+  onClose(): void;
+}
+
+/** Renames, moves or deletes `place` without a gesture. */
+export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNode {
+  const t = useTranslator();
+  const savedName = getPlaceName(place, useLocale());
+  const nameInput = usePlaceNameInput(savedName);
+  const { places, editPlaces } = useSavedPlaces();
+  const { renamePlace, deletePlace } = usePlaceActions();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { id } = place;
+  const index = places.findIndex((candidate) => candidate.id === id);
+
+  // The sheet covers toasts, so it shows a failure itself while it is open.
+  async function submitEdit(edit: PlaceEdit): Promise<boolean> {
+    const result = await editPlaces(edit);
+    setErrorMessage(result === 'saved' ? null : t(`places.errors.${result}`));
+    return result === 'saved';
+  }
+
+  async function handleSave(): Promise<void> {
+    const name = nameInput.validateName();
+    if (name !== null && (await submitEdit({ type: 'update', id, changes: { name } }))) {
+      onClose();
+    }
+  }
+
+  function handleDismiss(): void {
+    const name = nameInput.validateName();
+    if (name !== null && name !== savedName) {
+      void renamePlace(id, name);
+    }
+    onClose();
+  }
+
+  function handleDelete(): void {
+    onClose();
+    void deletePlace(place);
+  }
+
+  return (
+    <Sheet title={t('places.editTitle')} onClose={handleDismiss}>
+      <PlaceNameField input={nameInput} onSubmit={handleSave} />
+      <ErrorText message={errorMessage} />
+      {places.length > 1 && (
+        <ListGroup title={t('places.position', { position: index + 1, total: places.length })}>
+          {index > 0 && (
+            <ListRow
+              icon="arrow-up"
+              title={t('places.actions.moveUp')}
+              trailingIcon={null}
+              onPress={() => submitEdit({ type: 'move', id, index: index - 1 })}
+            />
+          )}
+          {index < places.length - 1 && (
+            <ListRow
+              icon="arrow-down"
+              title={t('places.actions.moveDown')}
+              trailingIcon={null}
+              onPress={() => submitEdit({ type: 'move', id, index: index + 1 })}
+            />
+          )}
+        </ListGroup>
+      )}
+      <Button label={t('common.save')} onPress={handleSave} />
+      <Button
+        variant="destructive"
+        icon="trash"
+        label={t('places.actions.deletePlace')}
+        onPress={handleDelete}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import { formatAqhi, getAqhiBand } from '@nordet/core/aqhi/aqhiBand';
+import { formatInterestMatch } from '@nordet/core/interests/interestText';
+import { formatRecentTime } from '@nordet/core/locale/timeFormat';
+import type { PlaceSummary } from '@nordet/core/places/placeSummary';
+import { getWarningTone } from '@nordet/core/warnings/warningDisplay';
+import type { WarningStatus } from '@nordet/core/warnings/warningStatus';
+import type { ReactNode } from 'react';
+
+import { useTranslator } from '../../state/settings/preferences';
+import { useTimeFormat } from '../../state/time/useNow';
+import { Chip } from '../components/Chip';
+import { Skeleton } from '../components/Skeleton';
+import { INTEREST_ICONS } from '../interests/interestIcons';
+import { joinDetails } from './joinDetails';
+
+function WarningChips({ status, warnings }: WarningStatus): ReactNode {
+  const t = useTranslator();
+  const [mostSevere] = warnings;
+  const countKey = warnings.every(({ type }) => type === 'warning')
+    ? 'places.warningCount'
+    : 'places.alertCount';
+  return (
+    <>
+      {status === 'unavailable' && (
+        <Chip tone="red" icon="alert-circle" label={t('places.warningsUnavailable')} />
+      )}
+      {mostSevere && (
+        <Chip
+          tone={getWarningTone(mostSevere)}
+          icon="warning"
+          label={joinDetails(
+            t(countKey, { count: warnings.length }),
+            t(`warnings.levels.${mostSevere.severityColour ?? mostSevere.type}`),
+          )}
+        />
+      )}
+      {!mostSevere && status === 'loading' && <Chip icon="sync" label={t('warnings.checking')} />}
+      {!mostSevere && status === 'available' && (
+        <Chip icon="shield-checkmark" label={t('places.noWarnings')} />
+      )}
+    </>
+  );
+}
+
+function AqhiChip({ summary }: { summary: PlaceSummary }): ReactNode {
+  const { aqhi, aqhiStatus, observation, community } = summary;
+  const t = useTranslator();
+  const timeFormat = useTimeFormat(community.timeZone);
+  if (aqhi === null) {
+    return aqhiStatus === 'loading' ? (
+      <Skeleton width={84} height={29} />
+    ) : (
+      <Chip
+        icon="leaf"
+        label={t(aqhiStatus === 'unavailable' ? 'places.aqhi.unavailable' : 'places.aqhi.missing')}
+      />
+    );
+  }
+  const band = getAqhiBand(aqhi.value);
+  const isStale = aqhi.freshness !== 'current';
+  // The card's caption already states the observation's time.
+  const hasOwnTime = aqhi.time !== observation?.observedAt;
+  const label = joinDetails(
+    t(`places.aqhi.${aqhi.kind}`, { value: formatAqhi(aqhi.value) }),
+    (band === 'high' || band === 'veryHigh') && t(`forecast.aqhi.bands.${band}`),
+    hasOwnTime && formatRecentTime(Date.parse(aqhi.time), timeFormat),
+    isStale && t('common.stale'),
+  );
+  return <Chip icon="leaf" tone={isStale ? 'stale' : 'neutral'} label={label} />;
+}
+
+export function PlaceChips({ summary }: { summary: PlaceSummary }): ReactNode {
+  const t = useTranslator();
+  const timeFormat = useTimeFormat(summary.community.timeZone);
+  return (
+    <>
+      <WarningChips {...summary.warningStatus} />
+      <AqhiChip summary={summary} />
+      {summary.matches.map((match) => (
+        <Chip
+          key={match.interest}
+          icon={INTEREST_ICONS[match.interest]}
+          tone={match.isStale ? 'stale' : 'accent'}
+          label={joinDetails(
+            formatInterestMatch(match, timeFormat),
+            match.isStale && t('common.stale'),
+          )}
+        />
+      ))}
+    </>
+  );
+}

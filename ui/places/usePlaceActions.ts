@@ -1,0 +1,65 @@
+import { getPlaceName } from '@nordet/core/places/placeCommunity';
+import type { PlaceEdit } from '@nordet/core/places/placeEdit';
+import type { SavedPlace } from '@nordet/core/places/savedPlace';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
+
+import { usePlaceSelection } from '../../state/places/usePlaceSelection';
+import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
+import { useToast } from '../components/Toast';
+
+/** An edit that fails shows a toast and resolves to false. */
+interface PlaceActions {
+  openForecast(place: SavedPlace): void;
+  movePlace(id: string, index: number): Promise<boolean>;
+  renamePlace(id: string, name: string): Promise<boolean>;
+  deletePlace(place: SavedPlace): Promise<boolean>;
+}
+
+export function usePlaceActions(): PlaceActions {
+  const t = useTranslator();
+  const locale = useLocale();
+  const showToast = useToast();
+  const { places, editPlaces } = useSavedPlaces();
+  const { selectPlace } = usePlaceSelection();
+
+  async function submitEdit(edit: PlaceEdit): Promise<boolean> {
+    const result = await editPlaces(edit);
+    if (result !== 'saved') {
+      showToast({ message: t(`places.errors.${result}`) });
+    }
+    return result === 'saved';
+  }
+
+  return {
+    openForecast({ id }) {
+      selectPlace(id);
+      router.navigate('/forecast');
+    },
+    async movePlace(id, index) {
+      const isSaved = await submitEdit({ type: 'move', id, index });
+      if (isSaved) {
+        AccessibilityInfo.announceForAccessibility(
+          t('places.position', { position: index + 1, total: places.length }),
+        );
+      }
+      return isSaved;
+    },
+    renamePlace: (id, name) => submitEdit({ type: 'update', id, changes: { name } }),
+    async deletePlace(place) {
+      const index = places.findIndex(({ id }) => id === place.id);
+      const isSaved = await submitEdit({ type: 'remove', id: place.id });
+      if (isSaved) {
+        showToast({
+          message: t('places.deleted', { name: getPlaceName(place, locale) }),
+          action: {
+            label: t('places.undo'),
+            onPress: () => void submitEdit({ type: 'add', place, index }),
+          },
+        });
+      }
+      return isSaved;
+    },
+  };
+}

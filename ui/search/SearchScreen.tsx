@@ -1,0 +1,75 @@
+import type { SearchResult } from '@nordet/core/search/searchIndex';
+import { listDefaultResults, searchPlaces } from '@nordet/core/search/searchPlaces';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useTranslator } from '../../state/settings/preferences';
+import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
+import { ListGroup } from '../components/ListGroup';
+import { Notice } from '../components/Notice';
+import { ScrollScreen } from '../components/ScrollScreen';
+import { DropPinCard } from './DropPinCard';
+import { SearchBar } from './SearchBar';
+import { SearchResultRow } from './SearchResultRow';
+import { usePlaceSubmission } from './usePlaceSubmission';
+
+function getResultKey({ nameEn, lat, lon }: SearchResult): string {
+  return [nameEn, lat, lon].join();
+}
+
+export function SearchScreen(): ReactNode {
+  const t = useTranslator();
+  const { point: origin } = useDeviceLocation();
+  const [query, setQuery] = useState('');
+  const { errorMessage, submitPlace } = usePlaceSubmission(query);
+  const trimmedQuery = query.trim();
+  const { match, results } = useMemo(
+    () =>
+      trimmedQuery === ''
+        ? { match: null, results: listDefaultResults(origin) }
+        : searchPlaces(trimmedQuery),
+    [trimmedQuery, origin],
+  );
+
+  return (
+    <ScrollScreen header={<SearchBar query={query} onChange={setQuery} />}>
+      {errorMessage !== null && (
+        <Card role="alert" aria-live="polite">
+          <Notice icon="alert-circle" tone="danger" title={errorMessage} />
+        </Card>
+      )}
+      {match === 'none' && (
+        <Card role="alert" aria-live="polite">
+          <Notice
+            icon="search"
+            tone="stale"
+            title={t('search.notFound', { query: trimmedQuery })}
+            message={t('common.canadaOnly')}
+          />
+        </Card>
+      )}
+      {results.length > 0 && (
+        <ListGroup title={t(`search.headings.${match ?? 'default'}`)}>
+          {results.map((result) => (
+            <SearchResultRow
+              key={getResultKey(result)}
+              result={result}
+              origin={origin}
+              onSelect={submitPlace}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {match === 'partial' && (
+        <AppText variant="caption" style={styles.footnote}>
+          {t('common.canadaOnly')}
+        </AppText>
+      )}
+      <DropPinCard />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { textAlign: 'center' } });
