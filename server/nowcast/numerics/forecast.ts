@@ -1,0 +1,112 @@
+import { DRY_CODE, NO_DATA_CODE, TYPE_CODES } from '../../radar/raster/pixelCodes';
+import type { Raster } from '../../radar/raster/raster';
+import type { PixelWindow } from '../../wms/pixelWindow';
+import { createLattice, interpolateLattice } from './lattice';
+import { CODES_PER_DECADE } from './logRate';
+import { traceOrigin, type MotionField, type Vector } from './motionField';
+import {
+  createSampleOffsets,
+  createThresholdFractions,
+  summarizeNeighborhood,
+  WET_FRACTION_THRESHOLD,
+  type NeighborhoodSummary,
+  type SampleOffsets,
+} from './neighborhood';
+
+/** The standard deviation of an echo's position error, which grows linearly with lead time. */
+const INITIAL_SIGMA_KM = 0.5;
+const SIGMA_GROWTH_KM_PER_MINUTE = 0.15;
+const SHOWER_SIGMA_KM = 3;
+/** The forecast has no detail finer than sigma, so it is computed at nodes one sigma apart. */
+const MIN_NODE_SPACING_KM = 2;
+
+export interface ForecastInput {
+  /** The newest radar frame. */
+  analysis: Raster;
+  motion: MotionField;
+  /** The ground size of a pixel in the window that is forecast. */
+  kmPerPixel: number;
+}
+
+export interface PixelCodes {
+  rateCode: number;
+  typeCode: number;
+}
+
+/** The smoothing of one lead time. */
+interface Kernel {
+  sigmaKm: number;
+  offsets: SampleOffsets;
+  thresholdFractions: Float32Array;
+  showerOffsets: SampleOffsets;
+  /** The decrease of the rate code when a shower's water is spread over the whole neighborhood. */
+  showerDilution: number;
+}
+
+function createKernel(leadMinutes: number, kmPerPixel: number): Kernel {
+  const sigmaKm = INITIAL_SIGMA_KM + SIGMA_GROWTH_KM_PER_MINUTE * leadMinutes;
+  const showerSigmaKm = Math.min(sigmaKm, SHOWER_SIGMA_KM);
+  return {
+    sigmaKm,
+    offsets: createSampleOffsets(sigmaKm / kmPerPixel),
+    thresholdFractions: createThresholdFractions(leadMinutes),
+    showerOffsets: createSampleOffsets(showerSigmaKm / kmPerPixel),
+    showerDilution: Math.round(CODES_PER_DECADE * Math.log10((sigmaKm / showerSigmaKm) ** 2)),
+  };
+}
+
+/** Summarizes the neighborhood of `origin`, keeping a shower that is too small to make it wet. */
+function forecastNode(analysis: Raster, origin: Vector, kernel: Kernel): NeighborhoodSummary {
+  const { offsets, showerOffsets, thresholdFractions, showerDilution } = kernel;
+  const summary = summarizeNeighborhood(analysis, origin, offsets, thresholdFractions);
+  if (summary.wetFraction === 0 || summary.wetFraction >= WET_FRACTION_THRESHOLD) {
+    return summary;
+  }
+  const shower = summarizeNeighborhood(analysis, origin, showerOffsets, thresholdFractions);
+  const rateCode = shower.rateCode - showerDilution;
+  const isShower = shower.wetFraction >= WET_FRACTION_THRESHOLD && rateCode > DRY_CODE;
+  return isShower ? { ...shower, rateCode } : summary;
+}
+
+/**
+ * Forecasts `window` at `leadMinutes` after the analysis. A pixel whose air comes from outside
+ * radar coverage is NO_DATA_CODE, unless the nearest covered pixels are wet.
+ */
+export function forecastWindow(
+  { analysis, motion, kmPerPixel }: ForecastInput,
+  window: PixelWindow,
+  leadMinutes: number,
+): Raster {
+  const kernel = createKernel(leadMinutes, kmPerPixel);
+  const spacingKm = Math.max(MIN_NODE_SPACING_KM, kernel.sigmaKm);
+  const spacingPx = Math.max(1, Math.round(spacingKm / kmPerPixel));
+  const lattice = createLattice(window, spacingPx);
+  const { width: columnCount, height: rowCount } = lattice.rateCodes;
+  for (let row = 0; row < rowCount; row++) {
+    const y = lattice.top + row * spacingPx + 0.5;
+    for (let column = 0; column < columnCount; column++) {
+      const origin = traceOrigin(motion, lattice.left + column * spacingPx + 0.5, y, leadMinutes);
+      const node = forecastNode(analysis, origin, kernel);
+      const index = row * columnCount + column;
+      lattice.rateCodes.values[index] = node.rateCode;
+      lattice.wetMargins.values[index] = node.wetFraction - WET_FRACTION_THRESHOLD;
+      lattice.typeCodes[index] = node.typeCode;
+      lattice.coverageFlags[index] = node.isCovered ? 1 : 0;
+    }
+  }
+  return interpolateLattice(lattice, window);
+}
+
+/** Forecasts the codes at one position, as `forecastWindow` does at each of its nodes. */
+export function forecastPosition(
+  { analysis, motion, kmPerPixel }: ForecastInput,
+  position: Vector,
+  leadMinutes: number,
+): PixelCodes {
+  const origin = traceOrigin(motion, position.x, position.y, leadMinutes);
+  const node = forecastNode(analysis, origin, createKernel(leadMinutes, kmPerPixel));
+  if (node.wetFraction >= WET_FRACTION_THRESHOLD) {
+    return { rateCode: node.rateCode, typeCode: node.typeCode };
+  }
+  return { rateCode: node.isCovered ? DRY_CODE : NO_DATA_CODE, typeCode: TYPE_CODES.unknown };
+}
