@@ -1,5 +1,76 @@
-import type { FeatureContext } from '../feature';
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import { isReadingStale } from '@nordet/core/feeds/staleness';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
+import type { Nowcast } from '@nordet/core/nowcast/nowcast';
+import { SECOND_MS } from '@nordet/core/time/durations';
 
-export function registerNowcast({ logger }: FeatureContext): void {
-  logger.debug('The nowcast feature has no routes');
+import type { FeatureContext } from '../feature';
+import { parsePointQuery } from '../http/pointQuery';
+import { getPublicUrl } from '../http/publicUrl';
+import { getNoDataStatus, loadAnalysis, type Analysis } from './analysis';
+import { listEstimatedFrames } from './frames/estimatedFrames';
+import { addEstimatedTileRoute } from './frames/estimatedTileRoute';
+import { forecastPoint } from './pointNowcast';
+import { findLatestRunId, findRun, type NowcastRun } from './runRepository';
+import { updateRun } from './runUpdate';
+
+/** A poll reads only PostgreSQL, and computes only when the radar frames have changed. */
+const POLL_INTERVAL_MS = 20 * SECOND_MS;
+
+interface Snapshot {
+  run: NowcastRun;
+  analysis: Analysis;
+}
+
+export function registerNowcast(context: FeatureContext): void {
+  const { clock, config, database, feeds, router } = context;
+  let snapshot: Snapshot | null = null;
+
+  /** Stale radar gives no data, because an extrapolation of it could wrongly show a dry hour. */
+  function createEnvelope<Data>(
+    createData: (snapshot: Snapshot, nowMs: number) => Data,
+  ): FeedEnvelope<Data> {
+    const { status, fetchedAt } = feeds.getFreshness('nowcast');
+    const nowMs = clock.getTimeMs();
+    if (snapshot === null) {
+      return { status: 'unavailable', fetchedAt, data: null };
+    }
+    if (isReadingStale('radar', snapshot.run.frame.time, nowMs)) {
+      return { status: 'stale', fetchedAt, data: null };
+    }
+    return { status, fetchedAt, data: createData(snapshot, nowMs) };
+  }
+
+  function createPointEnvelope(point: Coordinates): FeedEnvelope<Nowcast> {
+    const noDataStatus = snapshot && getNoDataStatus(snapshot.analysis, point);
+    if (noDataStatus !== null) {
+      return { ...feeds.getFreshness('nowcast'), status: noDataStatus, data: null };
+    }
+    return createEnvelope(({ run, analysis }, nowMs) =>
+      forecastPoint(run, analysis.raster, point, nowMs),
+    );
+  }
+
+  feeds.addFeed({
+    name: 'nowcast',
+    pollIntervalMs: POLL_INTERVAL_MS,
+    pollProvider: () => updateRun(context),
+    async loadSnapshot() {
+      // Each failed poll also causes a reload, which must not decode the same frame again.
+      const runId = await findLatestRunId(database);
+      if (runId !== snapshot?.run.id) {
+        const run = runId === null ? null : await findRun(database, runId);
+        snapshot = run && { run, analysis: await loadAnalysis(database, run.frame, run.grid) };
+      }
+    },
+  });
+
+  router.get('/nowcast', (request, response) => {
+    response.json(createPointEnvelope(parsePointQuery(request.query)));
+  });
+  router.get('/nowcast/frames', (request, response) => {
+    const publicUrl = getPublicUrl(config, request);
+    response.json(createEnvelope(({ run }, nowMs) => listEstimatedFrames(run, nowMs, publicUrl)));
+  });
+  addEstimatedTileRoute(context);
 }
