@@ -11,8 +11,8 @@ const MIN_PEAK_RATE_MM_PER_HOUR = 12;
 const MIN_AREA_KM2 = 20;
 /** A larger component is a line or a cluster, and is replaced by its cores at the next outline. */
 const MAX_AREA_KM2 = 600;
-/** A component this large that has no core is stratiform precipitation. */
-const STRATIFORM_AREA_KM2 = 3000;
+/** A large component with no core and a lower peak is stratiform precipitation. */
+const CONVECTIVE_RATE_MM_PER_HOUR = 24;
 
 export interface DetectedCell extends Coordinates {
   areaKm2: number;
@@ -54,8 +54,12 @@ function extractCells(
     if (cell.areaKm2 < MIN_AREA_KM2 || cell.peakRateMmPerHour < MIN_PEAK_RATE_MM_PER_HOUR) {
       return [];
     }
-    const cores = cell.areaKm2 > MAX_AREA_KM2 ? extractCells(raster, component, higherCodes) : [];
-    return cores.length > 0 || cell.areaKm2 > STRATIFORM_AREA_KM2 ? cores : [cell];
+    if (cell.areaKm2 <= MAX_AREA_KM2) {
+      return [cell];
+    }
+    const cores = extractCells(raster, component, higherCodes);
+    const isConvective = cell.peakRateMmPerHour >= CONVECTIVE_RATE_MM_PER_HOUR;
+    return cores.length === 0 && isConvective ? [cell] : cores;
   });
 }
 

@@ -40,3 +40,10 @@ export function readCodes({ left, top, width, rates, types }: Raster, x: number,
   const index = (y - top) * width + x - left;
   return { rateCode: rates[index], typeCode: types[index] };
 }
+
+export function buildCodeRaster(rateCodeRows: number[][]) {
+  const size = { width: rateCodeRows[0].length, height: rateCodeRows.length };
+  const raster = createRaster({ ...SMALL_WINDOW, ...size });
+  raster.rates.set(rateCodeRows.flat());
+  return raster;
+}
