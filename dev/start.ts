@@ -3,7 +3,6 @@ import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 
 import { systemClock } from '../server/clock';
-import { parseConfig } from '../server/config';
 import { startListener } from '../server/http/httpListener';
 import { exitOnStartupError } from '../server/startupError';
 import { runMetro } from './metro';
@@ -32,8 +31,8 @@ const { values: flags } = parseArgs({
 async function startLiveServer(): Promise<DevServer> {
   // A separate database keeps sample weather apart from real data.
   const databaseUrl = await createDatabase(`${DEV_DATABASE_NAME}_live`);
-  const config = parseConfig({ ...process.env, DATABASE_URL: databaseUrl });
-  const server = await createDevServer({ config, clock: systemClock, logger });
+  const environment = { ...process.env, DATABASE_URL: databaseUrl };
+  const server = await createDevServer({ environment, clock: systemClock, logger });
   server.startBackgroundWork();
   return server;
 }

@@ -2,10 +2,12 @@ import type { Router } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { Authenticate } from './auth/authentication';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { FeedScheduler } from './feeds/feedScheduler';
 import type { ProviderClient } from './feeds/providerClient';
+import type { PeriodicTasks } from './periodicTasks';
 import type { Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
@@ -18,7 +20,9 @@ export interface FeatureContext {
   provider: ProviderClient;
   workers: WorkerPool;
   feeds: FeedScheduler;
+  tasks: PeriodicTasks;
   router: Router;
+  authenticate: Authenticate;
   /** The area for which radar and lightning are ingested. */
   radarExtent: Extent;
 }

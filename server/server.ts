@@ -2,6 +2,7 @@ import { SECOND_MS } from '@nordet/core/time/durations';
 import { Router, type Express } from 'express';
 import type { Logger } from 'pino';
 
+import { createAuthenticator } from './auth/authentication';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import { connectDatabase } from './database/connection';
@@ -11,6 +12,7 @@ import { registerFeatures } from './features';
 import { createFeedScheduler } from './feeds/feedScheduler';
 import { createProviderClient } from './feeds/providerClient';
 import { createHttpApp } from './http/httpApp';
+import { createPeriodicTasks } from './periodicTasks';
 import { NATIONAL_EXTENT, type Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
@@ -44,6 +46,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     retryDelayMs: providerRetryDelayMs,
   });
   const feeds = createFeedScheduler({ database, clock, logger });
+  const tasks = createPeriodicTasks(database, logger);
   const context = {
     config,
     clock,
@@ -52,7 +55,9 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     database,
     provider,
     feeds,
+    tasks,
     router: Router(),
+    authenticate: createAuthenticator(database, clock),
     radarExtent: options.radarExtent ?? NATIONAL_EXTENT,
   };
   registerFeatures(context);
@@ -60,10 +65,14 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
   return {
     app: createHttpApp(context),
     context,
-    startBackgroundWork: () => feeds.startTimer(),
+    startBackgroundWork() {
+      feeds.startTimer();
+      tasks.startTimers();
+    },
     async stopServer() {
       provider.abortRequests();
       await feeds.stopTimer();
+      await tasks.stopTimers();
       await database.end();
     },
   };

@@ -2,16 +2,22 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import onHeaders from 'on-headers';
 
+import { parseConfig } from '../../server/config';
 import type { FeatureContext } from '../../server/feature';
 import { createServer, type ServerOptions } from '../../server/server';
 import { createWorkerPool } from '../../server/workers/workerPool';
+import { startMailInbox, type MailInbox } from './mailInbox';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-export type DevServerOptions = Omit<ServerOptions, 'workers'>;
+export interface DevServerOptions extends Omit<ServerOptions, 'config' | 'workers'> {
+  /** Server settings. The mail settings are replaced by those of a local inbox. */
+  environment: Record<string, string | undefined>;
+}
 
 export interface DevServer {
   app: Express;
+  inbox: MailInbox;
   getContext(): FeatureContext;
   startBackgroundWork(): void;
   /** Replaces the server behind `app`, which discards its in-memory snapshots and caches. */
@@ -20,9 +26,14 @@ export interface DevServer {
 }
 
 /** Wraps the production server, so that the browser preview can call it from another origin. */
-export async function createDevServer(options: DevServerOptions): Promise<DevServer> {
+export async function createDevServer({
+  environment,
+  ...options
+}: DevServerOptions): Promise<DevServer> {
+  const inbox = await startMailInbox();
+  const config = parseConfig({ ...environment, ...inbox.environment });
   const workers = createWorkerPool();
-  let server = await createServer({ ...options, workers });
+  let server = await createServer({ ...options, config, workers });
 
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: ['Date', 'Retry-After'] }));
@@ -37,16 +48,18 @@ export async function createDevServer(options: DevServerOptions): Promise<DevSer
 
   return {
     app,
+    inbox,
     getContext: () => server.context,
     startBackgroundWork: () => server.startBackgroundWork(),
     async restartServer() {
       const previousServer = server;
-      server = await createServer({ ...options, workers });
+      server = await createServer({ ...options, config, workers });
       await previousServer.stopServer();
     },
     async stopServer() {
       await server.stopServer();
       await workers.destroyWorkers();
+      await inbox.closeInbox();
     },
   };
 }

@@ -2,7 +2,6 @@ import type { Logger } from 'pino';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../../server/clock';
-import { parseConfig } from '../../server/config';
 import { createProviderApp, getProviderEnvironment } from '../provider/providerApp';
 import { createSampleState } from '../provider/sampleState';
 import { createBackdatingClock } from './backdatingClock';
@@ -37,7 +36,7 @@ export async function createSampleServer(options: SampleServerOptions): Promise<
   const clock = createBackdatingClock(options.clock);
   const server = await createDevServer({
     ...serverOptions,
-    config: parseConfig({ ...environment, ...getProviderEnvironment(provider.url) }),
+    environment: { ...environment, ...getProviderEnvironment(provider.url) },
     clock,
     providerRetryDelayMs: 0,
   });

@@ -8,6 +8,7 @@ export class HttpError extends Error {
     readonly statusCode: number,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string> = {},
   ) {
     super(message);
   }
@@ -16,7 +17,7 @@ export class HttpError extends Error {
 /** Express raises these for an undecodable path or body. */
 const expressClientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
-function convertToHttpError(error: unknown, logger: Logger): HttpError {
+export function convertToHttpError(error: unknown, logger: Logger): HttpError {
   if (error instanceof HttpError) {
     return error;
   }
@@ -38,8 +39,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const { statusCode, code, message } = convertToHttpError(error, logger);
+    const { statusCode, code, message, headers } = convertToHttpError(error, logger);
     const body: ErrorBody = { error: { code, message } };
-    response.status(statusCode).set('Cache-Control', 'no-store').json(body);
+    response
+      .status(statusCode)
+      .set({ ...headers, 'Cache-Control': 'no-store' })
+      .json(body);
   };
 }

@@ -11,6 +11,7 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
 import { createDatabase, dropDatabase } from '../../dev/server/databases';
+import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { MONTREAL } from '../builders/points';
 
 const DATABASE_NAME = `nordet_replay_${process.pid}`;
@@ -22,6 +23,7 @@ const ALBERTA_TILE = '4/2/5';
 
 const api = axios.create({ validateStatus: null });
 let serverProcess: ChildProcessWithoutNullStreams;
+let inbox: MailInbox;
 let replay: { server: { close(): void }; environment: Record<string, string> };
 
 async function getData(path: string, params = {}) {
@@ -32,7 +34,7 @@ async function startProductionServer() {
   const DATABASE_URL = await createDatabase(DATABASE_NAME);
   serverProcess = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], {
     cwd: 'server',
-    env: { ...replay.environment, DATABASE_URL, PORT: '0' },
+    env: { ...replay.environment, ...inbox.environment, DATABASE_URL, PORT: '0' },
   });
   serverProcess.stderr.pipe(process.stderr);
   createInterface(serverProcess.stdout).on('line', (line) => {
@@ -53,6 +55,7 @@ beforeAll(
   async () => {
     const { startReplayServer } = await import(resolve(process.env.REPLAY_MODULE ?? ''));
     replay = await startReplayServer();
+    inbox = await startMailInbox();
     await startProductionServer();
     await vi.waitFor(assertIngestionComplete, { timeout: INGESTION_TIMEOUT_MS, interval: 1000 });
   },
@@ -63,6 +66,7 @@ afterAll(async () => {
   serverProcess.kill('SIGTERM');
   await once(serverProcess, 'exit');
   replay.server.close();
+  await inbox.closeInbox();
   await dropDatabase(DATABASE_NAME);
 });
 

@@ -2,6 +2,7 @@ import axios from 'axios';
 import { pino } from 'pino';
 import { afterAll, onTestFinished } from 'vitest';
 
+import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { parseConfig } from '../../server/config';
 import { startListener } from '../../server/http/httpListener';
 import { createServer, type ServerOptions } from '../../server/server';
@@ -16,7 +17,14 @@ afterAll(workers.destroyWorkers);
 interface TestServerOptions extends Partial<ServerOptions> {
   clock?: FakeClock;
   provider?: StubProvider;
+  inbox?: MailInbox;
   environment?: Record<string, string>;
+}
+
+async function startTestInbox() {
+  const inbox = await startMailInbox();
+  onTestFinished(inbox.closeInbox);
+  return inbox;
 }
 
 /**
@@ -27,6 +35,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const {
     clock = createFakeClock(),
     provider = await startStubProvider(),
+    inbox = await startTestInbox(),
     environment,
     ...overrides
   } = options;
@@ -35,6 +44,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     config: parseConfig({
       DATABASE_URL: TEST_DATABASE_URL,
       ...provider.environment,
+      ...inbox.environment,
       ...environment,
     }),
     clock,
@@ -52,7 +62,17 @@ export async function createTestServer(options: TestServerOptions = {}) {
   const origin = `http://127.0.0.1:${listener.port}`;
   const api = axios.create({ baseURL: origin, validateStatus: null });
   const { feeds, database } = server.context;
-  return { api, origin, clock, provider, feeds, database, logLines, context: server.context };
+  return {
+    api,
+    origin,
+    clock,
+    provider,
+    inbox,
+    feeds,
+    database,
+    logLines,
+    context: server.context,
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

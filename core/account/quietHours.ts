@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { isKnownTimeZone } from '../time/timeZone';
+
+const localTimeSchema = z.iso.time({ precision: -1, error: 'expected a time as HH:mm' });
+
+export const timeZoneSchema = z
+  .string()
+  .regex(/^[A-Z][\w+\-/]{0,63}$/, { error: 'expected an IANA time zone', abort: true })
+  .refine(isKnownTimeZone, 'expected an IANA time zone');
+
+/** The range [start, end) in `timezone`. It may cross midnight. */
+export const quietHoursSchema = z.object({
+  enabled: z.boolean(),
+  start: localTimeSchema,
+  end: localTimeSchema,
+  timezone: timeZoneSchema,
+});
+export type QuietHours = z.infer<typeof quietHoursSchema>;
+
+export function createDefaultQuietHours(timezone: string): QuietHours {
+  return { enabled: false, start: '22:00', end: '07:00', timezone };
+}
