@@ -15,9 +15,9 @@ const degreesSchema = z
   .regex(/^[-+]?\d{1,3}(\.\d{1,20})?$/, 'expected decimal degrees, such as 45.42')
   .transform(Number);
 
-const pointQuerySchema = z
-  .object({ lat: degreesSchema, lon: degreesSchema })
-  .pipe(coordinatesSchema);
+const pointQuerySchema = z.compile(
+  z.object({ lat: degreesSchema, lon: degreesSchema }).pipe(coordinatesSchema),
+);
 
 /** Returns `lat` and `lon` rounded to their grid cell. Answers 422 for a point outside Canada. */
 export function parsePointQuery(query: unknown): Coordinates {

@@ -62,11 +62,13 @@ const propertiesSchema = z.object({
   province: allowInvalid(provinceSchema),
 });
 
-const featureSchema = z.object({
-  id: textSchema,
-  geometry: allowInvalid(alertGeometrySchema),
-  properties: allowInvalid(propertiesSchema),
-});
+const featureSchema = z.compile(
+  z.object({
+    id: textSchema,
+    geometry: allowInvalid(alertGeometrySchema),
+    properties: allowInvalid(propertiesSchema),
+  }),
+);
 type AlertFeature = z.infer<typeof featureSchema>;
 
 const EMPTY_FEATURE: AlertFeature = { id: null, geometry: null, properties: null };

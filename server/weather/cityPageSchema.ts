@@ -96,23 +96,25 @@ const periodSchema = z.object({
 export type WirePeriod = z.infer<typeof periodSchema>;
 
 /** A feature of `citypageweather-realtime`. Only `properties` is required. */
-export const cityPageSchema = z.object({
-  id: allowInvalid(wireTextSchema),
-  geometry: allowInvalid(wirePointSchema),
-  properties: z.object({
-    identifier: allowInvalid(wireTextSchema),
-    name: textSchema,
-    lastUpdated: allowInvalid(wireTimestampSchema),
-    currentConditions: allowInvalid(observationSchema),
-    forecastGroup: createGroupSchema({
-      timestamp: timeSchema,
-      forecasts: createListSchema(allowInvalid(periodSchema)),
+export const cityPageSchema = z.compile(
+  z.object({
+    id: allowInvalid(wireTextSchema),
+    geometry: allowInvalid(wirePointSchema),
+    properties: z.object({
+      identifier: allowInvalid(wireTextSchema),
+      name: textSchema,
+      lastUpdated: allowInvalid(wireTimestampSchema),
+      currentConditions: allowInvalid(observationSchema),
+      forecastGroup: createGroupSchema({
+        timestamp: timeSchema,
+        forecasts: createListSchema(allowInvalid(periodSchema)),
+      }),
+      hourlyForecastGroup: createGroupSchema({
+        timestamp: timeSchema,
+        hourlyForecasts: createListSchema(allowInvalid(hourSchema)),
+      }),
+      riseSet: createGroupSchema({ sunrise: timeSchema, sunset: timeSchema }),
     }),
-    hourlyForecastGroup: createGroupSchema({
-      timestamp: timeSchema,
-      hourlyForecasts: createListSchema(allowInvalid(hourSchema)),
-    }),
-    riseSet: createGroupSchema({ sunrise: timeSchema, sunset: timeSchema }),
   }),
-});
+);
 export type CityPage = z.infer<typeof cityPageSchema>;
