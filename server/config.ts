@@ -9,6 +9,11 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** The origin that clients reach. Tile URLs use the request's own origin when it is unset. */
   PUBLIC_URL: httpUrlSchema.optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }),
+  /** The sender of sign-in codes, such as "Nordet <hello@example.com>". */
+  MAIL_FROM: z.string().includes('@', { error: 'expected an email address' }),
+  /** Keys the hashes of codes and addresses. Changing it invalidates only pending codes. */
+  AUTH_SECRET: z.string().min(16),
   ECCC_API_URL: httpUrlSchema.default('https://api.weather.gc.ca'),
   ECCC_WMS_URL: httpUrlSchema.default('https://geo.weather.gc.ca/geomet'),
   CIFFC_WFS_URL: httpUrlSchema.default('https://geoserver.ciffc.net/geoserver/ows'),

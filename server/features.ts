@@ -1,8 +1,13 @@
+import { registerAccount } from './account/accountFeature';
+import { registerAnalytics } from './analytics/analyticsFeature';
 import { registerAqhi } from './aqhi/aqhiFeature';
+import { registerAuth } from './auth/authFeature';
 import type { FeatureContext } from './feature';
 import { registerHealth } from './health/healthFeature';
+import { registerLegal } from './legal/legalFeature';
 import { registerLightning } from './lightning/lightningFeature';
 import { registerNowcast } from './nowcast/nowcastFeature';
+import { registerPlaces } from './places/placesFeature';
 import { registerRadar } from './radar/radarFeature';
 import { registerStorms } from './storms/stormsFeature';
 import { registerWarnings } from './warnings/warningsFeature';
@@ -18,5 +23,10 @@ export function registerFeatures(context: FeatureContext): void {
   registerStorms(context);
   registerLightning(context);
   registerWildfires(context);
+  registerAuth(context);
+  registerAccount(context);
+  registerPlaces(context);
+  registerAnalytics(context);
+  registerLegal(context);
   registerHealth(context);
 }

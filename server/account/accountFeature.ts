@@ -1,0 +1,53 @@
+import type { Account } from '@nordet/core/account/account';
+import { quietHoursSchema } from '@nordet/core/account/quietHours';
+import { NO_SUBSCRIPTION } from '@nordet/core/account/subscription';
+import { userChangesSchema, type User } from '@nordet/core/account/user';
+
+import { deleteUserEvents } from '../analytics/eventRepository';
+import { ACCOUNT_WRITE_LIMIT, enforceRateLimit } from '../auth/rateLimit';
+import type { Queryable } from '../database/connection';
+import type { FeatureContext } from '../feature';
+import { parseJsonBody } from '../http/jsonBody';
+import { parseInput } from '../http/requestInput';
+import { deleteAccount } from './accountDeletion';
+import { findQuietHours, saveQuietHours } from './quietHoursRepository';
+import { updateUser } from './userRepository';
+
+async function loadAccount(database: Queryable, user: User): Promise<Account> {
+  const quietHours = await findQuietHours(database, user.id);
+  return { user, quietHours, subscription: NO_SUBSCRIPTION };
+}
+
+export function registerAccount(context: FeatureContext): void {
+  const { router, database, authenticate } = context;
+
+  router.get('/account', async (request, response) => {
+    const { user } = await authenticate(request);
+    response.json(await loadAccount(database, user));
+  });
+
+  router.patch('/account', parseJsonBody, async (request, response) => {
+    const { user } = await authenticate(request);
+    const changes = parseInput(userChangesSchema, request.body);
+    await enforceRateLimit(context, ACCOUNT_WRITE_LIMIT, user.id);
+    await updateUser(database, user.id, changes);
+    if (changes.analyticsConsent === false) {
+      await deleteUserEvents(database, user.id);
+    }
+    response.json(await loadAccount(database, { ...user, ...changes }));
+  });
+
+  router.delete('/account', async (request, response) => {
+    const { user } = await authenticate(request);
+    await deleteAccount(context, user.email);
+    response.sendStatus(204);
+  });
+
+  router.put('/quiet-hours', parseJsonBody, async (request, response) => {
+    const { user } = await authenticate(request);
+    const quietHours = parseInput(quietHoursSchema, request.body);
+    await enforceRateLimit(context, ACCOUNT_WRITE_LIMIT, user.id);
+    await saveQuietHours(database, user.id, quietHours);
+    response.json(quietHours);
+  });
+}
