@@ -5,18 +5,19 @@ import { pino } from 'pino';
 import { systemClock } from '../server/clock';
 import { startListener } from '../server/http/httpListener';
 import { exitOnStartupError } from '../server/startupError';
+import type { Extent } from '../server/wms/extent';
 import { runMetro } from './metro';
 import { parseDevPorts, type DevPorts } from './ports';
 import { createControlApp } from './server/controlApp';
 import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
 import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
+import { createPageRoutes } from './server/pageRoutes';
 import { createSampleRoutes } from './server/sampleRoutes';
-import {
-  createSampleServer,
-  SOUTHERN_CANADA_EXTENT,
-  type SampleServer,
-} from './server/sampleServer';
+import { createSampleServer, type SampleServer } from './server/sampleServer';
+
+/** Holds every large city, in less than half the pixels of the national extent. */
+const SOUTHERN_CANADA_EXTENT: Extent = { west: -126.5, south: 41, east: -50.7, north: 54.1 };
 
 const logger = pino({ level: 'warn', base: null });
 
@@ -66,7 +67,16 @@ async function runDevStack(): Promise<void> {
   const ports = parseDevPorts(process.env.DEV_PORT);
   const sampleServer = flags.live ? null : await startSampleServer(ports);
   const server = sampleServer ?? (await startLiveServer());
-  const routers = sampleServer ? [createSampleRoutes(sampleServer.controls)] : [];
+  const routers = [
+    createPageRoutes({
+      isLive: flags.live,
+      apiUrl: getLoopbackUrl(ports.api),
+      previewUrl: `http://localhost:${ports.preview}`,
+    }),
+  ];
+  if (sampleServer) {
+    routers.push(createSampleRoutes(sampleServer.controls));
+  }
   await startListener(server.app, ports.api);
   await startLoopbackListener(createControlApp(routers, logger), ports.page);
   printAddresses(ports);

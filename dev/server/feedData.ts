@@ -3,14 +3,14 @@ import type { FeedName } from '@nordet/core/feeds/feedName';
 import type { FeatureContext } from '../../server/feature';
 import type { ProviderFeedName } from '../controls/weatherControls';
 
-/** Matches the names of the tables that hold a feed's data and what is derived from it. */
-const TABLE_PATTERNS: Record<ProviderFeedName, string> = {
-  warnings: 'warning|alert',
-  weather: 'weather|city',
-  aqhi: '^aqhi',
-  radar: '^(radar|nowcast|storm|motion)',
-  lightning: '^lightning',
-  wildfires: '^wildfire',
+/** Each feed's tables, in deletion order. Rows that reference them are deleted by cascade. */
+const FEED_TABLES: Record<ProviderFeedName, string[]> = {
+  warnings: ['warning_areas', 'unreadable_alerts'],
+  weather: ['community_weather'],
+  aqhi: ['aqhi_locations'],
+  radar: ['radar_frames', 'radar_rasters', 'storm_frames'],
+  lightning: ['lightning_steps'],
+  wildfires: ['wildfires'],
 };
 
 function listAffectedFeeds(name: ProviderFeedName): FeedName[] {
@@ -34,14 +34,13 @@ export async function deleteFeedData(
   { database }: FeatureContext,
   name: ProviderFeedName,
 ): Promise<void> {
-  const { rows } = await database.query<{ tableName: string }>(
-    `SELECT quote_ident(tablename) AS "tableName"
-     FROM pg_tables
-     WHERE schemaname = 'public' AND tablename ~ $1`,
-    [TABLE_PATTERNS[name]],
-  );
-  if (rows.length > 0) {
-    await database.query(`TRUNCATE ${rows.map(({ tableName }) => tableName).join(', ')} CASCADE`);
+  for (const tableName of FEED_TABLES[name]) {
+    const { rowCount } = await database.query('SELECT FROM pg_tables WHERE tablename = $1', [
+      tableName,
+    ]);
+    if (rowCount) {
+      await database.query(`DELETE FROM ${tableName}`);
+    }
   }
   await database.query('DELETE FROM feed_states WHERE name = ANY($1)', [listAffectedFeeds(name)]);
 }

@@ -56,18 +56,16 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
   /** The feeds whose stored data differs from that at the start of the scenario. */
   const modifiedFeeds = new Set(FEED_NAMES);
 
-  /** Scheduled polls are paused, so that none stores data from before `change`. */
-  function applyChange<Result>(change: () => Promise<Result>): Promise<Result> {
-    return queue(async () => {
-      await server.getContext().feeds.stopTimer();
-      try {
-        return await change();
-      } finally {
-        if (hasBackgroundWork) {
-          server.startBackgroundWork();
-        }
+  /** Pauses scheduled polls, so that none stores data from before the change that `task` makes. */
+  async function runWithPollsPaused(task: () => Promise<void>): Promise<void> {
+    await server.getContext().feeds.stopTimer();
+    try {
+      await task();
+    } finally {
+      if (hasBackgroundWork) {
+        server.getContext().feeds.startTimer();
       }
-    });
+    }
   }
 
   async function pollFeed(name: ProviderFeedName): Promise<void> {
@@ -88,19 +86,25 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
   async function startScenario(scenarioName: ScenarioName): Promise<void> {
     const previousState = store.getState();
     const state = createSampleState(scenarioName, clock.getTimeMs());
-    store.setState(state);
     // Tests start the same scenario at the same time, so most feeds already hold the right data.
     const isSameWeather =
+      !hasBackgroundWork &&
       scenarioName === previousState.scenarioName &&
       state.startedAtMs === previousState.startedAtMs;
     const feedNames = isSameWeather ? [...modifiedFeeds] : FEED_NAMES;
-    for (const name of feedNames) {
-      await deleteFeedData(server.getContext(), name);
-    }
+
+    await server.getContext().feeds.stopTimer();
+    store.setState(state);
+    await Promise.all(feedNames.map((name) => deleteFeedData(server.getContext(), name)));
     if (!isSameWeather) {
       await server.restartServer();
     }
-    await Promise.all(feedNames.map(pollFeed));
+    // Queued before the timer starts, so that its first tick does not poll the same feeds again.
+    const polls = Promise.all(feedNames.map(pollFeed));
+    if (hasBackgroundWork) {
+      server.startBackgroundWork();
+    }
+    await polls;
     modifiedFeeds.clear();
   }
 
@@ -138,10 +142,11 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
 
   return {
     getStatus: () => describeState(store.getState()),
-    startScenario: (name) => applyChange(() => startScenario(name)),
-    setFeedCondition: (name, condition) => applyChange(() => setFeedCondition(name, condition)),
-    issueAlert: (request) => applyChange(() => issueAlert(request)),
-    endAlert: (id) => applyChange(() => endAlert(id)),
-    pollFeeds: () => applyChange(pollFeeds),
+    startScenario: (name) => queue(() => startScenario(name)),
+    setFeedCondition: (name, condition) =>
+      queue(() => runWithPollsPaused(() => setFeedCondition(name, condition))),
+    issueAlert: (request) => queue(() => issueAlert(request)),
+    endAlert: (id) => queue(() => endAlert(id)),
+    pollFeeds: () => queue(pollFeeds),
   };
 }

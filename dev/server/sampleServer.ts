@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../../server/clock';
+import type { Extent } from '../../server/wms/extent';
 import { createProviderApp, getProviderEnvironment } from '../provider/providerApp';
 import { createSampleState } from '../provider/sampleState';
 import { createBackdatingClock } from './backdatingClock';
@@ -9,16 +10,13 @@ import { createDevServer, type DevServer } from './devServer';
 import { startLoopbackListener } from './loopback';
 import { createSampleControls, type SampleControls } from './sampleControls';
 
-/** Holds every large city, in less than half the pixels of the national extent. */
-export const SOUTHERN_CANADA_EXTENT = { west: -126.5, south: 41, east: -50.7, north: 54.1 };
-
 interface SampleServerOptions {
   /** Server settings. The providers' URLs are replaced. */
   environment: Record<string, string | undefined>;
   providerPort: number;
   clock: Clock;
   logger: Logger;
-  radarExtent: typeof SOUTHERN_CANADA_EXTENT;
+  radarExtent: Extent;
   hasBackgroundWork: boolean;
 }
 

@@ -7,15 +7,7 @@ import { deviceStore } from './deviceStore';
  * offline mode would also block the bundle and its assets, which a phone holds locally.
  */
 export function installFakeNetwork(): void {
-  let isBrowserOnline = navigator.onLine;
-  for (const eventName of ['online', 'offline']) {
-    window.addEventListener(eventName, ({ isTrusted }) => {
-      isBrowserOnline = isTrusted ? eventName === 'online' : isBrowserOnline;
-    });
-  }
-  Object.defineProperty(navigator, 'onLine', {
-    get: () => isBrowserOnline && deviceStore.getState().isOnline,
-  });
+  Object.defineProperty(navigator, 'onLine', { get: () => deviceStore.getState().isOnline });
   deviceStore.subscribe(({ isOnline }, previousState) => {
     if (isOnline !== previousState.isOnline) {
       window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));

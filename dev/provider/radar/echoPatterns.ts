@@ -39,7 +39,8 @@ export function getSquallLineLevel(eastKm: number, northKm: number, hours: numbe
   const texture = 3.2 * sampleFractalNoise(alongKm / 58, acrossKm / 29, hours / 5);
   // The offsets put a strong cell on course for the system's center.
   const cellNoise = sampleFractalNoise((alongKm - 41) / 46, (acrossKm - 12) / 34, 50 + hours / 8);
-  const cellLevel = 8 * Math.max(0, cellNoise + 0.15) * getGaussianWeight(coreOffsetKm, 10);
+  const cellLevel =
+    7 * Math.tanh(Math.max(0, cellNoise + 0.25)) * getGaussianWeight(coreOffsetKm, 10);
   return rainLevel + texture + cellLevel;
 }
 

@@ -24,7 +24,14 @@ export function createAppDriver(page: Page, request: APIRequestContext) {
 
   async function setDevice(changes: Partial<DeviceState>) {
     const command: DeviceCommand = { type: 'set-device', changes };
-    await page.evaluate((message) => window.postMessage(message), command);
+    await page.evaluate(
+      (message) =>
+        new Promise<void>((resolve) => {
+          window.addEventListener('message', () => resolve(), { once: true });
+          window.postMessage(message);
+        }),
+      command,
+    );
   }
 
   return {

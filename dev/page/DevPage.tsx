@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import type { PageConfig } from '../controls/pageConfig';
+import { PhoneFrame } from './components/PhoneFrame';
+import { AlertsSection } from './sections/AlertsSection';
+import { FeedsSection } from './sections/FeedsSection';
+import { PhoneSection } from './sections/PhoneSection';
+import { ScenarioSection } from './sections/ScenarioSection';
+
+export function DevPage({ config }: { config: PageConfig }): ReactNode {
+  const { isLive, apiUrl, previewUrl } = config;
+  return (
+    <div className="page">
+      <PhoneFrame previewUrl={previewUrl} />
+      <main>
+        <header>
+          <h1>Nordet development</h1>
+          {isLive ? (
+            <p className="notice accent">
+              <strong>Live weather.</strong> It comes from the providers in the environment.
+            </p>
+          ) : (
+            <p className="notice stale">
+              <strong>Sample weather.</strong> Every reading, echo and alert here is invented.
+            </p>
+          )}
+        </header>
+        <div className="sections">
+          {!isLive && <ScenarioSection />}
+          <PhoneSection />
+          {!isLive && <FeedsSection apiUrl={apiUrl} />}
+          {!isLive && <AlertsSection />}
+        </div>
+      </main>
+    </div>
+  );
+}
