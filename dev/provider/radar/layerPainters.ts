@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nordet/core/time/durations';
 
 import { sampleNoise } from '../noise';
 import type { SampleContext } from '../sampleState';
+import { getEchoGrid, interpolateRate } from './echoGrid';
 import {
   getRateColor,
   getTypeColor,
@@ -9,10 +10,10 @@ import {
   NO_COVERAGE_COLOR,
   TRANSPARENT,
 } from './layerColors';
-import { visitCirclePixels, type MapView } from './mapView';
+import { listCircleSpans, type MapView } from './mapView';
 import { RADAR_RANGE_KM, RADAR_SITES } from './radarSites';
 import { SCENARIO_SYSTEMS } from './scenarioSystems';
-import { getRateMmH, type WeatherSystem } from './weatherSystem';
+import type { WeatherSystem } from './weatherSystem';
 
 const BYTES_PER_PIXEL = 4;
 const LIGHTNING_CELL_KM = 2.5;
@@ -29,15 +30,21 @@ interface Echo {
   hours: number;
 }
 
+/** Sets every byte of each pixel that a radar covers to `value`. */
+function fillCoveredPixels(target: Uint8Array, view: MapView, value: number): void {
+  const bytesPerPixel = target.length / (view.width * view.height);
+  for (const site of RADAR_SITES) {
+    for (const { startIndex, pixelCount } of listCircleSpans(view, site, RADAR_RANGE_KM)) {
+      target.fill(value, startIndex * bytesPerPixel, (startIndex + pixelCount) * bytesPerPixel);
+    }
+  }
+}
+
 /** Paints the area that no radar covers. */
 export function paintNoCoverage(view: MapView): Buffer {
   const byteLength = view.width * view.height * BYTES_PER_PIXEL;
   const pixels = Buffer.alloc(byteLength, NO_COVERAGE_COLOR.toString(16), 'hex');
-  for (const site of RADAR_SITES) {
-    visitCirclePixels(view, site, RADAR_RANGE_KM, (pixelIndex) => {
-      pixels.writeUInt32BE(TRANSPARENT, pixelIndex * BYTES_PER_PIXEL);
-    });
-  }
+  fillCoveredPixels(pixels, view, TRANSPARENT);
   return pixels;
 }
 
@@ -47,17 +54,26 @@ function paintEchoes(
   getColor: (echo: Echo) => number,
 ): Buffer {
   const hours = (context.timeMs - context.startedAtMs) / HOUR_MS;
-  const noCoveragePixels = paintNoCoverage(view);
-  const pixels = Buffer.alloc(noCoveragePixels.length);
+  const coverageMask = new Uint8Array(view.width * view.height);
+  fillCoveredPixels(coverageMask, view, 1);
+
+  const pixels = Buffer.alloc(coverageMask.length * BYTES_PER_PIXEL);
   for (const system of SCENARIO_SYSTEMS[context.scenarioName]) {
-    visitCirclePixels(view, system.center, system.radiusKm, (pixelIndex, eastKm, northKm) => {
-      const offset = pixelIndex * BYTES_PER_PIXEL;
-      const isCovered = noCoveragePixels[offset] === TRANSPARENT;
-      const rateMmH = isCovered ? getRateMmH(system, eastKm, northKm, hours) : 0;
-      if (rateMmH > 0) {
-        pixels.writeUInt32BE(getColor({ system, rateMmH, eastKm, northKm, hours }), offset);
+    const spans = listCircleSpans(view, system.center, system.radiusKm);
+    if (spans.length === 0) {
+      continue;
+    }
+    const grid = getEchoGrid(system, hours);
+    for (const { startIndex, pixelCount, northKm, columnWidthKm, eastKm: startKm } of spans) {
+      for (let offset = 0; offset < pixelCount; offset++) {
+        const eastKm = startKm + offset * columnWidthKm;
+        const rateMmH = interpolateRate(grid, eastKm, northKm);
+        if (rateMmH > 0 && coverageMask[startIndex + offset] === 1) {
+          const color = getColor({ system, rateMmH, eastKm, northKm, hours });
+          pixels.writeUInt32BE(color, (startIndex + offset) * BYTES_PER_PIXEL);
+        }
       }
-    });
+    }
   }
   return pixels;
 }

@@ -10,15 +10,21 @@ export interface MapView {
   height: number;
 }
 
-type PixelVisitor = (pixelIndex: number, eastKm: number, northKm: number) => void;
+/** Consecutive pixels of one row. Distances are those of the first pixel from a circle's center. */
+interface PixelSpan {
+  startIndex: number;
+  pixelCount: number;
+  eastKm: number;
+  northKm: number;
+  columnWidthKm: number;
+}
 
-/** Calls `visitPixel` for each pixel within `radiusKm` of `center`, with its offset from there. */
-export function visitCirclePixels(
+/** Returns the pixels within `radiusKm` of `center`, at the map scale of the center's latitude. */
+export function listCircleSpans(
   { bbox: [west, south, east, north], width, height }: MapView,
   center: Coordinates,
   radiusKm: number,
-  visitPixel: PixelVisitor,
-): void {
+): PixelSpan[] {
   const latitude = center.lat * RADIANS_PER_DEGREE;
   const kmPerMapMeter = Math.cos(latitude) / 1000;
   const leftKm = (west - EARTH_RADIUS_M * center.lon * RADIANS_PER_DEGREE) * kmPerMapMeter;
@@ -26,13 +32,21 @@ export function visitCirclePixels(
   const columnWidthKm = ((east - west) / width) * kmPerMapMeter;
   const rowHeightKm = ((north - south) / height) * kmPerMapMeter;
 
+  const spans: PixelSpan[] = [];
   for (let row = 0; row < height; row++) {
     const northKm = topKm - (row + 0.5) * rowHeightKm;
     const halfChordKm = Math.sqrt(Math.max(0, radiusKm ** 2 - northKm ** 2));
     const startColumn = Math.max(0, Math.round((-halfChordKm - leftKm) / columnWidthKm));
     const endColumn = Math.min(width, Math.round((halfChordKm - leftKm) / columnWidthKm));
-    for (let column = startColumn; column < endColumn; column++) {
-      visitPixel(row * width + column, leftKm + (column + 0.5) * columnWidthKm, northKm);
+    if (endColumn > startColumn) {
+      spans.push({
+        startIndex: row * width + startColumn,
+        pixelCount: endColumn - startColumn,
+        eastKm: leftKm + (startColumn + 0.5) * columnWidthKm,
+        northKm,
+        columnWidthKm,
+      });
     }
   }
+  return spans;
 }

@@ -17,23 +17,3 @@ export interface WeatherSystem {
   /** The position is relative to `center`. */
   getType(eastKm: number, northKm: number, hours: number): PrecipitationType;
 }
-
-const LIGHTEST_RATE_MM_H = 0.1;
-const EDGE_DECAY_LEVELS = 12;
-
-/** Returns the rate in mm/h, or 0 if dry, at a position relative to the system's center. */
-export function getRateMmH(
-  { radiusKm, velocityKmh, getLevel }: WeatherSystem,
-  eastKm: number,
-  northKm: number,
-  hours: number,
-): number {
-  const squaredRadiusRatio = (eastKm * eastKm + northKm * northKm) / (radiusKm * radiusKm);
-  if (squaredRadiusRatio >= 1) {
-    return 0;
-  }
-  const level =
-    getLevel(eastKm - velocityKmh.east * hours, northKm - velocityKmh.north * hours, hours) -
-    EDGE_DECAY_LEVELS * squaredRadiusRatio * squaredRadiusRatio;
-  return level < 0 ? 0 : LIGHTEST_RATE_MM_H * 2 ** level;
-}
