@@ -1,3 +1,4 @@
+import { getAqhiBand } from '../aqhi/aqhiBand';
 import { hasConditionTrait, isFreezingPrecipitation } from '../weather/conditionCode';
 import type { Sample } from './samples';
 
@@ -73,8 +74,16 @@ export function findCold(samples: Sample[]): Finding | null {
   );
 }
 
+/** Returns the first sample in the worst risk band, so that a present risk is not dated later. */
 export function findPoorAir(samples: Sample[], aqhiThreshold: number): Finding | null {
-  return findExtreme(samples, 'aqhi', ({ aqhi }) => aqhi, aqhiThreshold);
+  const findings = samples.flatMap((sample) =>
+    typeof sample.aqhi === 'number' && sample.aqhi >= aqhiThreshold
+      ? { sample, value: sample.aqhi }
+      : [],
+  );
+  const worstBand = getAqhiBand(Math.max(...findings.map(({ value }) => value)));
+  const finding = findings.find(({ value }) => getAqhiBand(value) === worstBand);
+  return finding ? { ...finding, measure: 'aqhi' } : null;
 }
 
 export function findWind(samples: Sample[]): Finding | null {

@@ -6,7 +6,6 @@ export const places = {
     title: 'No saved places yet',
     message: 'Save home, work or the cottage to see their weather and warnings in one look.',
   },
-  offlineMessage: 'Showing the last readings on this phone.',
   gestureHint_one: 'Swipe left to delete.',
   gestureHint_other: 'Hold and drag to reorder. Swipe left to delete.',
   interestsHint: 'Get tips on frost, heat, air quality and more',
@@ -39,8 +38,6 @@ export const places = {
     showMore_other: 'Show {{count}} more',
     showFewer: 'Show fewer',
     forecastIssued: 'Forecast issued {{time}}',
-    wildfire: 'Wildfire {{distance}}\u00a0km away',
-    outOfControl: 'Out of control',
     failures: {
       wildfires: 'Wildfire data unavailable',
       interests: 'Couldn’t check your interests',

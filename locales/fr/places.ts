@@ -9,7 +9,6 @@ export const places: typeof english = {
     message:
       'Ajoutez la maison, le travail ou le chalet pour voir leur météo et leurs alertes d’un coup d’œil.',
   },
-  offlineMessage: 'Voici les dernières données reçues.',
   gestureHint_one: 'Balayez vers la gauche pour supprimer.',
   gestureHint_other: 'Maintenez et glissez pour déplacer. Balayez vers la gauche pour supprimer.',
   interestsHint: 'Des conseils sur le gel, la chaleur, l’air et plus',
@@ -42,8 +41,6 @@ export const places: typeof english = {
     showMore_other: 'Afficher {{count}} autres',
     showFewer: 'Réduire',
     forecastIssued: 'Prévision émise {{time}}',
-    wildfire: 'Feu de forêt à {{distance}}\u00a0km',
-    outOfControl: 'Hors de contrôle',
     failures: {
       wildfires: 'Données sur les feux indisponibles',
       interests: 'Impossible de vérifier vos intérêts',

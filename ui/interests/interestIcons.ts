@@ -5,7 +5,7 @@ import type { IconName } from '../components/Icon';
 export const PROFILE_ICONS: Record<InterestProfile, IconName> = {
   parents: 'people',
   drivers: 'car',
-  gardeners: 'flower',
+  gardeners: 'rose',
   cyclists: 'bicycle',
   seniors: 'walk',
   'outdoor-workers': 'construct',

@@ -1,5 +1,5 @@
 import { formatInterestMatch } from '@nordet/core/interests/interestText';
-import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
+import { formatRecentTime, formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import type { AttentionItem, AttentionItemOf } from '@nordet/core/places/attention';
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
 import { getWarningTitle, getWarningTone } from '@nordet/core/warnings/warningDisplay';
@@ -22,16 +22,18 @@ function WarningAttentionRow({ item }: { item: AttentionItemOf<'warning'> }): Re
   const { summary, warning } = item;
   const t = useTranslator();
   const timeFormat = useTimeFormat(summary.community.timeZone);
-  const caption = t('warnings.caption', {
-    level: t(`warnings.levels.${warning.severityColour ?? warning.type}`),
-    time: formatTimePhrase(Date.parse(warning.issuedAt), timeFormat),
-  });
+  const subtitle = joinDetails(
+    getPlaceName(summary.place, timeFormat.locale),
+    t(`warnings.levels.${warning.severityColour ?? warning.type}`),
+    t('common.official'),
+    formatRecentTime(Date.parse(warning.issuedAt), timeFormat),
+  );
   return (
     <ListRow
       icon="warning"
       iconTone={getWarningTone(warning)}
       title={getWarningTitle(warning, timeFormat.locale)}
-      subtitle={joinDetails(getPlaceName(summary.place, timeFormat.locale), caption)}
+      subtitle={subtitle}
       onPress={() => openWarning(warning.id, summary.place.id)}
     />
   );
@@ -52,13 +54,15 @@ function FailureAttentionRow({ item }: { item: AttentionItemOf<'failure'> }): Re
       </View>
     );
   }
+  const title = t(`places.attention.failures.${check}`);
   const placeNames = summaries.map(({ place }) => getPlaceName(place, locale)).join(', ');
   return (
     <ListRow
       icon={check === 'wildfires' ? 'flame' : 'cloud-offline'}
       iconTone="stale"
-      title={t(`places.attention.failures.${check}`)}
-      subtitle={joinDetails(placeNames, t(isRefreshing ? 'common.loading' : 'common.retry'))}
+      title={title}
+      subtitle={isRefreshing ? t('places.attention.checking') : placeNames}
+      aria-label={joinDetails(title, placeNames, t('common.retry'))}
       trailingIcon="refresh"
       onPress={refreshFeeds}
     />

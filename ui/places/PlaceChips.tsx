@@ -57,12 +57,14 @@ function AqhiChip({ summary }: { summary: PlaceSummary }): ReactNode {
     );
   }
   const band = getAqhiBand(aqhi.value);
+  const isHighRisk = band === 'high' || band === 'veryHigh';
+  const hasInterestChip = summary.matches.some(({ interest }) => interest === 'air-quality');
   const isStale = aqhi.freshness !== 'current';
   // The card's caption already states the observation's time.
   const hasOwnTime = aqhi.time !== observation?.observedAt;
   const label = joinDetails(
     t(`places.aqhi.${aqhi.kind}`, { value: formatAqhi(aqhi.value) }),
-    (band === 'high' || band === 'veryHigh') && t(`forecast.aqhi.bands.${band}`),
+    isHighRisk && !hasInterestChip && t(`forecast.aqhi.bands.${band}`),
     hasOwnTime && formatRecentTime(Date.parse(aqhi.time), timeFormat),
     isStale && t('common.stale'),
   );

@@ -11,12 +11,11 @@ import { useSetting } from '../../state/settings/useSetting';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
+import { Chip } from '../components/Chip';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { AttentionPanel } from './AttentionPanel';
 import { PlaceList } from './PlaceList';
@@ -38,9 +37,14 @@ export function PlacesScreen(): ReactNode {
           <AppText variant="title" role="heading">
             {t('common.tabs.places')}
           </AppText>
-          <AppText variant="caption">
-            {t('places.savedCount', { count: summaries.length, limit: placeLimit })}
-          </AppText>
+          <View style={styles.status}>
+            <AppText variant="caption">
+              {t('places.savedCount', { count: summaries.length, limit: placeLimit })}
+            </AppText>
+            {!isOnline && (
+              <Chip size="small" tone="stale" icon="cloud-offline" label={t('common.offline')} />
+            )}
+          </View>
         </View>
         {hasPlaces && (
           <IconButton variant="primary" icon="add" label={t('places.add')} onPress={openAddPlace} />
@@ -49,15 +53,6 @@ export function PlacesScreen(): ReactNode {
       {hasPlaces ? (
         <>
           <AttentionPanel summaries={summaries} />
-          {!isOnline && (
-            <Card>
-              <Notice
-                icon="cloud-offline"
-                title={t('common.offline')}
-                message={t('places.offlineMessage')}
-              />
-            </Card>
-          )}
           <PlaceList summaries={summaries} scrollRef={scrollRef} />
           <AppText variant="caption" style={styles.hint}>
             {t('places.gestureHint', { count: summaries.length })}
@@ -89,5 +84,6 @@ export function PlacesScreen(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { flex: 1 },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
   hint: { textAlign: 'center' },
 });

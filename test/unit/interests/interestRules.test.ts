@@ -174,6 +174,15 @@ describe('air quality', () => {
     expect(text !== null).toBe(isExpected);
   });
 
+  it.each([
+    [9, 'Air health risk (AQHI 8) now'],
+    [11, 'Air health risk (AQHI 10+) tonight'],
+  ])('describes an observed 8 with a forecast of %i as %s', (value, expectedText) => {
+    const aqhi = buildAqhiReading({ value: 8, forecast: [buildAqhiPeriod({ value })] });
+
+    expect(getChipText('air-quality', { aqhi })).toBe(expectedText);
+  });
+
   it('reads the forecast where there is no observation', () => {
     const aqhi = buildAqhiReading({
       value: null,
