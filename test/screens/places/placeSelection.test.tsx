@@ -1,0 +1,30 @@
+import { screen } from 'expo-router/testing-library';
+
+import type { LocationService } from '../../../services/location/locationService';
+import { COTTAGE, WORK } from '../../builders/savedPlace';
+import { createPlacesDatabase } from '../../support/placesDatabase';
+import { renderApp } from '../support/renderApp';
+
+it('starts on the first saved place without location permission', async () => {
+  const database = await createPlacesDatabase([WORK, COTTAGE]);
+
+  await renderApp('/forecast', { database, locationPermission: 'denied' });
+
+  expect(await screen.findByText('Work')).toBeOnTheScreen();
+});
+
+it('does not show a saved place while the first fix is loading', async () => {
+  const location: LocationService = {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    getPosition: () => new Promise(() => undefined),
+  };
+
+  await renderApp('/forecast', {
+    database: await createPlacesDatabase([WORK]),
+    services: { location },
+  });
+
+  await screen.findByRole('tab', { name: 'Forecast' });
+  expect(screen.queryByText('Work')).toBeNull();
+});
