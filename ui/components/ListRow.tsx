@@ -18,6 +18,7 @@ interface ListRowProps extends PropsWithChildren<
   onPress?(): void;
   /** A pressable row shows a chevron by default; null shows nothing. */
   trailingIcon?: IconName | null;
+  trailingIconSize?: number;
 }
 
 /** A row of a ListGroup. `children` is its value or control, which wraps below when it cannot fit. */
@@ -28,6 +29,7 @@ export function ListRow({
   iconTone,
   onPress,
   trailingIcon = onPress ? 'chevron-forward' : null,
+  trailingIconSize,
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
@@ -45,6 +47,7 @@ export function ListRow({
       {trailingIcon && (
         <Icon
           name={trailingIcon}
+          size={trailingIconSize}
           color={trailingIcon === 'chevron-forward' ? 'textSecondary' : 'accent'}
         />
       )}

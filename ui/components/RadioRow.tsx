@@ -24,6 +24,7 @@ export function RadioRow({ isSelected, onSelect, ...rowProps }: RadioRowProps): 
       role="radio"
       aria-checked={isSelected}
       trailingIcon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      trailingIconSize={24}
       onPress={handlePress}
       {...rowProps}
     />

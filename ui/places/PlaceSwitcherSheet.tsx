@@ -7,6 +7,7 @@ import { useTranslator } from '../../state/settings/preferences';
 import { Button } from '../components/Button';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { RadioRow } from '../components/RadioRow';
 import { Sheet } from '../components/Sheet';
 import { useAddPlaceNavigation } from './useAddPlaceNavigation';
 
@@ -45,15 +46,13 @@ export function PlaceSwitcherSheet({ onClose }: { onClose(): void }): ReactNode 
           />
         )}
         {places.map(({ id, name, isCurrentLocation }) => (
-          <ListRow
+          <RadioRow
             key={id}
-            role="radio"
-            aria-checked={id === selectedPlace?.id}
+            isSelected={id === selectedPlace?.id}
             icon={isCurrentLocation ? 'navigate' : 'location'}
             title={name}
             subtitle={isCurrentLocation ? t('common.currentLocation') : undefined}
-            trailingIcon={id === selectedPlace?.id ? 'checkmark-circle' : null}
-            onPress={() => handleSelect(id)}
+            onSelect={() => handleSelect(id)}
           />
         ))}
       </ListGroup>

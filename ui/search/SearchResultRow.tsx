@@ -48,6 +48,7 @@ export function SearchResultRow({ result, origin, onSelect }: SearchResultRowPro
       title={name}
       subtitle={subtitle}
       trailingIcon="add-circle"
+      trailingIconSize={28}
       onPress={() => onSelect({ name, lat, lon, communityCode })}
     />
   );
