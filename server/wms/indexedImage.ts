@@ -1,14 +1,13 @@
 import sharp from 'sharp';
 
 import { FeedError } from '../feeds/feedError';
+import type { Rgb } from './rgbColor';
 import type { WmsImage } from './wmsClient';
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const MAX_COLOR_COUNT = 0xffff;
 
 export const TRANSPARENT_INDEX = 0;
-
-export type Rgb = [red: number, green: number, blue: number];
 
 export interface PaletteEntry {
   color: Rgb;
@@ -20,11 +19,6 @@ export interface IndexedImage {
   palette: PaletteEntry[];
   /** For each pixel in row-major order: TRANSPARENT_INDEX, or 1 + its index in `palette`. */
   indexes: Uint16Array;
-}
-
-export function parseHexColor(hexColor: string): Rgb {
-  const [red, green, blue] = Buffer.from(hexColor.slice(1), 'hex');
-  return [red, green, blue];
 }
 
 export function countPixels(entries: PaletteEntry[]): number {

@@ -1,8 +1,9 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
 import { FeedError } from '../../feeds/feedError';
-import { countPixels, decodeIndexedImage, type Rgb } from '../../wms/indexedImage';
+import { countPixels, decodeIndexedImage } from '../../wms/indexedImage';
 import { copyOverlap, type PixelWindow } from '../../wms/pixelWindow';
+import type { Rgb } from '../../wms/rgbColor';
 import type { WmsImage, WmsLayer } from '../../wms/wmsClient';
 import { NO_DATA_CODE, TYPE_CODES } from '../raster/pixelCodes';
 import { PAINTED_CODE } from './coverage';

@@ -1,4 +1,4 @@
-import { parseHexColor, type Rgb } from '../../wms/indexedImage';
+import { getColorDistance, parseHexColor, subtractColors, type Rgb } from '../../wms/rgbColor';
 import { encodeRate, TYPE_CODES } from '../raster/pixelCodes';
 
 /** The RGB distance within which a color is a legend color, and beyond which it is unknown. */
@@ -39,16 +39,8 @@ interface RampPosition {
   fraction: number;
 }
 
-function subtractColors(first: Rgb, second: Rgb): Rgb {
-  return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
-}
-
 function getDotProduct(first: Rgb, second: Rgb): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
-}
-
-function getColorDistance(first: Rgb, second: Rgb): number {
-  return Math.hypot(...subtractColors(first, second));
 }
 
 /** Returns the middle of the class that starts at `color`, or null if `color` is not a stop. */

@@ -7,7 +7,10 @@ import { createOverview } from './overview';
 import { DRY_CODE, isEchoCode } from './pixelCodes';
 import { copyRaster, createRaster, cropRaster, type Raster } from './raster';
 
-const BLOCK_SIZE_PX = RADAR_TILE_SIZE_PX;
+/** A block repeats this much of its neighbors, so that a filtered tile needs only one block. */
+export const BLOCK_MARGIN_PX = 3;
+
+const BLOCK_SIZE_PX = RADAR_TILE_SIZE_PX + 2 * BLOCK_MARGIN_PX;
 const BLOCK_PIXEL_COUNT = BLOCK_SIZE_PX ** 2;
 const COMPRESSION_LEVEL = 3;
 
@@ -17,7 +20,7 @@ export interface TileAddress {
   y: number;
 }
 
-/** The pixels of one tile: its rate codes followed by its type codes, deflated. */
+/** The pixels of one tile and its margin: the rate codes followed by the type codes, deflated. */
 export interface Block extends TileAddress {
   data: Uint8Array;
 }
@@ -32,18 +35,18 @@ interface BlockRange {
 
 export function getBlockRange({ left, top, width, height }: PixelWindow): BlockRange {
   return {
-    minX: Math.floor(left / BLOCK_SIZE_PX),
-    maxX: Math.floor((left + width - 1) / BLOCK_SIZE_PX),
-    minY: Math.floor(top / BLOCK_SIZE_PX),
-    maxY: Math.floor((top + height - 1) / BLOCK_SIZE_PX),
+    minX: Math.floor(left / RADAR_TILE_SIZE_PX),
+    maxX: Math.floor((left + width - 1) / RADAR_TILE_SIZE_PX),
+    minY: Math.floor(top / RADAR_TILE_SIZE_PX),
+    maxY: Math.floor((top + height - 1) / RADAR_TILE_SIZE_PX),
   };
 }
 
 function getBlockWindow({ zoom, x, y }: TileAddress): PixelWindow {
   return {
     zoom,
-    left: x * BLOCK_SIZE_PX,
-    top: y * BLOCK_SIZE_PX,
+    left: x * RADAR_TILE_SIZE_PX - BLOCK_MARGIN_PX,
+    top: y * RADAR_TILE_SIZE_PX - BLOCK_MARGIN_PX,
     width: BLOCK_SIZE_PX,
     height: BLOCK_SIZE_PX,
   };

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/connection';
 import type { PixelWindow } from '../../wms/pixelWindow';
-import { getBlockRange, type Block } from './blocks';
+import { getBlockRange, type Block, type TileAddress } from './blocks';
 
 // Serializing a batch blocks the event loop, so batches are small.
 const INSERT_BATCH_SIZE = 32;
@@ -40,6 +40,20 @@ export async function insertRaster(
       ],
     );
   }
+}
+
+export async function findBlock(
+  database: Queryable,
+  rasterId: string,
+  { zoom, x, y }: TileAddress,
+): Promise<Block | null> {
+  const { rows } = await database.query<Block>(
+    `SELECT zoom, x, y, data
+     FROM radar_blocks
+     WHERE raster_id = $1 AND zoom = $2 AND x = $3 AND y = $4`,
+    [rasterId, zoom, x, y],
+  );
+  return rows[0] ?? null;
 }
 
 /** Returns the stored blocks of a raster that overlap `window`, at the window's zoom. */

@@ -1,9 +1,14 @@
 import { COLOR_RAMPS, type ColorStop, type RampName } from '@nordet/core/radar/colorRamps';
 
-import { parseHexColor } from '../../wms/indexedImage';
-import { decodeRate, MAX_RATE_CODE } from '../raster/pixelCodes';
+import { getColorDistance, parseHexColor, type Rgb } from '../../wms/rgbColor';
 
 const LEVELS_PER_UNIT = 100;
+
+/** Above the highest rate code, with room for the rounding of interpolated levels. */
+const MAX_RATE_MM_PER_HOUR = 500;
+
+/** Stops farther apart than this in RGB, such as blue and yellow, blend through gray. */
+const OPPOSITE_COLOR_DISTANCE = 200;
 
 /** Opacity rises between these rates, which feathers the edge of light precipitation. */
 const TRANSPARENT_RATE_MM_PER_HOUR = 0.01;
@@ -24,6 +29,17 @@ function getLevelFraction(level: number, lowerRate: number, upperRate: number): 
   return Math.min(1, Math.max(0, fraction));
 }
 
+function applySmoothstep(fraction: number): number {
+  return fraction ** 2 * (3 - 2 * fraction);
+}
+
+/** Keeps the gray between opposite colors narrow, so that no rate class is drawn gray. */
+function blendColors(lower: Rgb, upper: Rgb, fraction: number): number[] {
+  const isOpposite = getColorDistance(lower, upper) > OPPOSITE_COLOR_DISTANCE;
+  const weight = isOpposite ? applySmoothstep(applySmoothstep(fraction)) : fraction;
+  return lower.map((value, channel) => value + weight * (upper[channel] - value));
+}
+
 function interpolateColor(stops: ColorStop[], level: number): number[] {
   const reachedCount = stops.filter(
     (stop) => convertRateToLevel(stop.rateMmPerHour) <= level,
@@ -31,20 +47,16 @@ function interpolateColor(stops: ColorStop[], level: number): number[] {
   const upperIndex = Math.min(stops.length - 1, Math.max(1, reachedCount));
   const [lower, upper] = stops.slice(upperIndex - 1);
   const fraction = getLevelFraction(level, lower.rateMmPerHour, upper.rateMmPerHour);
-  const upperColor = parseHexColor(upper.color);
-  return parseHexColor(lower.color).map(
-    (value, channel) => value + fraction * (upperColor[channel] - value),
-  );
+  return blendColors(parseHexColor(lower.color), parseHexColor(upper.color), fraction);
 }
 
 function getAlpha(level: number): number {
   const fraction = getLevelFraction(level, TRANSPARENT_RATE_MM_PER_HOUR, OPAQUE_RATE_MM_PER_HOUR);
-  const smoothstep = fraction ** 2 * (3 - 2 * fraction);
-  return 255 * smoothstep;
+  return 255 * applySmoothstep(fraction);
 }
 
 function createColorTable(stops: ColorStop[]): Uint8ClampedArray {
-  const levelCount = Math.ceil(convertRateToLevel(decodeRate(MAX_RATE_CODE))) + 1;
+  const levelCount = Math.ceil(convertRateToLevel(MAX_RATE_MM_PER_HOUR));
   const colors = Array.from({ length: levelCount }, (_, level) => [
     ...interpolateColor(stops, level),
     getAlpha(level),

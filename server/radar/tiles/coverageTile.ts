@@ -1,6 +1,6 @@
 import { RADAR_TILE_SIZE_PX } from '@nordet/core/radar/radarFrame';
 
-import { parseHexColor } from '../../wms/indexedImage';
+import { parseHexColor } from '../../wms/rgbColor';
 import type { TileAddress } from '../raster/blocks';
 import { NO_DATA_CODE } from '../raster/pixelCodes';
 import type { Raster } from '../raster/raster';
@@ -11,6 +11,8 @@ const SHADE_COLOR = parseHexColor('#808896');
 
 /** The alpha across one diagonal stripe. Its length divides the tile size, so stripes join. */
 const HATCH_ALPHAS = [64, 92, 64, 46, 46, 46, 46, 46];
+
+const FULL_OPACITY = 255;
 
 const SHADED_TILE = createShadedTile();
 
@@ -33,14 +35,14 @@ export function paintCoverageTile(
   if (!rates.includes(NO_DATA_CODE)) {
     return null;
   }
-  const uncoveredMask = new Float32Array(rates.length);
+  const uncoveredMask = new Uint16Array(rates.length);
   for (let index = 0; index < rates.length; index++) {
-    uncoveredMask[index] = rates[index] === NO_DATA_CODE ? 1 : 0;
+    uncoveredMask[index] = rates[index] === NO_DATA_CODE ? FULL_OPACITY : 0;
   }
   const opacities = resampleToTile(uncoveredMask, address);
   const rgba = SHADED_TILE.slice();
   for (let pixel = 0; pixel < opacities.length; pixel++) {
-    rgba[pixel * 4 + 3] *= opacities[pixel];
+    rgba[pixel * 4 + 3] *= opacities[pixel] / FULL_OPACITY;
   }
   return rgba;
 }

@@ -1,4 +1,3 @@
-import type { RampName } from '@nordet/core/radar/colorRamps';
 import { RADAR_TILE_SIZE_PX } from '@nordet/core/radar/radarFrame';
 
 import type { TileAddress } from '../raster/blocks';
@@ -7,42 +6,47 @@ import type { Raster } from '../raster/raster';
 import { COLOR_TABLES, convertRateToLevel } from './colorTables';
 import { resampleToTile } from './tileSampling';
 
-const LEVELS_BY_RATE_CODE = Float32Array.from({ length: 256 }, (_, code) =>
-  convertRateToLevel(decodeRate(code)),
+const LEVELS_BY_RATE_CODE = Uint16Array.from({ length: 256 }, (_, code) =>
+  isEchoCode(code) ? Math.round(convertRateToLevel(decodeRate(code))) : 0,
 );
 
-const RAMP_NAMES_BY_TYPE_CODE: Record<number, RampName> = {
-  [TYPE_CODES.unknown]: 'rain',
-  [TYPE_CODES.rain]: 'rain',
-  [TYPE_CODES.snow]: 'snow',
-  [TYPE_CODES.mix]: 'mix',
-  [TYPE_CODES.freezingRain]: 'mix',
-};
+const RAMPS = [
+  { colorTable: COLOR_TABLES.rain, typeCodes: [TYPE_CODES.rain, TYPE_CODES.unknown] },
+  { colorTable: COLOR_TABLES.snow, typeCodes: [TYPE_CODES.snow] },
+  { colorTable: COLOR_TABLES.mix, typeCodes: [TYPE_CODES.mix, TYPE_CODES.freezingRain] },
+];
 
-/** The part of a tile's precipitation that is drawn with one ramp. */
+const RAMP_INDEXES_BY_TYPE_CODE = Uint8Array.from(
+  { length: Object.keys(TYPE_CODES).length },
+  (_, typeCode) => RAMPS.findIndex(({ typeCodes }) => typeCodes.includes(typeCode)),
+);
+
+/** The part of the precipitation that is drawn with one ramp. */
 interface RampLayer {
   colorTable: Uint8ClampedArray;
-  levels: Float32Array;
+  levels: Uint16Array;
 }
 
-function splitLevelsByRamp({ rates, types }: Raster): Map<RampName, Float32Array> {
-  const levelsByRamp = new Map<RampName, Float32Array>();
+/** Returns a layer for each ramp that has an echo. */
+function splitIntoLayers({ rates, types }: Raster): RampLayer[] {
+  const layers = RAMPS.map(({ colorTable }) => ({
+    colorTable,
+    levels: new Uint16Array(rates.length),
+    hasEcho: false,
+  }));
   for (let index = 0; index < rates.length; index++) {
-    if (isEchoCode(rates[index])) {
-      const rampName = RAMP_NAMES_BY_TYPE_CODE[types[index]];
-      let levels = levelsByRamp.get(rampName);
-      if (levels === undefined) {
-        levels = new Float32Array(rates.length);
-        levelsByRamp.set(rampName, levels);
-      }
-      levels[index] = LEVELS_BY_RATE_CODE[rates[index]];
+    const level = LEVELS_BY_RATE_CODE[rates[index]];
+    if (level > 0) {
+      const layer = layers[RAMP_INDEXES_BY_TYPE_CODE[types[index]]];
+      layer.levels[index] = level;
+      layer.hasEcho = true;
     }
   }
-  return levelsByRamp;
+  return layers.filter(({ hasEcho }) => hasEcho);
 }
 
-function sumLevels(layers: RampLayer[]): Float32Array {
-  const totalLevels = new Float32Array(RADAR_TILE_SIZE_PX ** 2);
+function sumLevels(layers: RampLayer[]): Uint16Array {
+  const totalLevels = new Uint16Array(RADAR_TILE_SIZE_PX ** 2);
   for (const { levels } of layers) {
     for (let pixel = 0; pixel < levels.length; pixel++) {
       totalLevels[pixel] += levels[pixel];
@@ -55,14 +59,18 @@ function sumLevels(layers: RampLayer[]): Float32Array {
 function addLayerColors(
   rgba: Uint8ClampedArray,
   { colorTable, levels }: RampLayer,
-  totalLevels: Float32Array,
+  totalLevels: Uint16Array,
 ): void {
+  const packedPixels = new Int32Array(rgba.buffer);
+  const packedColors = new Int32Array(colorTable.buffer);
   for (let pixel = 0; pixel < levels.length; pixel++) {
-    if (levels[pixel] > 0) {
-      const share = levels[pixel] / totalLevels[pixel];
-      const colorOffset = Math.floor(totalLevels[pixel]) * 4;
+    const level = levels[pixel];
+    const totalLevel = totalLevels[pixel];
+    if (level === totalLevel) {
+      packedPixels[pixel] = packedColors[level];
+    } else if (level > 0) {
       for (let channel = 0; channel < 4; channel++) {
-        rgba[pixel * 4 + channel] += share * colorTable[colorOffset + channel];
+        rgba[pixel * 4 + channel] += (level / totalLevel) * colorTable[totalLevel * 4 + channel];
       }
     }
   }
@@ -73,8 +81,8 @@ export function paintPrecipitationTile(
   source: Raster,
   address: TileAddress,
 ): Uint8ClampedArray | null {
-  const layers = [...splitLevelsByRamp(source)].map(([rampName, levels]) => ({
-    colorTable: COLOR_TABLES[rampName],
+  const layers = splitIntoLayers(source).map(({ colorTable, levels }) => ({
+    colorTable,
     levels: resampleToTile(levels, address),
   }));
   if (layers.length === 0) {

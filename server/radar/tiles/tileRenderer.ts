@@ -5,8 +5,8 @@ import sharp from 'sharp';
 import type { Queryable } from '../../database/connection';
 import { decodeBlocks, type TileAddress } from '../raster/blocks';
 import type { Raster } from '../raster/raster';
-import { listBlocks } from '../raster/rasterRepository';
-import { getSourceWindow } from './tileSampling';
+import { findBlock } from '../raster/rasterRepository';
+import { getSourceBlockAddress, getSourceWindow } from './tileSampling';
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 const MAX_CACHED_TILE_COUNT = 20_000;
@@ -48,9 +48,9 @@ export function createTileRenderer(database: Queryable, paintTile: TilePainter):
     // A render that is evicted while it runs must still answer its requests.
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stalePng, { context: tile }) {
-      const window = getSourceWindow(tile);
-      const blocks = await listBlocks(database, tile.rasterId, window);
-      return encodeTile(paintTile(decodeBlocks(blocks, window), tile));
+      const block = await findBlock(database, tile.rasterId, getSourceBlockAddress(tile));
+      const source = decodeBlocks(block ? [block] : [], getSourceWindow(tile));
+      return encodeTile(paintTile(source, tile));
     },
   });
   return (tile) =>

@@ -9,6 +9,7 @@ import {
   TYPE_CODES,
 } from '../../../server/radar/raster/pixelCodes';
 import { cropRaster } from '../../../server/radar/raster/raster';
+import { getSourceWindow } from '../../../server/radar/tiles/tileSampling';
 import { buildDryRaster, drawEcho } from '../../builders/raster';
 
 describe('blocks', () => {
@@ -23,6 +24,15 @@ describe('blocks', () => {
     };
 
     expect(decodeBlocks(encodeEchoBlocks(raster), window)).toEqual(cropRaster(raster, window));
+  });
+
+  it('each hold the margin that their tile needs of an echo in the next tile', () => {
+    const raster = drawEcho(buildDryRaster(), { column: 256 });
+    const window = getSourceWindow({ zoom: 7, x: 36, y: 45 });
+
+    const [westBlock] = encodeEchoBlocks(raster);
+
+    expect(decodeBlocks([westBlock], window)).toEqual(cropRaster(raster, window));
   });
 
   it('exist only where there is an echo, once for each zoom', () => {

@@ -5,7 +5,7 @@ import { TYPE_CODES } from '../../../server/radar/raster/pixelCodes';
 import { cropRaster, type Raster } from '../../../server/radar/raster/raster';
 import { paintPrecipitationTile } from '../../../server/radar/tiles/precipitationTile';
 import { getSourceWindow } from '../../../server/radar/tiles/tileSampling';
-import { parseHexColor } from '../../../server/wms/indexedImage';
+import { getColorDistance, parseHexColor } from '../../../server/wms/rgbColor';
 import { buildDryRaster, drawEcho } from '../../builders/raster';
 
 const WEST_TILE = { zoom: 7, x: 36, y: 45 };
@@ -20,10 +20,6 @@ function paintRow(raster: Raster, address = WEST_TILE, row = 110) {
   });
 }
 
-function getColorDistance(pixel: number[], hexColor: string) {
-  return Math.hypot(...parseHexColor(hexColor).map((value, channel) => value - pixel[channel]));
-}
-
 describe('paintPrecipitationTile', () => {
   it.each([
     ['rain', 'rain'],
@@ -35,13 +31,21 @@ describe('paintPrecipitationTile', () => {
     const { rateMmPerHour, color } = COLOR_RAMPS[rampName][2];
     const raster = drawEcho(buildDryRaster(), { rateMmPerHour, typeCode: TYPE_CODES[typeName] });
 
-    expect(getColorDistance(paintRow(raster)[110], color)).toBeLessThan(3);
+    const [red, green, blue] = paintRow(raster)[110];
+
+    expect(getColorDistance([red, green, blue], parseHexColor(color))).toBeLessThan(3);
   });
 
   it('draws a rate beyond the ramp in its last color', () => {
     const raster = drawEcho(buildDryRaster(), { rateMmPerHour: 1000 });
 
     expect(paintRow(raster)[110]).toEqual([...parseHexColor('#A12AA6'), 255]);
+  });
+
+  it.each([9.8, 13.9])('does not draw the provider’s class of %d mm/h in gray', (rateMmPerHour) => {
+    const [red, , blue] = paintRow(drawEcho(buildDryRaster(), { rateMmPerHour }))[110];
+
+    expect(Math.abs(red - blue)).toBeGreaterThan(100);
   });
 
   it('keeps the lightest precipitation visible', () => {
