@@ -66,7 +66,7 @@ export const forecast = {
       veryHigh: 'Very high risk',
     },
     forecastFor: 'Forecast for {{period}}',
-    forecastValue: 'Up to {{value}} {{period}}',
+    forecastValue: 'Forecast: {{value}} {{period}}',
     inSmoke: 'Up to {{value}} in smoke {{period}}',
     forecastIssued: 'Forecast issued {{time}}',
     staleAdvice:

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nordet/core/time/durations';
 
 import { BAKER_LAKE } from '../builders/points';
 import { expect, test } from './support/fixtures';
+import { addPlaces } from './support/placeActions';
 
 test('lists warnings, conditions, air quality, hours and days in that order', async ({
   app,
@@ -57,4 +58,18 @@ test('shows the cached forecast with its age after an offline cold start', async
   await expect(page.getByText('You’re offline')).toBeVisible();
   await expect(page.getByText('Humidity')).toBeVisible();
   await expect(page.getByText(/^Stale · \d+\smin old$/).first()).toBeVisible();
+});
+
+test('moves to the next place on a sideways swipe', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Iqaluit']);
+  await page.getByRole('tab', { name: 'Forecast' }).click();
+  await page.getByRole('button', { name: 'Ottawa, 1 of 2' }).waitFor();
+
+  await page.mouse.move(350, 340);
+  await page.mouse.down();
+  await page.mouse.move(30, 340, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'Iqaluit' })).toBeInViewport();
 });

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@nordet/core/time/durations';
 
 import { BAKER_LAKE, MONTREAL, SEATTLE } from '../builders/points';
+import { addPlaces } from '../e2e/support/placeActions';
 import { captureState } from './support/captureState';
 
 const KELOWNA = { lat: 49.888, lon: -119.496 };
@@ -51,7 +52,7 @@ captureState('forecast-days', async ({ app, page }) => {
 
 captureState('forecast-day-sheet', async ({ app, page }) => {
   await app.open('/forecast');
-  await page.getByRole('button', { name: /^(Today|Aujourd’hui),/ }).click();
+  await page.getByRole('button', { name: /^(Wednesday|Mercredi),/ }).click();
 });
 
 captureState('forecast-aqhi-sheet', async ({ app, page }) => {
@@ -70,3 +71,13 @@ for (const [name, device] of Object.entries({
     await page.getByText(SEARCH_LABEL).waitFor();
   });
 }
+
+captureState('forecast-swipe', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Iqaluit']);
+  await app.open('/forecast');
+  await page.getByText(HUMIDITY_LABEL).first().waitFor();
+  await page.mouse.move(230, 90);
+  await page.mouse.down();
+  await page.mouse.move(20, 90, { steps: 10 });
+});

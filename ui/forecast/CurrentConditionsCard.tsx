@@ -20,6 +20,7 @@ import { MeasurementRow } from './MeasurementRow';
 import { describeMeasurements } from './observationMeasurements';
 import { ReadingHeading } from './ReadingHeading';
 import { TemperatureExtreme } from './TemperatureExtreme';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface CurrentConditionsCardProps {
   weather: Weather;
@@ -36,6 +37,7 @@ export function CurrentConditionsCard({
 }: CurrentConditionsCardProps): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat(timeZone);
+  const isNarrow = useIsNarrowScreen();
   const { locale, nowMs } = timeFormat;
   if (observation === null) {
     return (
@@ -75,11 +77,16 @@ export function CurrentConditionsCard({
             <View style={styles.extremes}>
               <TemperatureExtreme kind="high" tempC={today.highC} />
               <TemperatureExtreme kind="low" tempC={today.lowC} />
+              {today.highC === null && today.lowC !== null && (
+                <AppText variant="caption" maxScale={1.4}>
+                  {t('forecast.periods.overnight')}
+                </AppText>
+              )}
             </View>
           )}
         </View>
         <View style={styles.icon}>
-          <ConditionIcon conditionCode={observation.conditionCode} size={96} />
+          <ConditionIcon conditionCode={observation.conditionCode} size={isNarrow ? 68 : 96} />
         </View>
       </View>
       <View style={styles.wrappingRow}>

@@ -18,11 +18,13 @@ import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { ConditionIcon } from './ConditionIcon';
 import { TemperatureBar } from './TemperatureBar';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 // Column widths at the default text size.
-const NAME_WIDTH = 58;
-const CHANCE_WIDTH = 32;
-const TEMPERATURE_WIDTH = 39;
+const NAME_WIDTH = 62;
+const ICON_SIZE = 40;
+const CHANCE_WIDTH = 36;
+const TEMPERATURE_WIDTH = 42;
 
 interface DayRowProps {
   day: ForecastDay;
@@ -36,6 +38,7 @@ export function DayRow({ day, weekRange, timeZone, onPress }: DayRowProps): Reac
   const styles = useStyles();
   const fontScale = Math.min(useFontScale(), 2);
   const isLargeText = useIsLargeText();
+  const isChanceBelowIcon = useIsNarrowScreen() && !isLargeText;
   const { locale, nowMs } = useTimeFormat(timeZone);
   const { date, leadingPeriod, highC, lowC, popPct } = day;
   const relativePeriod = getRelativePeriod(leadingPeriod, timeZone, nowMs);
@@ -63,20 +66,26 @@ export function DayRow({ day, weekRange, timeZone, onPress }: DayRowProps): Reac
             ? t(`forecast.daily.${relativePeriod}Short`)
             : capitalizeFirst(formatWeekday(date, locale, 'short'))}
         </AppText>
-        <ConditionIcon conditionCode={leadingPeriod.conditionCode} />
-        <AppText
-          variant="badge"
-          color="accent"
-          style={[styles.chance, { minWidth: CHANCE_WIDTH * fontScale }]}
+        <View
+          style={
+            isChanceBelowIcon
+              ? styles.column
+              : [styles.row, { minWidth: ICON_SIZE + CHANCE_WIDTH * fontScale }]
+          }
         >
-          {popPct !== null && t('forecast.percent', { value: popPct })}
-        </AppText>
+          <ConditionIcon conditionCode={leadingPeriod.conditionCode} size={ICON_SIZE} />
+          {popPct !== null && (
+            <AppText variant="badge" color="accent" style={!isChanceBelowIcon && styles.chance}>
+              {t('forecast.percent', { value: popPct })}
+            </AppText>
+          )}
+        </View>
       </View>
       <View style={[styles.row, styles.range]}>
         <AppText
           variant="label"
           weight="bold"
-          color="temperatureLow"
+          color={lowC === null ? 'textSecondary' : 'temperatureLow'}
           style={[temperatureStyle, styles.low]}
         >
           {formatTemperature(lowC)}
@@ -85,7 +94,12 @@ export function DayRow({ day, weekRange, timeZone, onPress }: DayRowProps): Reac
           temperatures={[lowC, highC].filter((tempC) => tempC !== null)}
           weekRange={weekRange}
         />
-        <AppText variant="label" weight="bold" color="temperatureHigh" style={temperatureStyle}>
+        <AppText
+          variant="label"
+          weight="bold"
+          color={highC === null ? 'textSecondary' : 'temperatureHigh'}
+          style={temperatureStyle}
+        >
           {formatTemperature(highC)}
         </AppText>
       </View>
@@ -96,6 +110,7 @@ export function DayRow({ day, weekRange, timeZone, onPress }: DayRowProps): Reac
 const useStyles = createStylesHook((palette) => ({
   day: { paddingVertical: SPACING.tiny, borderTopWidth: 1, borderTopColor: palette.divider },
   row: { flexDirection: 'row', alignItems: 'center' },
+  column: { alignItems: 'center' },
   chance: { marginLeft: SPACING.tiny },
   range: { flexGrow: 1, flexShrink: 1 },
   temperature: { textAlign: 'right' },

@@ -16,7 +16,7 @@ import { AppText } from '../components/AppText';
 import { ConditionIcon } from './ConditionIcon';
 import { getCurveHeight, TemperatureCurve } from './TemperatureCurve';
 
-const COLUMN_WIDTH = 54;
+const COLUMN_WIDTH = 56;
 const MAX_TEXT_SCALE = 2;
 
 interface HourColumnProps {
@@ -75,12 +75,7 @@ export function HourlyStrip({ hours, timeZone }: HourlyStripProps): ReactNode {
   const columnWidth = COLUMN_WIDTH * Math.max(1, textScale * 0.8);
   const columnStyle = { width: columnWidth, paddingBottom: getCurveHeight(textScale) };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="list" style={styles.columns}>
         {hours.map((period) => (
           <HourColumn key={period.start} period={period} timeZone={timeZone} style={columnStyle} />
@@ -95,7 +90,6 @@ export function HourlyStrip({ hours, timeZone }: HourlyStripProps): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  content: { paddingHorizontal: SPACING.small },
   columns: { flexDirection: 'row' },
   column: { alignItems: 'center', gap: 2 },
   curve: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' },

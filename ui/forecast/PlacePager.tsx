@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -9,7 +9,6 @@ import Animated, {
   withSpring,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
@@ -54,7 +53,7 @@ export function PlacePager({
   onSelect,
   renderPage,
 }: PlacePagerProps): ReactNode {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const position = useSharedValue(selectedIndex);
   const firstIndex = Math.max(selectedIndex - 1, 0);
   const lastIndex = Math.min(selectedIndex + 1, places.length - 1);

@@ -3,7 +3,7 @@ import { getTemperatureRange } from '@nordet/core/weather/upcomingPeriods';
 import type { HourlyPeriod } from '@nordet/core/weather/weather';
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { usePalette } from '../../theme/theme';
 import { AppText } from '../components/AppText';
@@ -49,6 +49,7 @@ export function TemperatureCurve({
 }: TemperatureCurveProps): ReactNode {
   const { surface } = usePalette();
   const gradientId = useId();
+  const fadeId = useId();
   const stroke = `url(#${gradientId})`;
   const { minC, maxC } = getTemperatureRange(hours);
   const labelOffset = LABEL_HEIGHT * textScale + DOT_MARGIN;
@@ -61,11 +62,26 @@ export function TemperatureCurve({
   const points = hours.flatMap(({ tempC }, index) =>
     tempC === null ? [] : { tempC, x: (index + 0.5) * columnWidth, y: getY(tempC) },
   );
+  const width = hours.length * columnWidth;
+  const height = getCurveHeight(textScale);
+  const linePath = buildSplinePath([
+    { x: 0, y: points[0]?.y ?? height },
+    ...points,
+    { x: width, y: points.at(-1)?.y ?? height },
+  ]);
   return (
     <View aria-hidden>
-      <Svg width={hours.length * columnWidth} height={getCurveHeight(textScale)}>
+      <Svg width={width} height={height}>
         <TemperatureGradient id={gradientId} axis="y" getPosition={getY} />
-        <Path d={buildSplinePath(points)} fill="none" stroke={stroke} strokeWidth={3} />
+        <Defs>
+          <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0.3" stopColor={surface} stopOpacity={0} />
+            <Stop offset="1" stopColor={surface} />
+          </LinearGradient>
+        </Defs>
+        <Path d={`${linePath}V${height}H0Z`} fill={stroke} opacity={0.28} />
+        <Rect width={width} height={height} fill={`url(#${fadeId})`} />
+        <Path d={linePath} fill="none" stroke={stroke} strokeWidth={3} />
         {points.map(({ x, y }) => (
           <Circle
             key={x}

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { buildEnvelope } from '../../builders/envelope';
+import { buildWarning } from '../../builders/warning';
+import { advanceTime, renderApp } from '../support/renderApp';
+import { installStubApi } from '../support/stubApi';
+
+const FOG_ADVISORY = buildWarning({
+  id: '2002',
+  code: 'FGA',
+  type: 'advisory',
+  event: 'fog advisory',
+  severityColour: 'yellow',
+});
+
+function renderTwoAlerts() {
+  return renderApp('/', {
+    api: installStubApi({ '/warnings': buildEnvelope([FOG_ADVISORY, buildWarning()]) }),
+  });
+}
+
+it('leads with the most severe alert and counts the others', async () => {
+  await renderTwoAlerts();
+
+  expect(await screen.findByText('Severe thunderstorm warning')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 more alert')).toBeOnTheScreen();
+});
+
+it('opens a less severe alert from the banner’s list', async () => {
+  const { getPathname } = await renderTwoAlerts();
+
+  fireEvent.press(await screen.findByText('Severe thunderstorm warning'));
+  fireEvent.press(screen.getByText('Fog advisory'));
+  await advanceTime(0);
+
+  expect(getPathname()).toBe('/warning/2002');
+});
