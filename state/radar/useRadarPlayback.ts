@@ -7,9 +7,9 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { useIsMotionReduced } from './useIsMotionReduced';
 
 export const FRAME_DURATION_MS = 450;
-export const NEWEST_FRAME_DURATION_MS = 2000;
+const NEWEST_FRAME_DURATION_MS = 2000;
 // Gives the older frames' tiles time to arrive, without letting one slow tile stop the loop.
-const LOADING_FRAME_DURATION_MS = 4000;
+export const LOADING_FRAME_DURATION_MS = 4000;
 
 interface PlaybackState {
   /** Null follows the newest observed frame. */

@@ -1,12 +1,10 @@
 import { formatTemperature } from '@nordet/core/locale/numberFormat';
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
+import type { Observation } from '@nordet/core/weather/weather';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WEATHER } from '../../state/feeds/resources';
-import { useFeed } from '../../state/feeds/useFeed';
 import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
-import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { SPACING } from '../../theme/tokens';
@@ -16,10 +14,14 @@ import { OfficialBadge, StaleBadge } from '../components/Badges';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 
-function CachedObservation({ place }: { place: SelectablePlace }): ReactNode {
+interface OfflineSummaryProps {
+  observation: Observation | null;
+  timeZone?: string;
+}
+
+function CachedObservation({ observation, timeZone }: OfflineSummaryProps): ReactNode {
   const t = useTranslator();
-  const timeFormat = useTimeFormat(place.timeZone);
-  const observation = useFeed(WEATHER, place.point).data?.observation;
+  const timeFormat = useTimeFormat(timeZone);
   if (!observation) {
     return null;
   }
@@ -37,7 +39,7 @@ function CachedObservation({ place }: { place: SelectablePlace }): ReactNode {
   );
 }
 
-export function OfflineSummary({ place }: { place: SelectablePlace | null }): ReactNode {
+export function OfflineSummary(props: OfflineSummaryProps): ReactNode {
   const t = useTranslator();
   const { isRefreshing, refreshFeeds } = useFeedRefresh();
   return (
@@ -48,7 +50,7 @@ export function OfflineSummary({ place }: { place: SelectablePlace | null }): Re
         message={t('today.offline.message')}
         titleVariant="headline"
       />
-      {place && <CachedObservation place={place} />}
+      <CachedObservation {...props} />
       <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
     </View>
   );

@@ -4,6 +4,8 @@ import type { NowcastView } from '@nordet/core/nowcast/nowcastView';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { WEATHER } from '../../state/feeds/resources';
+import { useFeed } from '../../state/feeds/useFeed';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import type { LiveRadar } from '../../state/radar/useLiveRadar';
 import { useTranslator } from '../../state/settings/preferences';
@@ -74,8 +76,10 @@ function CardSummary({
   nowcastView,
 }: Omit<TodayCardProps, 'lightningCells'>): ReactNode {
   const t = useTranslator();
+  // Fetched while online too, so that the cache has it when the connection drops.
+  const observation = useFeed(WEATHER, place?.point ?? null).data?.observation ?? null;
   if (radar.status === 'offline') {
-    return <OfflineSummary place={place} />;
+    return <OfflineSummary observation={observation} timeZone={place?.timeZone} />;
   }
   const hasRadarFailed = radar.status === 'unavailable';
   const isNowcastFailureImplied = hasRadarFailed && nowcastView.status === 'unavailable';

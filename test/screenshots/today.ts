@@ -1,0 +1,56 @@
+import { BAKER_LAKE } from '../builders/points';
+import { TILE_URL_PATTERN, waitForMap } from '../e2e/support/mapDriver';
+import { captureState } from './support/captureState';
+
+const LAYERS_BUTTON = { name: /^(Map layers|Couches de la carte)$/ };
+
+async function openToday({ app, page }, device = {}) {
+  await app.open('/', device);
+  await waitForMap(page);
+}
+
+async function openLayers(context) {
+  await openToday(context);
+  await context.page.getByRole('button', LAYERS_BUTTON).click();
+}
+
+captureState('today-summer', openToday);
+
+captureState('today-short-screen', async (context) => {
+  await context.page.setViewportSize({ width: 320, height: 568 });
+  await openToday(context);
+});
+
+captureState('today-national', (context) =>
+  openToday(context, { locationPermission: 'undetermined' }),
+);
+
+captureState('today-no-coverage', (context) => openToday(context, { position: BAKER_LAKE }));
+
+captureState('today-offline', async (context) => {
+  await openToday(context);
+  await context.app.setDevice({ isOnline: false });
+});
+
+captureState('today-tile-failure', async (context) => {
+  await context.page.route(TILE_URL_PATTERN, (route) => route.abort());
+  await openToday(context);
+});
+
+captureState('today-unavailable', async ({ app, page }) => {
+  await page.route(/\/(radar\/frames|nowcast\?|storms\?)/, (route) => route.abort());
+  await app.open('/');
+  await page.getByText(/Radar (unavailable|indisponible)/).waitFor();
+});
+
+captureState('today-layers', openLayers, { height: 1700 });
+
+captureState('today-storm', async (context) => {
+  await openLayers(context);
+  await context.page
+    .getByRole('button', { name: /storm cell|Cellule orageuse/ })
+    .first()
+    .click();
+});
+
+captureState('today-winter', openToday, { scenario: 'winter' });
