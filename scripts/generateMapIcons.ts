@@ -29,8 +29,8 @@ const SHAPES_BY_NAME = {
     <path d="${FLAME_PATH}" fill="${fire['being-held']}" transform="translate(-.8 6.4) scale(.6)"/>`,
   lightning: drawOutlinedPath('M19 3 7.5 18H15l-2 11 11.5-15H17z', lightning, outline),
   'storm-arrow': drawOutlinedPath('m16 7 7.5 16-7.5-4-7.5 4z', storm, halo),
-  'storm-cell': `<circle cx="16" cy="16" r="12" fill="none" stroke="${halo}" stroke-width="6"/>
-    <circle cx="16" cy="16" r="12" fill="none" stroke="${storm}" stroke-width="2.8"/>`,
+  'storm-cell': `<circle cx="16" cy="16" r="14" fill="${storm}" stroke="${halo}" stroke-width="2.6"/>
+    <path d="M11.5 20.5a3.9 3.9 0 0 1-.5-7.8 5.3 5.3 0 0 1 10.2.6 3.6 3.6 0 0 1-.4 7.2z" fill="${halo}"/>`,
 };
 
 for (const [name, shapes] of Object.entries(SHAPES_BY_NAME)) {

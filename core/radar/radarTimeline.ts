@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { Timestamp } from '../time/timestamp';
 import type { RadarFrame } from './radarFrame';
 
@@ -44,6 +44,13 @@ export function buildTimeline(
 
 export function getNewestObservedIndex(frames: RadarFrame[]): number {
   return frames.filter((frame) => frame.kind === 'observed').length - 1;
+}
+
+/** Returns the minutes from the oldest observed frame to the newest. */
+export function getObservedSpanMin(frames: RadarFrame[]): number {
+  const oldest = frames[0];
+  const newest = frames[getNewestObservedIndex(frames)];
+  return oldest && newest ? (Date.parse(newest.time) - Date.parse(oldest.time)) / MINUTE_MS : 0;
 }
 
 /** Returns the index of the frame at `time`, or of the newest observed frame if there is none. */

@@ -7,7 +7,7 @@ export const map = {
     label: 'Radar time',
     play: 'Play radar',
     pause: 'Pause radar',
-    start: '−60\u00a0min',
+    start: '−{{minutes}}\u00a0min',
     now: 'Now',
     end: '+60\u00a0min',
     observed: 'Observed radar',

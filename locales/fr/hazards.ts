@@ -24,7 +24,8 @@ export const hazards: typeof english = {
     W: 'Vers l’ouest',
     NW: 'Vers le nord-ouest',
   },
-  nearby: 'À proximité',
+  nearbyStorms: 'Orages proches · Estimation',
+  nearbyWildfires: 'Feux de forêt proches',
   lightning: {
     nearby: 'Foudre détectée à {{position}}',
   },
@@ -51,6 +52,7 @@ export const hazards: typeof english = {
     motion: '{{heading}} à {{speed}}\u00a0km/h',
     peakRate: 'Intensité maximale',
     rate: '{{rate}}\u00a0mm/h',
+    rateAbove: 'Plus de {{rate}}\u00a0mm/h',
     lightning: 'Foudre',
     lightningDetected: 'Détectée {{time}}',
     lightningNone: 'Aucune détectée',

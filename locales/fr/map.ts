@@ -9,7 +9,7 @@ export const map: typeof english = {
     label: 'Heure du radar',
     play: 'Animer le radar',
     pause: 'Mettre le radar en pause',
-    start: '−60\u00a0min',
+    start: '−{{minutes}}\u00a0min',
     now: 'Maintenant',
     end: '+60\u00a0min',
     observed: 'Radar observé',

@@ -25,6 +25,10 @@ import {
 } from './mapRenderer';
 import { subscribeToTileErrors } from './nativeTileErrors';
 
+const ICON_IMAGES = Object.fromEntries(
+  Object.entries(MAP_ICONS).map(([name, source]) => [name, { source, sdf: false }]),
+);
+
 // Memoized, because GeoJSONSource serializes its data on every render.
 const NativeOverlay = memo(function NativeOverlay({ id, source, layers }: MapOverlay): ReactNode {
   const children = layers.map(({ specification, beforeId }) => (
@@ -117,7 +121,7 @@ function NativeMap({
         minZoom={MIN_MAP_ZOOM}
         maxZoom={MAX_MAP_ZOOM}
       />
-      <Images images={MAP_ICONS} />
+      <Images images={ICON_IMAGES} />
       {overlays.map((overlay) => (
         <NativeOverlay key={overlay.id} {...overlay} />
       ))}

@@ -20,6 +20,8 @@ interface PlaybackState {
 export interface RadarPlayback {
   frames: RadarFrame[];
   isPlaying: boolean;
+  /** True once the user has paused or scrubbed, until the loop plays again. */
+  isPausedByUser: boolean;
   /** Holds what changes at every step, so that only its subscribers re-render. */
   store: StoreApi<PlaybackState>;
   togglePlayback(): void;
@@ -95,7 +97,8 @@ export function useRadarPlayback({ frames, loopFrames, isActive }: PlaybackOptio
     setIsPlayRequested(true);
   }
 
-  return { frames, isPlaying, store, togglePlayback, selectFrame };
+  const isPausedByUser = isPlayRequested === false;
+  return { frames, isPlaying, isPausedByUser, store, togglePlayback, selectFrame };
 }
 
 /** Returns the index of the frame on the map, or -1 without frames. Re-renders at every step. */

@@ -32,7 +32,7 @@ export function NearbyHazardList({ layers, place }: NearbyHazardListProps): Reac
         icon="thunderstorm-outline"
         iconTone="estimate"
         title={formatStormTitle(storm.item, locale)}
-        subtitle={`${formatPosition(storm, locale)} · ${arrival} · ${t('common.estimate')}`}
+        subtitle={`${formatPosition(storm, locale)} · ${arrival}`}
         onPress={() => setSelection({ kind: 'storm', item: storm.item })}
       />
     );
@@ -53,11 +53,9 @@ export function NearbyHazardList({ layers, place }: NearbyHazardListProps): Reac
 
   return (
     <>
-      {storms.length + wildfires.length > 0 && (
-        <ListGroup title={t('hazards.nearby')}>
-          {stormRows}
-          {wildfireRows}
-        </ListGroup>
+      {storms.length > 0 && <ListGroup title={t('hazards.nearbyStorms')}>{stormRows}</ListGroup>}
+      {wildfires.length > 0 && (
+        <ListGroup title={t('hazards.nearbyWildfires')}>{wildfireRows}</ListGroup>
       )}
       {selection && (
         <HazardSheet

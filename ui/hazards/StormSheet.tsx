@@ -1,7 +1,6 @@
 import { locateItem } from '@nordet/core/geo/bearing';
 import type { LightningCell } from '@nordet/core/lightning/lightningCell';
 import { findStormLightningTime } from '@nordet/core/lightning/nearbyLightning';
-import { formatNumber } from '@nordet/core/locale/numberFormat';
 import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
@@ -13,7 +12,6 @@ import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import type { HazardLayer } from '../../state/radar/useHazardLayers';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { BadgeRow } from '../components/BadgeRow';
 import { EstimateBadge } from '../components/Badges';
@@ -22,6 +20,7 @@ import { ListGroup } from '../components/ListGroup';
 import { Sheet } from '../components/Sheet';
 import { FactRow } from './FactRow';
 import {
+  formatPeakRate,
   formatPosition,
   formatStormArrival,
   formatStormMotion,
@@ -77,7 +76,7 @@ export function StormSheet({ cell, place, lightning, onClose }: StormSheetProps)
         <FactRow
           icon="water-outline"
           title={t('hazards.storm.peakRate')}
-          value={t('hazards.storm.rate', { rate: formatNumber(cell.peakRateMmPerHour, locale) })}
+          value={formatPeakRate(cell, locale)}
         />
         <FactRow
           icon="flash-outline"

@@ -7,6 +7,8 @@ import type { StormCell } from '@nordet/core/storms/stormCell';
 import { TRANSLATORS } from '../../locales/translator';
 
 const INTENSITY_NAMES = ['weak', 'moderate', 'strong', 'veryStrong'] as const;
+// Hail inflates a radar's rate, so a higher figure is not rainfall.
+const MAX_SHOWN_RATE_MM_PER_HOUR = 100;
 const MIN_SHOWN_HECTARES = 0.1;
 const MIN_WHOLE_HECTARES = 10;
 
@@ -40,6 +42,13 @@ export function formatStormMotion(cell: StormCell, locale: Locale): string {
     heading: t(`hazards.headings.${getCompassPoint(motion.directionDeg)}`),
     speed: formatNumber(motion.speedKmh, locale),
   });
+}
+
+export function formatPeakRate({ peakRateMmPerHour }: StormCell, locale: Locale): string {
+  const t = TRANSLATORS[locale];
+  return peakRateMmPerHour > MAX_SHOWN_RATE_MM_PER_HOUR
+    ? t('hazards.storm.rateAbove', { rate: MAX_SHOWN_RATE_MM_PER_HOUR })
+    : t('hazards.storm.rate', { rate: formatNumber(peakRateMmPerHour, locale) });
 }
 
 export function formatStormArrival(arrival: StormArrival, locale: Locale): string {

@@ -1,4 +1,5 @@
 import { formatRecentTime } from '@nordet/core/locale/timeFormat';
+import { getObservedSpanMin } from '@nordet/core/radar/radarTimeline';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -35,13 +36,13 @@ interface RadarControlsProps {
   isInline: boolean;
 }
 
-function HourAxis(): ReactNode {
+function HourAxis({ pastMinutes }: { pastMinutes: number }): ReactNode {
   const t = useTranslator();
   const maxScale = MAX_INLINE_TEXT_SCALE;
   return (
     <View aria-hidden style={useStyles().axis}>
       <AppText variant="caption" maxScale={maxScale}>
-        {t('map.timeline.start')}
+        {t('map.timeline.start', { minutes: pastMinutes })}
       </AppText>
       <AppText variant="caption" weight="semibold" color="textBody" maxScale={maxScale}>
         {t('map.timeline.now')}
@@ -105,7 +106,7 @@ export function RadarControls({
   return (
     <View>
       {!isInline && scrubber}
-      {!isInline && <HourAxis />}
+      {!isInline && <HourAxis pastMinutes={getObservedSpanMin(frames)} />}
       <View style={styles.row}>
         <IconButton
           variant="primary"
@@ -146,9 +147,9 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: palette.track,
   },
-  playedTick: { backgroundColor: palette.textSecondary },
+  playedTick: { backgroundColor: palette.textSecondary, opacity: 0.65 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   // The minimum keeps an inline scrubber from resizing as the text changes.
   frameLabel: { flexShrink: 1, minWidth: 100 },
-  inlineScrubber: { flex: 1, minWidth: 80, marginRight: SPACING.tiny, marginTop: -20 },
+  inlineScrubber: { flex: 1, minWidth: 80, marginRight: SPACING.small, marginTop: -20 },
 }));

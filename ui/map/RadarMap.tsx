@@ -13,7 +13,7 @@ interface RadarMapProps extends Omit<BaseMapProps, 'onRender' | 'onTileError'> {
 }
 
 function buildRadarOverlays(
-  { frames, isPlaying }: RadarPlayback,
+  { frames, isPausedByUser }: RadarPlayback,
   frameIndex: number,
   { getRetryCount }: TileFailures,
 ): MapOverlay[] {
@@ -21,9 +21,9 @@ function buildRadarOverlays(
   if (newestFrame === undefined) {
     return [];
   }
-  // The loop never shows estimated frames, so their tiles load only once it is paused.
+  // The loop never shows estimated frames, so their tiles load only once the user pauses it.
   const frameOverlays = selectMountedFrames(frames, frameIndex)
-    .filter((frame) => frame.kind === 'observed' || !isPlaying)
+    .filter((frame) => frame.kind === 'observed' || isPausedByUser)
     .map((frame) =>
       buildFrameOverlay(frame, frame === frames[frameIndex], getRetryCount(frame.tileTemplate)),
     );

@@ -22,16 +22,16 @@ const LAYERS: OverlayLayer[] = [
     'circle-opacity': 0.22,
   }),
   buildCircleLayer('position-shadow', {
-    'circle-radius': 14,
+    'circle-radius': 12,
     'circle-color': MARKER_COLORS.outline,
     'circle-opacity': 0.5,
     'circle-blur': 0.7,
   }),
   buildCircleLayer('position-dot', {
-    'circle-radius': 6.5,
+    'circle-radius': 5.5,
     'circle-color': MARKER_COLORS.position,
     'circle-stroke-color': MARKER_COLORS.halo,
-    'circle-stroke-width': 3,
+    'circle-stroke-width': 2.5,
   }),
 ];
 

@@ -3,7 +3,7 @@ import { RADAR_MAX_ZOOM, RADAR_TILE_SIZE_PX, type RadarFrame } from '@nordet/cor
 import type { MapOverlay } from '../../services/map/mapRenderer';
 import { ANCHOR_IDS } from './mapStyle';
 
-const RADAR_OPACITY = 0.92;
+const RADAR_OPACITY = 0.85;
 
 /** A mounted source ignores a new URL, so each template and each retry has its own id. */
 export function getTileOverlayId(tileTemplate: string, retryCount: number): string {

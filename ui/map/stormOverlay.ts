@@ -78,7 +78,7 @@ const LAYERS: OverlayLayer[] = [
       1,
       0.5 * MAP_ICON_SCALE,
       4,
-      0.75 * MAP_ICON_SCALE,
+      0.68 * MAP_ICON_SCALE,
     ],
   }),
 ];

@@ -19,7 +19,7 @@ const LAYERS: OverlayLayer[] = [
       source: SOURCE_ID,
       paint: {
         'fill-color': ['to-color', ['get', 'color']],
-        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 3, 0.4, 7, 0.12],
+        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 3, 0.4, 7, 0.08],
       },
     },
   },

@@ -9,7 +9,7 @@ import type { Appearance } from '../../theme/palettes';
 import { createStylesHook, useAppearance } from '../../theme/theme';
 import { TRACK_HEIGHT } from '../map/Scrubber';
 
-const FULL_HEIGHT_MM_PER_HOUR = 20;
+const MIN_SCALE_MM_PER_HOUR = 12;
 const MIN_WET_HEIGHT_PCT = 22;
 
 /** The index of each intensity's ramp color. Heavier is further from the card's own color. */
@@ -20,13 +20,14 @@ const COLOR_INDEXES = {
 
 function getWetStyle(
   { intensity, type, rateMmPerHour }: NowcastMinute,
+  scaleMmPerHour: number,
   appearance: Appearance,
 ): ViewStyle | null {
   if (intensity === 'none') {
     return null;
   }
   // The square root keeps light precipitation visible beside a downpour.
-  const fraction = Math.min(1, Math.sqrt(rateMmPerHour / FULL_HEIGHT_MM_PER_HOUR));
+  const fraction = Math.sqrt(rateMmPerHour / scaleMmPerHour);
   return {
     height: `${MIN_WET_HEIGHT_PCT + fraction * (100 - MIN_WET_HEIGHT_PCT)}%`,
     backgroundColor: COLOR_RAMPS[type ?? 'rain'][COLOR_INDEXES[appearance][intensity]]?.color,
@@ -38,12 +39,17 @@ export function NowcastChart({ nowcast }: { nowcast: Nowcast }): ReactNode {
   const styles = useStyles();
   const appearance = useAppearance();
   const bars = listNowcastBars(nowcast, useNowMs());
+  const rates = bars.map((minute) => minute?.rateMmPerHour ?? 0);
+  const scaleMmPerHour = Math.max(MIN_SCALE_MM_PER_HOUR, ...rates);
   return (
     <View style={styles.chart}>
       {bars.map((minute, index) => (
         <View
           key={index}
-          style={[styles.bar, minute ? getWetStyle(minute, appearance) : styles.unknownBar]}
+          style={[
+            styles.bar,
+            minute ? getWetStyle(minute, scaleMmPerHour, appearance) : styles.unknownBar,
+          ]}
         />
       ))}
     </View>

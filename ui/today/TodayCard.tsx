@@ -2,7 +2,7 @@ import type { LightningCell } from '@nordet/core/lightning/lightningCell';
 import type { Nowcast } from '@nordet/core/nowcast/nowcast';
 import type { NowcastView } from '@nordet/core/nowcast/nowcastView';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { WEATHER } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
@@ -51,7 +51,7 @@ function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNod
   }
   return (
     newestFrame && (
-      <View style={styles.radar}>
+      <>
         <RadarControls
           playback={playback}
           tileFailures={tileFailures}
@@ -65,7 +65,7 @@ function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNod
             <StaleBadge time={newestFrame.time} />
           </BadgeRow>
         )}
-      </View>
+      </>
     )
   );
 }
@@ -94,7 +94,6 @@ function CardSummary({
   );
 }
 
-/** When the card has too little room, its text scrolls and the radar controls stay in view. */
 export function TodayCard({
   place,
   radar,
@@ -104,25 +103,15 @@ export function TodayCard({
   const nowcast = nowcastView.status === 'ready' ? nowcastView.nowcast : null;
   return (
     <Card style={styles.card}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        style={styles.scroller}
-        contentContainerStyle={styles.summary}
-      >
-        <CardSummary place={place} radar={radar} nowcastView={nowcastView} />
-        {place && <LightningLine cells={lightningCells} place={place} />}
-      </ScrollView>
+      <CardSummary place={place} radar={radar} nowcastView={nowcastView} />
+      {place && <LightningLine cells={lightningCells} place={place} />}
       <RadarSection radar={radar} nowcast={nowcast} timeZone={place?.timeZone} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, gap: SPACING.small, paddingVertical: 14, boxShadow: SHADOWS.floating },
-  scroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  summary: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
-  radar: { gap: SPACING.small },
+  card: { gap: SPACING.small, paddingVertical: 14, boxShadow: SHADOWS.floating },
   loading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   buttonSkeleton: { borderRadius: RADIUS.pill },
 });

@@ -1,101 +1,111 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapPadding } from '../../services/map/mapRenderer';
 import { MAP_PALETTES } from '../../theme/mapPalettes';
 import { useAppearance } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { LegendButton } from '../map/LegendButton';
 import { MapAttribution } from '../map/MapAttribution';
 import { useTabBarInset } from '../navigation/tabBarLayout';
 import { PlaceSwitcher } from '../places/PlaceSwitcher';
 import { useIsCompactLayout } from './useIsCompactLayout';
+import type { MeasuredPadding } from './useMeasuredPadding';
 
-const MIN_MAP_HEIGHT = 84;
+const MIN_MAP_HEIGHT = 120;
+const TAB_BAR_GAP = 10;
 
 interface TodayLayoutProps {
+  map: ReactNode;
   banner: ReactNode;
   layersButton: ReactNode;
   recenterButton: ReactNode;
   layerFailure: ReactNode;
   card: ReactNode;
-  /** Reports how far the controls reach over the map from each edge. */
-  onPaddingChange(padding: MapPadding): void;
+  measuredPadding: MeasuredPadding;
 }
 
-/** Arranges Today's controls over the map, and lets touches between them through. */
+/**
+ * Arranges Today's controls over the map, and lets touches between them through. When large text
+ * leaves the map less than MIN_MAP_HEIGHT, the whole screen scrolls, so that nothing is clipped.
+ */
 export function TodayLayout({
+  map,
   banner,
   layersButton,
   recenterButton,
   layerFailure,
   card,
-  onPaddingChange,
+  measuredPadding: { padding, measureEdge },
 }: TodayLayoutProps): ReactNode {
-  const insets = useSafeAreaInsets();
-  const screenHeight = useSafeAreaFrame().height;
-  const paddingBottom = useTabBarInset() + 10;
+  const paddingTop = useSafeAreaInsets().top + SPACING.small;
+  const paddingBottom = useTabBarInset() + TAB_BAR_GAP;
+  const uncoveredHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const isCompact = useIsCompactLayout();
   const { land } = MAP_PALETTES[useAppearance()];
-
-  function handleMapAreaLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab has no size.
-    if (layout.height > 0) {
-      const bottom = Math.round(screenHeight - layout.y - layout.height);
-      onPaddingChange({
-        top: Math.round(layout.y),
-        bottom,
-        left: SPACING.small,
-        right: SPACING.small,
-      });
-    }
-  }
-
+  const transparentLand = `${land}00`;
   return (
-    <View style={[styles.layout, { paddingTop: insets.top + SPACING.small, paddingBottom }]}>
-      <LinearGradient
-        colors={[land, `${land}00`]}
-        style={[styles.statusBarScrim, { height: insets.top + SPACING.large }]}
-      />
-      <ScrollView alwaysBounceVertical={false} style={styles.bannerScroller}>
-        {banner}
-      </ScrollView>
-      <View style={styles.toolbar}>
-        <View style={styles.switcher}>
-          <PlaceSwitcher />
-        </View>
-        {isCompact && recenterButton}
-        {layersButton}
-      </View>
-      <View testID="map-area" onLayout={handleMapAreaLayout} style={styles.mapArea}>
-        {layerFailure}
-        <View style={styles.mapFooter}>
-          <View style={styles.legend}>
-            {!isCompact && <LegendButton />}
-            <MapAttribution />
+    <View style={[styles.screen, { backgroundColor: land }]}>
+      <ScrollView
+        bounces={false}
+        scrollEnabled={uncoveredHeight < MIN_MAP_HEIGHT}
+        contentContainerStyle={styles.content}
+      >
+        {map}
+        <LinearGradient
+          colors={[transparentLand, land, land]}
+          style={[styles.scrim, { bottom: 0, height: 2 * paddingBottom }]}
+        />
+        <View
+          testID="today-header"
+          onLayout={(event) => measureEdge('top', event)}
+          style={[styles.section, { paddingTop }]}
+        >
+          {banner}
+          <View style={styles.toolbar}>
+            <View style={styles.switcher}>
+              <PlaceSwitcher />
+            </View>
+            {isCompact && recenterButton}
+            {layersButton}
           </View>
-          {!isCompact && recenterButton}
         </View>
-      </View>
-      {card}
+        <View testID="map-area" style={[styles.section, styles.mapArea]}>
+          {layerFailure}
+          <View style={styles.mapFooter}>
+            <View style={styles.legend}>
+              {!isCompact && <LegendButton />}
+              <MapAttribution />
+            </View>
+            {!isCompact && recenterButton}
+          </View>
+        </View>
+        <View
+          testID="today-footer"
+          onLayout={(event) => measureEdge('bottom', event)}
+          style={[styles.section, { paddingBottom }]}
+        >
+          {card}
+        </View>
+      </ScrollView>
+      <LinearGradient
+        colors={[land, transparentLand]}
+        locations={[0.25, 1]}
+        style={[styles.scrim, { top: 0, height: paddingTop }]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layout: { flex: 1, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
-  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  bannerScroller: { flexGrow: 0, flexShrink: 0, maxHeight: '32%', borderRadius: RADIUS.banner },
-  toolbar: {
-    flexDirection: 'row',
-    gap: SPACING.small,
-    marginTop: SPACING.small,
-    pointerEvents: 'box-none',
-  },
+  screen: { flex: 1 },
+  content: { flexGrow: 1 },
+  scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  section: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
+  toolbar: { flexDirection: 'row', gap: SPACING.small, pointerEvents: 'box-none' },
   switcher: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
-  mapArea: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT, pointerEvents: 'box-none' },
+  mapArea: { flexGrow: 1, minHeight: MIN_MAP_HEIGHT },
   mapFooter: {
     flexDirection: 'row',
     alignItems: 'flex-end',

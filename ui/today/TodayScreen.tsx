@@ -1,8 +1,6 @@
 import { resolveNowcastView } from '@nordet/core/nowcast/nowcastView';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import type { MapPadding } from '../../services/map/mapRenderer';
 import { NOWCAST } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
@@ -10,7 +8,6 @@ import { useHazardLayers } from '../../state/radar/useHazardLayers';
 import { useLiveRadar } from '../../state/radar/useLiveRadar';
 import { useTranslator } from '../../state/settings/preferences';
 import { useNowMs } from '../../state/time/useNow';
-import { createStylesHook } from '../../theme/theme';
 import { IconButton } from '../components/IconButton';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { LayerFailureChip } from './LayerFailureChip';
@@ -18,18 +15,18 @@ import { LayersSheet } from './LayersSheet';
 import { TodayCard } from './TodayCard';
 import { TodayLayout } from './TodayLayout';
 import { TodayMap } from './TodayMap';
+import { useMeasuredPadding } from './useMeasuredPadding';
 import { useTodayCamera } from './useTodayCamera';
 
 export function TodayScreen(): ReactNode {
   const t = useTranslator();
-  const styles = useStyles();
   const { selectedPlace: place } = usePlaceSelection();
   const point = place?.point ?? null;
   const nowcastView = resolveNowcastView(useFeed(NOWCAST, point), useNowMs());
   const radar = useLiveRadar(nowcastView.status === 'ready');
   const layers = useHazardLayers(point);
-  const [mapPadding, setMapPadding] = useState<MapPadding>();
-  const todayCamera = useTodayCamera(place, mapPadding);
+  const measuredPadding = useMeasuredPadding();
+  const todayCamera = useTodayCamera(place, measuredPadding.padding);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
 
   function openLayersSheet(): void {
@@ -37,11 +34,13 @@ export function TodayScreen(): ReactNode {
   }
 
   return (
-    <View style={styles.screen}>
-      {mapPadding && (
-        <TodayMap place={place} radar={radar} layers={layers} todayCamera={todayCamera} />
-      )}
+    <>
       <TodayLayout
+        map={
+          measuredPadding.isMeasured && (
+            <TodayMap place={place} radar={radar} layers={layers} todayCamera={todayCamera} />
+          )
+        }
         banner={<WarningBanner place={place} />}
         layersButton={
           <IconButton
@@ -70,15 +69,11 @@ export function TodayScreen(): ReactNode {
             lightningCells={layers.lightning.items}
           />
         }
-        onPaddingChange={setMapPadding}
+        measuredPadding={measuredPadding}
       />
       {isLayersSheetOpen && (
         <LayersSheet layers={layers} place={place} onClose={() => setIsLayersSheetOpen(false)} />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  screen: { flex: 1, backgroundColor: palette.background },
-}));

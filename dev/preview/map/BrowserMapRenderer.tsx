@@ -54,7 +54,7 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
   });
 
   const handleRender = useEffectEvent((map: BrowserMap) => {
-    const isLoading = readyMap === null || !map.areTilesLoaded();
+    const isLoading = readyMap === null || !map.isStyleLoaded() || !map.areTilesLoaded();
     map.getContainer().dataset.loading = String(isLoading);
     props.onRender?.(isLoading);
   });

@@ -26,12 +26,17 @@ export function installTodayApi(bodiesByPath: Record<string, unknown> = {}) {
   });
 }
 
+export function reportHeight(testId: string, height: number) {
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { height } } });
+}
+
 /** Renders Today, and sends the native events that bring its map to a fully drawn state. */
 export async function renderToday(options: Parameters<typeof renderApp>[1] = {}) {
   const app = await renderApp('/', { ...options, api: options.api ?? installTodayApi() });
-  const mapArea = await screen.findByTestId('map-area');
+  await screen.findByTestId('map-area');
   await advanceTime(10);
-  fireEvent(mapArea, 'layout', { nativeEvent: { layout: { y: 180, height: 360 } } });
+  reportHeight('today-header', 180);
+  reportHeight('today-footer', 300);
   fireEvent(await screen.findByTestId('map-view'), 'layout');
   fireEvent(screen.getByTestId('map'), 'didFinishLoadingStyle');
   fireEvent(screen.getByTestId('map'), 'didFinishRenderingFrameFully');

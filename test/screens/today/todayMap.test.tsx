@@ -56,9 +56,7 @@ describe('map', () => {
     fireEvent(screen.getByTestId('map'), 'regionDidChange', { nativeEvent: viewState });
     mapModuleMocks.setStop.mockClear();
 
-    fireEvent(screen.getByTestId('map-area'), 'layout', {
-      nativeEvent: { layout: { y: 250, height: 290 } },
-    });
+    reportHeight('today-header', 250);
 
     expect(mapModuleMocks.setStop).not.toHaveBeenCalled();
   });
