@@ -9,8 +9,8 @@ async function openToday({ app, page }, device = {}) {
   await waitForMap(page);
 }
 
-async function openLayers(context) {
-  await openToday(context);
+async function openLayers(context, device = {}) {
+  await openToday(context, device);
   await context.page.getByRole('button', LAYERS_BUTTON).click();
 }
 
@@ -49,6 +49,16 @@ captureState('today-storm', async (context) => {
   await openLayers(context);
   await context.page
     .getByRole('button', { name: /storm cell|Cellule orageuse/ })
+    .first()
+    .click();
+});
+
+captureState('today-wildfire', async (context) => {
+  const response = await context.page.request.get(`${process.env.E2E_API_URL}/wildfires`);
+  const [{ lat, lon }] = (await response.json()).data;
+  await openLayers(context, { position: { lat: lat - 0.2, lon } });
+  await context.page
+    .getByRole('button', { name: /^(Wildfire|Feu de forêt) / })
     .first()
     .click();
 });

@@ -1,6 +1,6 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { Map as BrowserMap, type MapMouseEvent } from 'maplibre-gl';
+import { Map as BrowserMap, setMaxParallelImageRequests, type MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import {
@@ -21,6 +21,9 @@ import { syncOverlays } from './browserOverlays';
 import { convertStyle } from './styleConversion';
 
 const ASSET_URLS = registerAssetProtocols();
+
+// A browser opens 6 connections to a host. API requests would time out behind queued tiles.
+setMaxParallelImageRequests(4);
 
 function moveCamera(map: BrowserMap, stop: CameraStop, duration: number): void {
   if ('bounds' in stop) {
