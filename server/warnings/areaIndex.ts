@@ -12,7 +12,7 @@ export interface AreaIndex {
   searchCell(point: Coordinates): number[];
 }
 
-export function getCellBounds({ lat, lon }: Coordinates): Bounds {
+function getCellBounds({ lat, lon }: Coordinates): Bounds {
   const halfSizeDeg = CELL_SIZE_DEG / 2;
   return [lon - halfSizeDeg, lat - halfSizeDeg, lon + halfSizeDeg, lat + halfSizeDeg];
 }

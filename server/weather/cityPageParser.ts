@@ -104,16 +104,22 @@ function serializeRow(weather: CommunityWeather): string {
 
 /** Parses the national `citypageweather-realtime` collection, which is never validly empty. */
 export function parseCityPages(body: Uint8Array): ParsedCityPages {
-  const results = parseCompleteCollection(body).map(parseCityPage);
-  const readable = results.filter((weather) => weather !== null);
-  if (readable.length === 0) {
-    throw new FeedError(`None of ${results.length} city pages is readable`);
+  const rowsByCode = new Map<string, string>();
+  let unreadableCount = 0;
+  for (const feature of parseCompleteCollection(body)) {
+    const weather = parseCityPage(feature);
+    if (weather === null) {
+      unreadableCount++;
+    } else {
+      rowsByCode.set(weather.community.code, serializeRow(weather));
+    }
   }
-  const weatherByCode = new Map(readable.map((weather) => [weather.community.code, weather]));
-  return {
-    rows: [...weatherByCode.values()].map(serializeRow),
-    unreadableCount: results.length - readable.length,
-  };
+  if (rowsByCode.size === 0) {
+    throw new FeedError(
+      `The collection has no readable city page (unreadableCount=${unreadableCount})`,
+    );
+  }
+  return { rows: [...rowsByCode.values()], unreadableCount };
 }
 
 export const CITY_PAGES_TASK: WorkerTask<Uint8Array, ParsedCityPages> = {
