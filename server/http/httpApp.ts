@@ -1,16 +1,32 @@
 import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import express, { type Express } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 
 import type { FeatureContext } from '../feature';
 import { createErrorHandler, HttpError } from './httpError';
+
+/** Headers are a large part of a read's cost, so those that only affect HTML documents are off. */
+const SECURITY_HEADERS: HelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
 
 export function createHttpApp({ config, clock, logger, router }: FeatureContext): Express {
   const app = express();
   app.set('trust proxy', config.TRUST_PROXY);
   app.set('etag', false);
-  app.use(helmet());
+  app.use(helmet(SECURITY_HEADERS));
   app.use((_request, response, next) => {
     // A cache must never replay a feed's status. Routes with immutable bodies override this.
     response.setHeader('Cache-Control', 'no-store');
