@@ -5,7 +5,6 @@ import { pino } from 'pino';
 import { systemClock } from '../server/clock';
 import { startListener } from '../server/http/httpListener';
 import { exitOnStartupError } from '../server/startupError';
-import type { Extent } from '../server/wms/extent';
 import { runMetro } from './metro';
 import { parseDevPorts, type DevPorts } from './ports';
 import { createControlApp } from './server/controlApp';
@@ -13,11 +12,9 @@ import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
 import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
 import { createPageRoutes } from './server/pageRoutes';
+import { OTTAWA_REGION_EXTENT, widenRadarExtent } from './server/radarExtents';
 import { createSampleRoutes } from './server/sampleRoutes';
 import { createSampleServer, type SampleServer } from './server/sampleServer';
-
-/** Holds every large city, in less than half the pixels of the national extent. */
-const SOUTHERN_CANADA_EXTENT: Extent = { west: -126.5, south: 41, east: -50.7, north: 54.1 };
 
 const logger = pino({ level: 'warn', base: null });
 
@@ -44,8 +41,11 @@ async function startSampleServer(ports: DevPorts): Promise<SampleServer> {
     providerPort: ports.provider,
     clock: systemClock,
     logger,
-    radarExtent: SOUTHERN_CANADA_EXTENT,
-    hasBackgroundWork: true,
+    radarExtent: OTTAWA_REGION_EXTENT,
+    async onScenarioLoaded(loadedServer) {
+      await widenRadarExtent(loadedServer);
+      loadedServer.startBackgroundWork();
+    },
   });
   server.controls
     .startScenario('summer')

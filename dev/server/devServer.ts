@@ -15,13 +15,18 @@ export interface DevServerOptions extends Omit<ServerOptions, 'config' | 'worker
   environment: Record<string, string | undefined>;
 }
 
+interface RestartOptions extends Pick<ServerOptions, 'radarExtent'> {
+  /** If true, the new server takes requests only once it has loaded its snapshots. */
+  shouldPreload?: boolean;
+}
+
 export interface DevServer {
   app: Express;
   inbox: MailInbox;
   getContext(): FeatureContext;
   startBackgroundWork(): void;
-  /** Replaces the server behind `app`, which discards its in-memory snapshots and caches. */
-  restartServer(): Promise<void>;
+  /** Replaces the server behind `app`, aborting its polls. Background work does not resume. */
+  restartServer(options: RestartOptions): Promise<void>;
   stopServer(): Promise<void>;
 }
 
@@ -51,9 +56,13 @@ export async function createDevServer({
     inbox,
     getContext: () => server.context,
     startBackgroundWork: () => server.startBackgroundWork(),
-    async restartServer() {
+    async restartServer({ radarExtent, shouldPreload }) {
       const previousServer = server;
-      server = await createServer({ ...options, config, workers });
+      const nextServer = await createServer({ ...options, radarExtent, config, workers });
+      if (shouldPreload) {
+        await nextServer.context.feeds.runTick();
+      }
+      server = nextServer;
       await previousServer.stopServer();
     },
     async stopServer() {

@@ -23,9 +23,7 @@ export async function pollProviderFeed(
   name: ProviderFeedName,
 ): Promise<void> {
   for (const feedName of listAffectedFeeds(name)) {
-    if (feeds.listFeedNames().includes(feedName)) {
-      await feeds.pollFeed(feedName);
-    }
+    await feeds.pollFeed(feedName);
   }
 }
 
@@ -35,12 +33,13 @@ export async function deleteFeedData(
   name: ProviderFeedName,
 ): Promise<void> {
   for (const tableName of FEED_TABLES[name]) {
-    const { rowCount } = await database.query('SELECT FROM pg_tables WHERE tablename = $1', [
-      tableName,
-    ]);
-    if (rowCount) {
-      await database.query(`DELETE FROM ${tableName}`);
-    }
+    await database.query(`DELETE FROM ${tableName}`);
   }
   await database.query('DELETE FROM feed_states WHERE name = ANY($1)', [listAffectedFeeds(name)]);
+}
+
+/** Makes the next radar poll replace every stored frame. Each is served until it is replaced. */
+export async function invalidateRadarFrames({ database }: FeatureContext): Promise<void> {
+  // The poller fetches a frame again if it was stored without its precipitation type.
+  await database.query('UPDATE radar_frames SET type_time = NULL');
 }

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { HttpError } from '../../server/http/httpError';
+import type { Extent } from '../../server/wms/extent';
 import {
   providerFeedNameSchema,
   type AlertRequest,
@@ -34,8 +35,8 @@ interface SampleControlOptions {
   server: DevServer;
   store: StoreApi<SampleState>;
   clock: BackdatingClock;
-  /** If false, the server polls only when a control is used. */
-  hasBackgroundWork: boolean;
+  radarExtent: Extent;
+  onScenarioLoaded?(server: DevServer): Promise<void>;
 }
 
 function describeState({ scenarioName, feedConditions, alerts }: SampleState): SampleStatus {
@@ -51,22 +52,10 @@ function describeState({ scenarioName, feedConditions, alerts }: SampleState): S
 }
 
 export function createSampleControls(options: SampleControlOptions): SampleControls {
-  const { server, store, clock, hasBackgroundWork } = options;
+  const { server, store, clock, radarExtent, onScenarioLoaded } = options;
   const queue = pLimit(1);
   /** The feeds whose stored data differs from that at the start of the scenario. */
   const modifiedFeeds = new Set(FEED_NAMES);
-
-  /** Pauses scheduled polls, so that none stores data from before the change that `task` makes. */
-  async function runWithPollsPaused(task: () => Promise<void>): Promise<void> {
-    await server.getContext().feeds.stopTimer();
-    try {
-      await task();
-    } finally {
-      if (hasBackgroundWork) {
-        server.getContext().feeds.startTimer();
-      }
-    }
-  }
 
   async function pollFeed(name: ProviderFeedName): Promise<void> {
     modifiedFeeds.add(name);
@@ -88,29 +77,25 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
     const state = createSampleState(scenarioName, clock.getTimeMs());
     // Tests start the same scenario at the same time, so most feeds already hold the right data.
     const isSameWeather =
-      !hasBackgroundWork &&
       scenarioName === previousState.scenarioName &&
       state.startedAtMs === previousState.startedAtMs;
     const feedNames = isSameWeather ? [...modifiedFeeds] : FEED_NAMES;
 
-    await server.getContext().feeds.stopTimer();
+    if (!isSameWeather) {
+      await server.restartServer({ radarExtent });
+    }
     store.setState(state);
     await Promise.all(feedNames.map((name) => deleteFeedData(server.getContext(), name)));
-    if (!isSameWeather) {
-      await server.restartServer();
-    }
-    // Queued before the timer starts, so that its first tick does not poll the same feeds again.
-    const polls = Promise.all(feedNames.map(pollFeed));
-    if (hasBackgroundWork) {
-      server.startBackgroundWork();
-    }
-    await polls;
+    await Promise.all(feedNames.map(pollFeed));
     modifiedFeeds.clear();
+    await onScenarioLoaded?.(server);
   }
 
   async function setFeedCondition(name: ProviderFeedName, condition: FeedCondition): Promise<void> {
     const { mode, ageMs } = condition;
     if (mode !== 'healthy' && mode !== 'failing') {
+      // This waits for a running poll, and keeps a scheduled one from storing current data.
+      await pollInCondition(name, { mode: 'failing', ageMs: 0 });
       await deleteFeedData(server.getContext(), name);
     }
     if (mode === 'aged') {
@@ -143,8 +128,7 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
   return {
     getStatus: () => describeState(store.getState()),
     startScenario: (name) => queue(() => startScenario(name)),
-    setFeedCondition: (name, condition) =>
-      queue(() => runWithPollsPaused(() => setFeedCondition(name, condition))),
+    setFeedCondition: (name, condition) => queue(() => setFeedCondition(name, condition)),
     issueAlert: (request) => queue(() => issueAlert(request)),
     endAlert: (id) => queue(() => endAlert(id)),
     pollFeeds: () => queue(pollFeeds),

@@ -17,31 +17,32 @@ interface SampleServerOptions {
   clock: Clock;
   logger: Logger;
   radarExtent: Extent;
-  hasBackgroundWork: boolean;
+  onScenarioLoaded?(server: DevServer): Promise<void>;
 }
 
 export interface SampleServer extends DevServer {
   controls: SampleControls;
 }
 
-/** Creates the real server on a sample provider. It polls nothing before `startScenario`. */
+/** Creates the real server on a sample provider. Only its controls poll the provider. */
 export async function createSampleServer(options: SampleServerOptions): Promise<SampleServer> {
-  const { environment, providerPort, hasBackgroundWork, ...serverOptions } = options;
+  const { environment, providerPort, logger, radarExtent, onScenarioLoaded } = options;
   const store = createStore(() => createSampleState('summer', options.clock.getTimeMs()));
   const providerApp = createProviderApp(store.getState, options.clock);
   const provider = await startLoopbackListener(providerApp, providerPort);
 
   const clock = createBackdatingClock(options.clock);
   const server = await createDevServer({
-    ...serverOptions,
     environment: { ...environment, ...getProviderEnvironment(provider.url) },
     clock,
+    logger,
+    radarExtent,
     providerRetryDelayMs: 0,
   });
 
   return {
     ...server,
-    controls: createSampleControls({ server, store, clock, hasBackgroundWork }),
+    controls: createSampleControls({ server, store, clock, radarExtent, onScenarioLoaded }),
     async stopServer() {
       await server.stopServer();
       await provider.closeListener();

@@ -40,7 +40,7 @@ export function getSquallLineLevel(eastKm: number, northKm: number, hours: numbe
   // The offsets put a strong cell on course for the system's center.
   const cellNoise = sampleFractalNoise((alongKm - 41) / 46, (acrossKm - 12) / 34, 50 + hours / 8);
   const cellLevel =
-    7 * Math.tanh(Math.max(0, cellNoise + 0.25)) * getGaussianWeight(coreOffsetKm, 10);
+    6.3 * Math.tanh(Math.max(0, cellNoise + 0.25)) * getGaussianWeight(coreOffsetKm, 10);
   return rainLevel + texture + cellLevel;
 }
 

@@ -17,7 +17,7 @@ import type { WeatherSystem } from './weatherSystem';
 
 const BYTES_PER_PIXEL = 4;
 const LIGHTNING_CELL_KM = 2.5;
-const MIN_LIGHTNING_RATE_MM_H = 32;
+const MIN_LIGHTNING_RATE_MM_H = 16;
 
 /** Returns the RGBA pixels of `view`. */
 export type LayerPainter = (view: MapView, context: SampleContext) => Buffer;
@@ -94,7 +94,7 @@ export function paintLightning(view: MapView, context: SampleContext): Buffer {
     const column = Math.floor(eastKm / LIGHTNING_CELL_KM);
     const row = Math.floor(northKm / LIGHTNING_CELL_KM);
     const hasFlash =
-      rateMmH >= MIN_LIGHTNING_RATE_MM_H && sampleNoise(column, row, hours * 50) > 0.65;
+      rateMmH >= MIN_LIGHTNING_RATE_MM_H && sampleNoise(column, row, hours * 50) > 0.6;
     return hasFlash ? LIGHTNING_COLOR : TRANSPARENT;
   });
 }

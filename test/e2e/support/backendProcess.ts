@@ -4,12 +4,10 @@ import { pino } from 'pino';
 
 import { createControlApp } from '../../../dev/server/controlApp';
 import { startLoopbackListener } from '../../../dev/server/loopback';
+import { OTTAWA_REGION_EXTENT } from '../../../dev/server/radarExtents';
 import { createSampleRoutes } from '../../../dev/server/sampleRoutes';
 import { createSampleServer } from '../../../dev/server/sampleServer';
 import { createFakeClock, TEST_NOW } from '../../support/fakeClock';
-
-/** A small extent keeps the reload of radar between tests short. */
-const TORONTO_TO_MONTREAL_EXTENT = { west: -81.5, south: 43.1, east: -73.2, north: 47 };
 
 process.on('disconnect', () => process.exit());
 
@@ -20,8 +18,7 @@ const { app, controls } = await createSampleServer({
   providerPort: 0,
   clock,
   logger,
-  radarExtent: TORONTO_TO_MONTREAL_EXTENT,
-  hasBackgroundWork: false,
+  radarExtent: OTTAWA_REGION_EXTENT,
 });
 
 const testRoutes = Router();
