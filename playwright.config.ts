@@ -12,6 +12,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
+    // Workers load this file again after the global set-up, which sets the variable.
+    baseURL: process.env.E2E_PREVIEW_URL,
     launchOptions: { executablePath: findChromium() },
     viewport: { width: 390, height: 844 },
     hasTouch: true,

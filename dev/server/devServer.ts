@@ -45,8 +45,6 @@ export async function createDevServer({
   app.use((request, response) => {
     onHeaders(response, () => {
       response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
-      // A tile URL is not immutable here: its content depends on the scenario and its start time.
-      response.setHeader('Cache-Control', 'no-store');
     });
     server.app(request, response);
   });

@@ -23,18 +23,28 @@ const OTTAWA_STORM_POLYGON: AlertArea = {
   ],
 };
 
+/** The boundary of the two zones below, from west to east. */
+const OTTAWA_RIVER = [
+  [-76.66, 45.57],
+  [-76.33, 45.46],
+  [-76.2, 45.52],
+  [-76.03, 45.5],
+  [-75.85, 45.38],
+  [-75.69, 45.45],
+  [-75.1, 45.59],
+];
+
 const OTTAWA_ZONE: AlertArea = {
   zoneId: 'fea1-ottawa',
   name: { en: 'Ottawa North - Kanata - Orléans', fr: 'Ottawa-Nord - Kanata - Orléans' },
   province: 'ON',
   vertices: [
-    [-76.35, 45.42],
-    [-75.95, 45.17],
-    [-75.3, 45.33],
-    [-75.36, 45.53],
-    [-75.68, 45.46],
-    [-75.85, 45.38],
-    [-76.2, 45.52],
+    ...OTTAWA_RIVER,
+    [-74.93, 45.25],
+    [-75.2, 44.98],
+    [-75.9, 44.86],
+    [-76.5, 44.95],
+    [-76.85, 45.3],
   ],
 };
 
@@ -42,14 +52,7 @@ const GATINEAU_ZONE: AlertArea = {
   zoneId: 'fea1-gatineau',
   name: { en: 'Gatineau', fr: 'Gatineau' },
   province: 'QC',
-  vertices: [
-    [-76.2, 45.52],
-    [-75.85, 45.38],
-    [-75.68, 45.46],
-    [-75.36, 45.53],
-    [-75.39, 45.7],
-    [-76.12, 45.71],
-  ],
+  vertices: [...OTTAWA_RIVER, [-75.12, 45.92], [-75.55, 46.12], [-76.2, 46.06], [-76.6, 45.85]],
 };
 
 function createZoneAreas(...communityNames: string[]): AlertArea[] {

@@ -8,11 +8,11 @@ const SQUALL_LINE = {
   /** The unit vector across the line, pointing ahead of it. */
   normal: { east: 0.74, north: -0.67 },
   /** The distance from the system's center to the first line when the scenario starts. */
-  startDistanceKm: 8,
+  startDistanceKm: 10,
   spacingKm: 260,
   widthKm: 125,
   /** The distance from the front of the line to its thunderstorm cells. */
-  coreDepthKm: 22,
+  coreDepthKm: 18,
 };
 
 /** Returns 1 where `offset` is 0, falling smoothly to about a third at `width`. */
@@ -38,7 +38,7 @@ export function getSquallLineLevel(eastKm: number, northKm: number, hours: numbe
   const rainLevel = 4.1 - 12 * edgeRatio * edgeRatio;
   const texture = 3.2 * sampleFractalNoise(alongKm / 58, acrossKm / 29, hours / 5);
   // The offsets put a strong cell on course for the system's center.
-  const cellNoise = sampleFractalNoise((alongKm - 41) / 46, (acrossKm - 12) / 34, 50 + hours / 8);
+  const cellNoise = sampleFractalNoise((alongKm - 41) / 46, (acrossKm - 15) / 34, 50 + hours / 8);
   const cellLevel =
     6.3 * Math.tanh(Math.max(0, cellNoise + 0.25)) * getGaussianWeight(coreOffsetKm, 10);
   return rainLevel + texture + cellLevel;

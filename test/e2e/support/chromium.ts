@@ -4,14 +4,15 @@ import { delimiter, join } from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH)) {
-      throw new Error(`CHROMIUM_PATH="${CHROMIUM_PATH}" does not exist.`);
+  const configuredPath = process.env.CHROMIUM_PATH;
+  if (configuredPath) {
+    if (!existsSync(configuredPath)) {
+      throw new Error(`CHROMIUM_PATH="${configuredPath}" does not exist.`);
     }
-    return CHROMIUM_PATH;
+    return configuredPath;
   }
-  const executablePath = PATH.split(delimiter)
+  const executablePath = (process.env.PATH ?? '')
+    .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)))
     .find(existsSync);
   if (executablePath === undefined) {

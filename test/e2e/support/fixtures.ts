@@ -14,7 +14,6 @@ export interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   scenario: ['summer', { option: true }],
-  baseURL: async ({}, provideFixture) => provideFixture(process.env.E2E_PREVIEW_URL),
 
   weather: [
     async ({ request, scenario }, provideFixture) => {
