@@ -27,7 +27,7 @@ test('refuses a search for a U.S. city', async ({ app, page }) => {
 
 test('refuses a pin in the U.S.', async ({ app, page }) => {
   await app.open('/search', { position: WINDSOR });
-  await page.getByRole('button', { name: 'Windsor' }).waitFor();
+  await page.getByRole('button', { name: /^Windsor/ }).waitFor();
   await page.getByRole('button', { name: 'Drop a pin on the map' }).click();
 
   const westOfWindsor = { x: 20, y: 280 };

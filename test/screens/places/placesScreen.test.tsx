@@ -9,10 +9,13 @@ import { HOME, WORK } from '../../builders/savedPlace';
 import { buildWarning } from '../../builders/warning';
 import { buildObservation, buildWeather } from '../../builders/weather';
 import { createPlacesDatabase, rejectWrites } from '../../support/placesDatabase';
+import { filterGestureLogs } from '../support/gestureLogs';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { installStubApi } from '../support/stubApi';
 
 const ALL_CLEAR = 'Nothing right now';
+
+beforeAll(filterGestureLogs);
 
 function installCalmApi(overrides = {}) {
   return installStubApi({
