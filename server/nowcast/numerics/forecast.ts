@@ -5,20 +5,21 @@ import { createLattice, interpolateLattice } from './lattice';
 import { CODES_PER_DECADE } from './logRate';
 import { traceOrigin, type MotionField, type Vector } from './motionField';
 import {
-  createSampleOffsets,
   createThresholdFractions,
   summarizeNeighborhood,
   WET_FRACTION_THRESHOLD,
   type NeighborhoodSummary,
-  type SampleOffsets,
 } from './neighborhood';
+import { createSampleOffsets, type SampleOffsets } from './sampleOffsets';
 
 /** The standard deviation of an echo's position error, which grows linearly with lead time. */
 const INITIAL_SIGMA_KM = 0.5;
 const SIGMA_GROWTH_KM_PER_MINUTE = 0.15;
 const SHOWER_SIGMA_KM = 3;
-/** The forecast has no detail finer than sigma, so it is computed at nodes one sigma apart. */
+
+/** The forecast is computed at nodes one sigma apart, but close enough to resolve a shower. */
 const MIN_NODE_SPACING_KM = 2;
+const MAX_NODE_SPACING_KM = 5;
 
 export interface ForecastInput {
   /** The newest radar frame. */
@@ -43,14 +44,14 @@ interface Kernel {
   showerDilution: number;
 }
 
-function createKernel(leadMinutes: number, kmPerPixel: number): Kernel {
+function createKernel(leadMinutes: number, kmPerPixel: number, rasterWidth: number): Kernel {
   const sigmaKm = INITIAL_SIGMA_KM + SIGMA_GROWTH_KM_PER_MINUTE * leadMinutes;
   const showerSigmaKm = Math.min(sigmaKm, SHOWER_SIGMA_KM);
   return {
     sigmaKm,
-    offsets: createSampleOffsets(sigmaKm / kmPerPixel),
+    offsets: createSampleOffsets(sigmaKm / kmPerPixel, rasterWidth),
     thresholdFractions: createThresholdFractions(leadMinutes),
-    showerOffsets: createSampleOffsets(showerSigmaKm / kmPerPixel),
+    showerOffsets: createSampleOffsets(showerSigmaKm / kmPerPixel, rasterWidth),
     showerDilution: Math.round(CODES_PER_DECADE * Math.log10((sigmaKm / showerSigmaKm) ** 2)),
   };
 }
@@ -77,8 +78,8 @@ export function forecastWindow(
   window: PixelWindow,
   leadMinutes: number,
 ): Raster {
-  const kernel = createKernel(leadMinutes, kmPerPixel);
-  const spacingKm = Math.max(MIN_NODE_SPACING_KM, kernel.sigmaKm);
+  const kernel = createKernel(leadMinutes, kmPerPixel, analysis.width);
+  const spacingKm = Math.min(MAX_NODE_SPACING_KM, Math.max(MIN_NODE_SPACING_KM, kernel.sigmaKm));
   const spacingPx = Math.max(1, Math.round(spacingKm / kmPerPixel));
   const lattice = createLattice(window, spacingPx);
   const { width: columnCount, height: rowCount } = lattice.rateCodes;
@@ -104,7 +105,11 @@ export function forecastPosition(
   leadMinutes: number,
 ): PixelCodes {
   const origin = traceOrigin(motion, position.x, position.y, leadMinutes);
-  const node = forecastNode(analysis, origin, createKernel(leadMinutes, kmPerPixel));
+  const node = forecastNode(
+    analysis,
+    origin,
+    createKernel(leadMinutes, kmPerPixel, analysis.width),
+  );
   if (node.wetFraction >= WET_FRACTION_THRESHOLD) {
     return { rateCode: node.rateCode, typeCode: node.typeCode };
   }

@@ -75,7 +75,7 @@ export function interpolateLattice(lattice: Lattice, window: PixelWindow): Raste
       const nearestIndex = nearestRowOffset + nearestColumns[offsetX + column];
       const index = row * width + column;
       if (rowMargins[offsetX + column] >= 0) {
-        rates[index] = Math.max(1, Math.round(rowRates[offsetX + column]));
+        rates[index] = Math.max(1, (rowRates[offsetX + column] + 0.5) | 0);
         types[index] = typeCodes[nearestIndex];
       } else if (coverageFlags[nearestIndex] === 0) {
         rates[index] = NO_DATA_CODE;

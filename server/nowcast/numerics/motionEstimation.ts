@@ -12,7 +12,7 @@ import { downsampleRates, halveField } from './pyramid';
 /** Detail finer than 4 pixels is too short-lived to predict the motion of the next hour. */
 const FINEST_SCALE = 4;
 const COARSEST_SCALE = 16;
-const ITERATIONS_PER_SCALE = 3;
+const ITERATIONS_PER_SCALE = 2;
 
 const LOCAL_WINDOW_SIGMA_KM = 24;
 const REGIONAL_WINDOW_SIGMA_KM = 96;

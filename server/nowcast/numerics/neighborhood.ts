@@ -2,48 +2,22 @@ import { DRY_CODE, NO_DATA_CODE, TYPE_CODES } from '../../radar/raster/pixelCode
 import type { Raster } from '../../radar/raster/raster';
 import { CODES_PER_DECADE } from './logRate';
 import type { Vector } from './motionField';
+import type { SampleOffsets } from './sampleOffsets';
 
 /** The wet fraction of a neighborhood from which precipitation is forecast. */
-export const WET_FRACTION_THRESHOLD = 0.36;
+export const WET_FRACTION_THRESHOLD = 0.37;
 /** At a lead of 60 minutes, the threshold is proportional to rate ** -THRESHOLD_RATE_EXPONENT. */
-const THRESHOLD_RATE_EXPONENT = 0.1;
-
-const SAMPLES_PER_SIGMA_PX = 12;
-const MAX_SAMPLE_COUNT = 64;
-const GOLDEN_ANGLE_RAD = Math.PI * (3 - Math.sqrt(5));
-
-/** Sample positions are fixed-point numbers, which keeps the innermost loop in integers. */
-const FRACTION_BITS = 8;
-export const SUBPIXELS_PER_PIXEL = 2 ** FRACTION_BITS;
-
-/** In subpixels. */
-export interface SampleOffsets {
-  x: Int32Array;
-  y: Int32Array;
-}
+const THRESHOLD_RATE_EXPONENT = 0.12;
 
 export interface NeighborhoodSummary {
   /** The highest code that its threshold fraction of the known samples reaches, or DRY_CODE. */
   rateCode: number;
-  /** The type of the nearest wet sample that has one. */
+  /** The type of the nearest wet sample. */
   typeCode: number;
   /** The fraction of the known samples that is wet. */
   wetFraction: number;
   /** True if most samples are inside radar coverage. */
   isCovered: boolean;
-}
-
-/** Returns equally probable offsets of a two-dimensional Gaussian, on a spiral from the center. */
-export function createSampleOffsets(sigmaPx: number): SampleOffsets {
-  const sampleCount = Math.min(MAX_SAMPLE_COUNT, Math.ceil(SAMPLES_PER_SIGMA_PX * sigmaPx));
-  const radii = Array.from({ length: sampleCount }, (_, index) => {
-    const quantile = (index + 0.5) / sampleCount;
-    return SUBPIXELS_PER_PIXEL * sigmaPx * Math.sqrt(-2 * Math.log(1 - quantile));
-  });
-  return {
-    x: Int32Array.from(radii, (radius, index) => radius * Math.cos(index * GOLDEN_ANGLE_RAD)),
-    y: Int32Array.from(radii, (radius, index) => radius * Math.sin(index * GOLDEN_ANGLE_RAD)),
-  };
 }
 
 /**
@@ -60,50 +34,78 @@ export function createThresholdFractions(leadMinutes: number): Float32Array {
   return fractions;
 }
 
-/** The sample count per rate code. Shared to avoid an allocation per pixel; zero between calls. */
-const histogram = new Uint8Array(NO_DATA_CODE);
+/** The sample count per rate code. Calls share it, to avoid an allocation per node. */
+const histogram = new Uint8Array(256);
+
+/** Returns the highest code in `histogram` that its threshold fraction of the samples reaches. */
+function selectRateCode(
+  maxCode: number,
+  knownCount: number,
+  thresholdFractions: Float32Array,
+): number {
+  let exceedanceCount = 0;
+  for (let code = maxCode; code > 0; code--) {
+    if (histogram[code] > 0) {
+      exceedanceCount += histogram[code];
+      if (exceedanceCount >= thresholdFractions[code] * knownCount) {
+        return code;
+      }
+    }
+  }
+  return DRY_CODE;
+}
+
+/** Returns the index offsets of the samples around (`column`, `row`) that are inside the raster. */
+function clipOffsets(
+  { width, height }: Raster,
+  column: number,
+  row: number,
+  offsets: SampleOffsets,
+): number[] {
+  return offsets.indexes.filter((_, sample) => {
+    const { x, y } = offsets.pixels[sample];
+    return column + x >= 0 && column + x < width && row + y >= 0 && row + y < height;
+  });
+}
 
 export function summarizeNeighborhood(
-  { left, top, width, height, rates, types }: Raster,
+  raster: Raster,
   center: Vector,
   offsets: SampleOffsets,
   thresholdFractions: Float32Array,
 ): NeighborhoodSummary {
-  const { x: offsetsX, y: offsetsY } = offsets;
-  const sampleCount = offsetsX.length;
-  const centerX = ((center.x - left) * SUBPIXELS_PER_PIXEL) | 0;
-  const centerY = ((center.y - top) * SUBPIXELS_PER_PIXEL) | 0;
-  let knownCount = 0;
+  const { left, top, width, height, rates, types } = raster;
+  const column = Math.floor(center.x - left);
+  const row = Math.floor(center.y - top);
+  const centerIndex = row * width + column;
+  const isNearEdge = Math.min(column, row, width - 1 - column, height - 1 - row) < offsets.radiusPx;
+  const indexOffsets = isNearEdge ? clipOffsets(raster, column, row, offsets) : offsets.indexes;
+
+  // V8 reloads an imported binding at each use, which measurably slows this loop.
+  const noDataCode = NO_DATA_CODE;
+  let knownCount = indexOffsets.length;
   let wetCount = 0;
-  let maxCode = DRY_CODE;
-  let typeCode = TYPE_CODES.unknown;
-  for (let sample = 0; sample < sampleCount; sample++) {
-    const column = (centerX + offsetsX[sample]) >> FRACTION_BITS;
-    const row = (centerY + offsetsY[sample]) >> FRACTION_BITS;
-    const isInside = column >= 0 && row >= 0 && column < width && row < height;
-    const code = isInside ? rates[row * width + column] : NO_DATA_CODE;
-    if (code === NO_DATA_CODE) {
-      continue;
-    }
-    knownCount++;
-    if (code !== DRY_CODE) {
+  let maxCode = 0;
+  let nearestWetSample = 0;
+  for (let sample = indexOffsets.length - 1; sample >= 0; sample--) {
+    const code = rates[centerIndex + indexOffsets[sample]];
+    if (code === noDataCode) {
+      knownCount--;
+    } else if (code > 0) {
       wetCount++;
       histogram[code]++;
       maxCode = Math.max(maxCode, code);
-      typeCode ||= types[row * width + column];
+      nearestWetSample = sample;
     }
   }
 
   let rateCode = DRY_CODE;
-  let exceedanceCount = 0;
-  for (let code = maxCode; exceedanceCount < wetCount; code--) {
-    exceedanceCount += histogram[code];
-    histogram[code] = 0;
-    if (rateCode === DRY_CODE && exceedanceCount >= thresholdFractions[code] * knownCount) {
-      rateCode = code;
-    }
+  let typeCode = TYPE_CODES.unknown;
+  if (wetCount > 0) {
+    rateCode = selectRateCode(maxCode, knownCount, thresholdFractions);
+    typeCode = types[centerIndex + indexOffsets[nearestWetSample]];
+    histogram.fill(0);
   }
-
   const wetFraction = wetCount / Math.max(1, knownCount);
-  return { rateCode, typeCode, wetFraction, isCovered: 2 * knownCount > sampleCount };
+  return { rateCode, typeCode, wetFraction, isCovered: 2 * knownCount > offsets.indexes.length };
 }

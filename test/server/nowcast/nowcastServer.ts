@@ -5,12 +5,14 @@ import { MINUTE_MS } from '@nordet/core/time/durations';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import { insertFrame } from '../../../server/radar/frameRepository';
+import { applyCoverage } from '../../../server/radar/ingestion/coverage';
 import { encodeCoverageBlocks, encodeEchoBlocks } from '../../../server/radar/raster/blocks';
 import {
   createRaster,
   cropRaster,
   getRadarGrid,
   GRID_ZOOM,
+  type Raster,
 } from '../../../server/radar/raster/raster';
 import { insertRaster } from '../../../server/radar/raster/rasterRepository';
 import { getPixelSizeKm, projectToPixel, unprojectPixel } from '../../../server/wms/pixelWindow';
@@ -51,19 +53,21 @@ export function getPointEastOfOttawa(eastKm: number): Coordinates {
   return unprojectPixel({ ...OTTAWA_PIXEL, x: OTTAWA_PIXEL.x + eastKm / KM_PER_PIXEL }, GRID_ZOOM);
 }
 
-function encodeEchoes(echoes: Echo[], minutes: number) {
+function encodeEchoes(echoes: Echo[], minutes: number, coverage: Raster) {
   const discs = echoes.map(({ eastKm, radiusKm = 15, ...echo }) => ({
     ...echo,
     ...projectToPixel(getPointEastOfOttawa(eastKm + minutes), GRID_ZOOM),
     radiusPx: radiusKm / KM_PER_PIXEL,
   }));
-  return encodeEchoBlocks(buildDiscRaster(discs, GRID));
+  const raster = buildDiscRaster(discs, GRID);
+  applyCoverage(raster, coverage);
+  return encodeEchoBlocks(raster);
 }
 
-function encodeCoverage({ coveredWestKm = 500, hasCoverageLayer = true }: RadarSequence) {
+function buildCoverage({ coveredWestKm = 500, hasCoverageLayer = true }: RadarSequence) {
   const left = Math.round(OTTAWA_PIXEL.x - coveredWestKm / KM_PER_PIXEL);
   const covered = buildDiscRaster([], { ...GRID, left, width: GRID.left + GRID.width - left });
-  return encodeCoverageBlocks(hasCoverageLayer ? cropRaster(covered, GRID) : createRaster(GRID));
+  return hasCoverageLayer ? cropRaster(covered, GRID) : createRaster(GRID);
 }
 
 export async function createNowcastServer() {
@@ -73,11 +77,12 @@ export async function createNowcastServer() {
   /** Stores the frames as the radar feed does, then polls the feeds that are derived from them. */
   async function ingestRadar(sequence: RadarSequence = {}) {
     const { echoes = [], frameMinutes = [-24, -18, -12, -6], hasCoverageLayer = true } = sequence;
+    const coverage = buildCoverage(sequence);
     const coverageId = randomUUID();
     await insertRaster(database, {
       id: coverageId,
       kind: 'coverage',
-      blocks: encodeCoverage(sequence),
+      blocks: encodeCoverageBlocks(coverage),
     });
     for (const minutes of frameMinutes) {
       const rasterId = randomUUID();
@@ -85,7 +90,7 @@ export async function createNowcastServer() {
       await insertRaster(database, {
         id: rasterId,
         kind: 'observed',
-        blocks: encodeEchoes(echoes, minutes),
+        blocks: encodeEchoes(echoes, minutes, coverage),
       });
       await insertFrame(database, {
         time,
