@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@nordet/core/time/durations';
+import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
 import type { Response } from 'express';
 import { z } from 'zod';
 
@@ -7,7 +8,6 @@ import { sendEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { parsePointQuery } from '../http/pointQuery';
 import { parseInput } from '../http/requestInput';
-import type { AlertRecord } from './alertParser';
 import { pollAlerts } from './alertPoller';
 import { listActiveRecords, listUnreadableAlerts } from './warningRepository';
 import { createWarningSnapshot, type RecordFilter } from './warningSnapshot';
@@ -15,12 +15,6 @@ import { createWarningSnapshot, type RecordFilter } from './warningSnapshot';
 const warningParamsSchema = z.object({
   id: z.string().regex(/^[!-~]{1,200}$/, 'expected 1 to 200 printable ASCII characters'),
 });
-
-/** A bulletin can expire before its hazard ends, so an area lasts until the later of the two. */
-function isUnexpired({ area }: AlertRecord, nowMs: number): boolean {
-  const { expiresAt, hazardEndsAt } = area;
-  return Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt)) > nowMs;
-}
 
 export function registerWarnings(context: FeatureContext): void {
   const { clock, database, feeds, router } = context;
@@ -53,7 +47,7 @@ export function registerWarnings(context: FeatureContext): void {
       data:
         fetchedAt === null
           ? null
-          : serializeData((record) => isFresh || isUnexpired(record, nowMs)),
+          : serializeData(({ area }) => isFresh || !hasWarningLapsed(area, nowMs)),
     });
   }
 
