@@ -94,7 +94,7 @@ export function paintLightning(view: MapView, context: SampleContext): Buffer {
     const column = Math.floor(eastKm / LIGHTNING_CELL_KM);
     const row = Math.floor(northKm / LIGHTNING_CELL_KM);
     const hasFlash =
-      rateMmH >= MIN_LIGHTNING_RATE_MM_H && sampleNoise(column, row, hours * 50) > 0.6;
+      rateMmH >= MIN_LIGHTNING_RATE_MM_H && sampleNoise(column, row, hours * 40) > 0.55;
     return hasFlash ? LIGHTNING_COLOR : TRANSPARENT;
   });
 }
