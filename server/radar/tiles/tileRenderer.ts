@@ -24,7 +24,7 @@ function encodePng(rgba: Uint8ClampedArray): Promise<Buffer> {
   return sharp(rgba, {
     raw: { width: RADAR_TILE_SIZE_PX, height: RADAR_TILE_SIZE_PX, channels: 4 },
   })
-    .png({ compressionLevel: 3 })
+    .png({ compressionLevel: 2 })
     .toBuffer();
 }
 

@@ -8,9 +8,13 @@ import { GRID_ZOOM } from '../raster/raster';
 const GRID_SIGMA_PX = 1.1;
 const OVERVIEW_SIGMA_PX = 0.5;
 
+/** Weights are fixed-point integers with this many fractional bits, for speed. */
+const WEIGHT_BITS = 16;
+const ROUNDING_OFFSET = 1 << (WEIGHT_BITS - 1);
+
 /** Returns the number of tile pixels along one source pixel. */
 function getScale(zoom: number): number {
-  return 2 ** Math.max(0, zoom - GRID_ZOOM);
+  return 1 << Math.max(0, zoom - GRID_ZOOM);
 }
 
 /** Returns the one block that holds a tile's source window. */
@@ -32,14 +36,14 @@ export function getSourceWindow({ zoom, x, y }: TileAddress): PixelWindow {
 }
 
 /** Returns the filter for the tile pixel that is number `phase` within its source pixel. */
-function createWeights(zoom: number, phase: number): number[] {
+function createWeights(zoom: number, phase: number): Int32Array {
   const sigma = zoom >= GRID_ZOOM ? GRID_SIGMA_PX : OVERVIEW_SIGMA_PX;
   const center = BLOCK_MARGIN_PX + (phase + 0.5) / getScale(zoom) - 0.5;
   const weights = Array.from({ length: 2 * BLOCK_MARGIN_PX + 1 }, (_, index) =>
     Math.exp(-((index - center) ** 2) / (2 * sigma ** 2)),
   );
   const weightSum = weights.reduce((sum, weight) => sum + weight);
-  return weights.map((weight) => weight / weightSum);
+  return Int32Array.from(weights, (weight) => Math.round((weight / weightSum) * 2 ** WEIGHT_BITS));
 }
 
 function listNonZeroRows(values: Uint16Array, rowLength: number): number[] {
@@ -64,8 +68,9 @@ function resampleAndTranspose(values: Uint16Array, rowLength: number, zoom: numb
   for (let phase = 0; phase < scale; phase++) {
     const [w0, w1, w2, w3, w4, w5, w6] = createWeights(zoom, phase);
     for (const row of nonZeroRows) {
-      let index = row * rowLength;
-      for (let column = phase; column < RADAR_TILE_SIZE_PX; column += scale, index++) {
+      const endIndex = (row + 1) * rowLength - 2 * BLOCK_MARGIN_PX;
+      let resultIndex = phase * rowCount + row;
+      for (let index = row * rowLength; index < endIndex; index++) {
         // The seven taps are unrolled because they dominate a tile's time.
         const sum =
           w0 * values[index] +
@@ -75,8 +80,8 @@ function resampleAndTranspose(values: Uint16Array, rowLength: number, zoom: numb
           w4 * values[index + 4] +
           w5 * values[index + 5] +
           w6 * values[index + 6];
-        // The store truncates, so adding 0.5 rounds.
-        result[column * rowCount + row] = sum + 0.5;
+        result[resultIndex] = (sum + ROUNDING_OFFSET) >> WEIGHT_BITS;
+        resultIndex += scale * rowCount;
       }
     }
   }
