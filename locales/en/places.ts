@@ -37,6 +37,7 @@ export const places = {
     showMore_one: 'Show {{count}} more',
     showMore_other: 'Show {{count}} more',
     showFewer: 'Show fewer',
+    wildfire: 'Wildfire {{position}}',
     forecastIssued: 'Forecast issued {{time}}',
     failures: {
       wildfires: 'Wildfire data unavailable',

@@ -40,6 +40,7 @@ export const places: typeof english = {
     showMore_one: 'Afficher {{count}} autre',
     showMore_other: 'Afficher {{count}} autres',
     showFewer: 'Réduire',
+    wildfire: 'Feu de forêt à {{position}}',
     forecastIssued: 'Prévision émise {{time}}',
     failures: {
       wildfires: 'Données sur les feux indisponibles',

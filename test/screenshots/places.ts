@@ -47,3 +47,10 @@ captureState('places-deleted', async ({ app, page }) => {
   await page.getByRole('button', { name: /^(Edit|Modifier) Halifax/ }).click();
   await page.getByRole('button', { name: /^(Delete place|Supprimer le lieu)/ }).click();
 });
+
+captureState('places-switcher', async ({ app, page }) => {
+  await app.open('/places', { locationPermission: 'denied' });
+  await addPlaces(page, ['Halifax']);
+  await page.getByRole('tab').first().click();
+  await page.getByRole('button', { name: /Change place|Changer de lieu/ }).click();
+});

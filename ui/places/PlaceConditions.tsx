@@ -30,30 +30,36 @@ export function PlaceConditions({ summary }: { summary: PlaceSummary }): ReactNo
   const temperature = formatTemperature(observation?.tempC ?? null);
   const condition = observation && getLocalized(observation, 'summary', locale);
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
-      <View style={[styles.column, !isLargeText && styles.flexible]}>
-        <AppText variant="headline">{name}</AppText>
-        <AppText variant="caption">
-          {communityName === name ? source : `${communityName} · ${source}`}
-        </AppText>
-        {observation && isObservationStale && <StaleBadge time={observation.observedAt} />}
-      </View>
-      {observation === null && weatherStatus === 'loading' ? (
-        <Skeleton width={104} height={52} />
-      ) : (
-        <View style={styles.row}>
-          {observation?.conditionCode && (
-            <ConditionIcon conditionCode={observation.conditionCode} size={52} />
-          )}
-          <AppText
-            variant="title"
-            weight="extrabold"
-            color={isObservationStale || observation === null ? 'textSecondary' : 'textPrimary'}
-            aria-label={condition ? `${temperature}, ${condition}` : temperature}
-            style={styles.temperature}
-          >
-            {temperature}
+    <View>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={[styles.column, !isLargeText && styles.flexible]}>
+          <AppText variant="headline">{name}</AppText>
+          <AppText variant="caption">
+            {communityName === name ? source : `${communityName} · ${source}`}
           </AppText>
+        </View>
+        {observation === null && weatherStatus === 'loading' ? (
+          <Skeleton width={104} height={52} />
+        ) : (
+          <View style={styles.row}>
+            {observation?.conditionCode && (
+              <ConditionIcon conditionCode={observation.conditionCode} size={52} />
+            )}
+            <AppText
+              variant="title"
+              weight="extrabold"
+              color={isObservationStale || observation === null ? 'textSecondary' : 'textPrimary'}
+              aria-label={condition ? `${temperature}, ${condition}` : temperature}
+              style={styles.temperature}
+            >
+              {temperature}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {observation && isObservationStale && (
+        <View style={styles.badge}>
+          <StaleBadge time={observation.observedAt} />
         </View>
       )}
     </View>
@@ -63,6 +69,7 @@ export function PlaceConditions({ summary }: { summary: PlaceSummary }): ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   column: { alignItems: 'flex-start', gap: 2, maxWidth: '100%' },
+  badge: { alignItems: 'flex-start', marginTop: 2 },
   flexible: { flex: 1 },
   temperature: { fontSize: 36, lineHeight: 52, letterSpacing: -1 },
 });

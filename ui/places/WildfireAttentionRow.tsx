@@ -24,7 +24,7 @@ export function WildfireAttentionRow({ item }: { item: AttentionItemOf<'wildfire
     <>
       <ListRow
         icon="flame"
-        title={`${t('hazards.wildfire.title')} ${formatPosition(wildfire, locale)}`}
+        title={t('places.attention.wildfire', { position: formatPosition(wildfire, locale) })}
         subtitle={joinDetails(
           getPlaceName(summary.place, locale),
           t(`hazards.wildfire.stages.${stage}`),
