@@ -16,8 +16,8 @@ const EXPORT_DIRECTORY = resolve(ROOT_DIRECTORY, 'build/preview');
 async function serveStaticPreview() {
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', 'dev/preview', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
-    { cwd: ROOT_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT } },
+    ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    { cwd: resolve(ROOT_DIRECTORY, 'dev/preview'), env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
   const app = express();
   app.use(express.static(EXPORT_DIRECTORY));
