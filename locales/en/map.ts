@@ -13,6 +13,7 @@ export const map = {
     observed: 'Observed radar',
     estimated: 'Estimated radar',
     loading: 'Loading radar…',
+    loadingEstimate: 'Loading estimate…',
     failed: 'Radar didn’t load',
   },
   unavailable: {

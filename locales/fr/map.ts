@@ -15,6 +15,7 @@ export const map: typeof english = {
     observed: 'Radar observé',
     estimated: 'Radar estimé',
     loading: 'Chargement…',
+    loadingEstimate: 'Estimation en cours…',
     failed: 'Radar non chargé',
   },
   unavailable: {

@@ -46,7 +46,6 @@ test('centers the map on the user once location is granted', async ({ app, page 
 
 test('loops the last hour of radar, each frame with its time', async ({ app, page }) => {
   await app.open('/');
-  await waitForMap(page);
 
   const times = await watchLoopPass(page);
 
@@ -54,6 +53,8 @@ test('loops the last hour of radar, each frame with its time', async ({ app, pag
 });
 
 test('requests no tile on the second pass of the loop', async ({ app, page }) => {
+  // A smaller map has fewer tiles to wait for.
+  await page.setViewportSize({ width: 320, height: 568 });
   const tileUrls = recordRequestUrls(page, TILE_URL_PATTERN);
   await app.open('/');
   await waitForMap(page);
@@ -90,7 +91,7 @@ test.describe('with Reduce Motion', () => {
     const alertId = await weather.issueAlert('tornado-warning', { position: VANCOUVER });
     await app.open('/', { position: VANCOUVER });
     await page.getByText('Tornado warning').waitFor();
-    await waitForMap(page);
+    await expect(page.getByTestId('map')).toHaveAttribute('data-center', '49.28,-123.12');
 
     await clickMapCenter(page);
 
@@ -112,7 +113,8 @@ test.describe('with Reduce Motion', () => {
     const weatherResponse = page.waitForResponse(/\/weather\?/);
     await app.open('/');
     await weatherResponse;
-    await waitForMap(page);
+    await app.setDevice({ isOnline: false });
+    await page.getByText(/^\d+°$/).waitFor();
 
     await app.open('/', { isOnline: false });
 

@@ -22,6 +22,7 @@ const CAPTION_COLORS = {
   observed: 'textSecondary',
   estimated: 'estimate',
   loading: 'textSecondary',
+  loadingEstimate: 'estimate',
   failed: 'stale',
 } satisfies Record<string, ColorName>;
 
@@ -75,9 +76,9 @@ export function RadarControls({
   }
 
   const isEstimate = frame.kind === 'estimated';
-  // An estimated frame keeps its label while it loads.
-  const loadedState = areTilesSlow && !isEstimate ? 'loading' : frame.kind;
-  const frameState = tileFailures.hasFailed(frame.tileTemplate) ? 'failed' : loadedState;
+  const loadingState = isEstimate ? 'loadingEstimate' : 'loading';
+  const tileState = areTilesSlow ? loadingState : frame.kind;
+  const frameState = tileFailures.hasFailed(frame.tileTemplate) ? 'failed' : tileState;
   const caption = t(`map.timeline.${frameState}`);
   const time = formatRecentTime(Date.parse(frame.time), timeFormat);
   const maxScale = isInline ? MAX_INLINE_TEXT_SCALE : MAX_TEXT_SCALE;

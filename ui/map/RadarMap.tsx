@@ -7,6 +7,8 @@ import type { TileFailures } from '../../state/radar/useTileFailures';
 import { BaseMap, type BaseMapProps } from './BaseMap';
 import { buildCoverageOverlay, buildFrameOverlay, getTileOverlayId } from './radarOverlays';
 
+const PRELOADED_ESTIMATE_COUNT = 2;
+
 interface RadarMapProps extends Omit<BaseMapProps, 'onRender' | 'onTileError'> {
   playback: RadarPlayback;
   tileFailures: TileFailures;
@@ -21,9 +23,10 @@ function buildRadarOverlays(
   if (newestFrame === undefined) {
     return [];
   }
-  // The loop never shows estimated frames, so their tiles load only once the user pauses it.
+  // The loop never shows estimated frames, so they load just ahead of the user's scrubbing.
+  const lastEstimateIndex = isPausedByUser ? frameIndex + PRELOADED_ESTIMATE_COUNT : -1;
   const frameOverlays = selectMountedFrames(frames, frameIndex)
-    .filter((frame) => frame.kind === 'observed' || isPausedByUser)
+    .filter((frame) => frame.kind === 'observed' || frames.indexOf(frame) <= lastEstimateIndex)
     .map((frame) =>
       buildFrameOverlay(frame, frame === frames[frameIndex], getRetryCount(frame.tileTemplate)),
     );
