@@ -15,6 +15,9 @@ import { createSampleOffsets, type SampleOffsets } from './sampleOffsets';
 /** The standard deviation of an echo's position error, which grows linearly with lead time. */
 const INITIAL_SIGMA_KM = 0.5;
 const SIGMA_GROWTH_KM_PER_MINUTE = 0.15;
+
+/** A neighborhood that is less wet than this is searched for a shower with a narrower kernel. */
+const WIDESPREAD_WET_FRACTION = 2 * WET_FRACTION_THRESHOLD;
 const SHOWER_SIGMA_KM = 3;
 
 /** The forecast is computed at nodes one sigma apart, but close enough to resolve a shower. */
@@ -56,17 +59,22 @@ function createKernel(leadMinutes: number, kmPerPixel: number, rasterWidth: numb
   };
 }
 
-/** Summarizes the neighborhood of `origin`, keeping a shower that is too small to make it wet. */
+function isWet({ wetFraction }: NeighborhoodSummary): boolean {
+  return wetFraction >= WET_FRACTION_THRESHOLD;
+}
+
+/** Summarizes the neighborhood of `origin`, keeping a small shower that smoothing would erase. */
 function forecastNode(analysis: Raster, origin: Vector, kernel: Kernel): NeighborhoodSummary {
   const { offsets, showerOffsets, thresholdFractions, showerDilution } = kernel;
   const summary = summarizeNeighborhood(analysis, origin, offsets, thresholdFractions);
-  if (summary.wetFraction === 0 || summary.wetFraction >= WET_FRACTION_THRESHOLD) {
+  const isScattered = summary.wetFraction > 0 && summary.wetFraction < WIDESPREAD_WET_FRACTION;
+  if (!isScattered || showerDilution === 0) {
     return summary;
   }
   const shower = summarizeNeighborhood(analysis, origin, showerOffsets, thresholdFractions);
   const rateCode = shower.rateCode - showerDilution;
-  const isShower = shower.wetFraction >= WET_FRACTION_THRESHOLD && rateCode > DRY_CODE;
-  return isShower ? { ...shower, rateCode } : summary;
+  const smoothedCode = isWet(summary) ? summary.rateCode : DRY_CODE;
+  return isWet(shower) && rateCode > smoothedCode ? { ...shower, rateCode } : summary;
 }
 
 /**
@@ -110,7 +118,7 @@ export function forecastPosition(
     origin,
     createKernel(leadMinutes, kmPerPixel, analysis.width),
   );
-  if (node.wetFraction >= WET_FRACTION_THRESHOLD) {
+  if (isWet(node)) {
     return { rateCode: node.rateCode, typeCode: node.typeCode };
   }
   return { rateCode: node.isCovered ? DRY_CODE : NO_DATA_CODE, typeCode: TYPE_CODES.unknown };

@@ -106,6 +106,13 @@ describe('forecastPosition', () => {
     expect(forecastCenterRate([{ radiusPx: 4, rateMmPerHour: 5 }], 60)).toBeCloseTo(0.5, 1);
   });
 
+  it('does not reduce a small storm to the drizzle around it', () => {
+    const storm = { radiusPx: 4, rateMmPerHour: 50 };
+    const drizzle = { radiusPx: 11, rateMmPerHour: 0.2 };
+
+    expect(forecastCenterRate([drizzle, storm], 60)).toBe(forecastCenterRate([storm], 60));
+  });
+
   it('drops an isolated patch of drizzle at a long lead', () => {
     expect(forecastCenterRate([{ radiusPx: 4, rateMmPerHour: 0.3 }], 60)).toBe(0);
   });
