@@ -8,7 +8,7 @@ export const places = {
   },
   gestureHint_one: 'Swipe left to delete.',
   gestureHint_other: 'Hold and drag to reorder. Swipe left to delete.',
-  interestsHint: 'Get tips on frost, heat, air quality and more',
+  interestsHint: 'Tips on frost, heat, air and more',
   openHint: 'Opens the forecast',
   forecastFrom: 'Forecast from {{community}}',
   observation: {

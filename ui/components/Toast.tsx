@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
+    flexBasis: 200,
     flexShrink: 1,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap,
