@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import type { LegalPage } from '@nordet/core/account/legalPages';
 import { codeSubmissionSchema, emailSchema } from '@nordet/core/account/signIn';
 import { localeSchema, type Locale } from '@nordet/core/locale/locale';
@@ -16,7 +18,9 @@ import {
   renderEmailForm,
   type FormError,
 } from './deletionForms';
-import { LEGAL_TEXT, renderPage, renderSection } from './pageLayout';
+import { LEGAL_TEXT, renderPage, renderSection, STYLE_SHEET_PATH } from './pageLayout';
+
+const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url));
 
 const parseFormBody = express.urlencoded({ limit: 2048 });
 const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
@@ -55,6 +59,7 @@ export function registerLegal(context: FeatureContext): void {
     sendPage(response.status(statusCode).set(headers), 'account-deletion', formHtml);
   }
 
+  router.get(STYLE_SHEET_PATH, (_request, response) => response.type('css').send(STYLE_SHEET));
   router.get('/privacy', (_request, response) => sendPage(response, 'privacy'));
   router.get('/terms', (_request, response) => sendPage(response, 'terms'));
   router.get('/account-deletion', (request, response) => {

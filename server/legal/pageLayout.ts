@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import { getLegalPagePath, LEGAL_PAGES, type LegalPage } from '@nordet/core/account/legalPages';
 import type { Locale } from '@nordet/core/locale/locale';
 import escapeHtml from 'escape-html';
@@ -9,7 +7,8 @@ import { FRENCH_TEXT } from './frenchText';
 
 export const LEGAL_TEXT = { en: ENGLISH_TEXT, fr: FRENCH_TEXT };
 
-const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url), 'utf8');
+/** The Content-Security-Policy header blocks inline styles. */
+export const STYLE_SHEET_PATH = '/legal.css';
 
 interface PageOptions {
   page: LegalPage;
@@ -36,7 +35,7 @@ export function renderPage({ page, locale, contactEmail, formHtml }: PageOptions
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${title} · Nordet</title>
-    <style>${STYLE_SHEET}</style>
+    <link rel="stylesheet" href="${STYLE_SHEET_PATH}">
   </head>
   <body>
     <nav>

@@ -32,6 +32,13 @@ it('serves each page in English and French', async () => {
   ]);
 });
 
+it('serves the style sheet that a page links to', async () => {
+  const { api } = await createTestServer();
+  const [, path] = (await api.get('/terms')).data.match(/rel="stylesheet" href="(.*)"/);
+
+  expect((await api.get(path)).headers['content-type']).toContain('text/css');
+});
+
 it('follows the language of the browser', async () => {
   const { api } = await createTestServer();
 
