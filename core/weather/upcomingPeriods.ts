@@ -1,6 +1,5 @@
 import { HOUR_MS } from '../time/durations';
 import { addDays, getLocalTime, resolveLocalTime } from '../time/timeZone';
-import { hasConditionTrait } from './conditionCode';
 import type { DailyPeriod, HourlyPeriod } from './weather';
 
 /** A date's daytime period and the night that follows it. Either can be missing. */
@@ -11,8 +10,6 @@ export interface ForecastDay {
   periods: DailyPeriod[];
   highC: number | null;
   lowC: number | null;
-  /** The highest stated probability. Null if there is none, or if it would understate the other period. */
-  popPct: number | null;
 }
 
 export interface TemperatureRange {
@@ -31,24 +28,14 @@ function getPeriodEndMs({ date, isNight }: DailyPeriod, timeZone: string): numbe
     : resolveLocalTime(date, '18:00', timeZone);
 }
 
-/** The issuer states no probability for a plain forecast of rain or snow. */
-function isPrecipitationCertain({ popPct, conditionCode }: DailyPeriod): boolean {
-  return popPct === null && hasConditionTrait(conditionCode, 'precipitation');
-}
-
 function buildForecastDay(leadingPeriod: DailyPeriod, daily: DailyPeriod[]): ForecastDay {
   const periods = daily.filter(({ date }) => date === leadingPeriod.date);
-  const probabilities = periods.flatMap(({ popPct }) => popPct ?? []);
   return {
     date: leadingPeriod.date,
     leadingPeriod,
     periods,
     highC: periods.find(({ isNight }) => !isNight)?.tempC ?? null,
     lowC: periods.find(({ isNight }) => isNight)?.tempC ?? null,
-    popPct:
-      probabilities.length > 0 && !periods.some(isPrecipitationCertain)
-        ? Math.max(...probabilities)
-        : null,
   };
 }
 

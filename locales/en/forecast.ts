@@ -23,7 +23,7 @@ export const forecast = {
     label: 'Change place. {{place}}, {{position}} of {{total}}',
   },
   issued: 'Issued {{time}}',
-  latestIssued: 'This is the latest forecast issued',
+  latestIssued: 'Latest one issued',
   observed: 'Observed {{time}}',
   sourceCommunity: 'Forecast for {{community}}, {{distance}}\u00a0km away',
   updated: 'Showing weather last updated {{time}}.',

@@ -29,7 +29,7 @@ export const forecast: typeof english = {
     label: 'Changer de lieu. {{place}}, {{position}} sur {{total}}',
   },
   issued: 'Émises {{time}}',
-  latestIssued: 'Ce sont les prévisions les plus récentes',
+  latestIssued: 'Dernier bulletin émis',
   observed: 'Observé {{time}}',
   sourceCommunity: 'Prévisions pour {{community}}, à {{distance}}\u00a0km',
   updated: 'Dernière mise à jour {{time}}.',

@@ -86,7 +86,7 @@ export function CurrentConditionsCard({
           )}
         </View>
         <View style={styles.icon}>
-          <ConditionIcon conditionCode={observation.conditionCode} size={isNarrow ? 68 : 96} />
+          <ConditionIcon conditionCode={observation.conditionCode} size={isNarrow ? 68 : 88} />
         </View>
       </View>
       <View style={styles.wrappingRow}>
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   },
   temperatures: { flex: 1 },
   extremes: { gap: 3 },
-  icon: { marginVertical: -10, marginHorizontal: -SPACING.tiny },
+  icon: { marginVertical: -6, marginHorizontal: -SPACING.tiny },
   summary: { flexShrink: 1 },
   footnote: { marginBottom: SPACING.tiny },
 });

@@ -40,7 +40,9 @@ export function DayRow({ day, weekRange, timeZone, onPress }: DayRowProps): Reac
   const isLargeText = useIsLargeText();
   const isChanceBelowIcon = useIsNarrowScreen() && !isLargeText;
   const { locale, nowMs } = useTimeFormat(timeZone);
-  const { date, leadingPeriod, highC, lowC, popPct } = day;
+  const { date, leadingPeriod, highC, lowC } = day;
+  // The night's probability would contradict the day's icon.
+  const { popPct } = leadingPeriod;
   const relativePeriod = getRelativePeriod(leadingPeriod, timeZone, nowMs);
   const temperatureStyle = [styles.temperature, { minWidth: TEMPERATURE_WIDTH * fontScale }];
   const spokenParts = [

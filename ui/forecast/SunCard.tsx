@@ -15,7 +15,7 @@ interface SunCardProps {
   timeZone: string;
 }
 
-/** Renders nothing during polar day and night, when the issuer gives no sunrise or sunset. */
+/** Renders nothing for a past date, or during polar day and night. */
 export function SunCard({
   weather: { sunriseAt, sunsetAt, daily },
   timeZone,
@@ -29,6 +29,10 @@ export function SunCard({
 
   const sunrise = getLocalTime(Date.parse(sunriseAt), timeZone);
   const sunset = getLocalTime(Date.parse(sunsetAt), timeZone);
+  if (sunset.date < getLocalTime(timeFormat.nowMs, timeZone).date) {
+    return null;
+  }
+
   const uvIndex =
     daily.find(({ date, isNight }) => date === sunrise.date && !isNight)?.uvIndex ?? null;
   const measurements: Measurement[] = [

@@ -1,3 +1,4 @@
+import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import type { Warning } from '@nordet/core/warnings/warning';
 import { getAffectedAreas, getAreaNames } from '@nordet/core/warnings/warningDisplay';
 import { useState, type ReactNode } from 'react';
@@ -32,7 +33,7 @@ export function WarningAreasCard({ warning, bulletin }: WarningAreasCardProps): 
       <CardHeading title={t('warnings.detail.areas')} />
       <View style={styles.names}>
         {visibleNames.map((name) => (
-          <Chip key={name} label={name} />
+          <Chip key={name} label={capitalizeFirst(name)} />
         ))}
         {names.length === 0 && <Chip icon="map-outline" label={t('warnings.detail.drawnArea')} />}
       </View>

@@ -68,7 +68,17 @@ describe('weather', () => {
     await renderWeather({ daily: [buildDailyPeriod({ issuedAt: '2027-07-13T09:00:00Z' })] });
 
     expect(await screen.findByText('Stale · 11 h old')).toBeOnTheScreen();
-    expect(screen.getByText(/This is the latest forecast issued/)).toBeOnTheScreen();
+    expect(screen.getByText(/Latest one issued/)).toBeOnTheScreen();
+  });
+
+  it('does not give a dry day the probability of its night', async () => {
+    await renderWeather({
+      daily: [buildDailyPeriod(), buildDailyPeriod({ isNight: true, popPct: 60 })],
+    });
+
+    expect(
+      await screen.findByLabelText('Today, Mostly cloudy, High 28°, Low 16°'),
+    ).toBeOnTheScreen();
   });
 
   it('opens the official text of a day', async () => {

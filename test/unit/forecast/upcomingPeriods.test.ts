@@ -45,24 +45,6 @@ describe('groupUpcomingDays', () => {
 
     expect(firstDay && getRelativePeriod(firstDay.leadingPeriod, TIME_ZONE, nowMs)).toBe(expected);
   });
-
-  it('reports the higher probability of the day and the night', () => {
-    const daily = [
-      buildDailyPeriod({ popPct: 30 }),
-      buildDailyPeriod({ isNight: true, popPct: 60 }),
-    ];
-
-    expect(groupUpcomingDays(daily, TIME_ZONE, TEST_NOW_MS)[0]?.popPct).toBe(60);
-  });
-
-  it('does not give a day of rain the probability of its night', () => {
-    const daily = [
-      buildDailyPeriod({ conditionCode: '13' }),
-      buildDailyPeriod({ isNight: true, popPct: 30 }),
-    ];
-
-    expect(groupUpcomingDays(daily, TIME_ZONE, TEST_NOW_MS)[0]?.popPct).toBeNull();
-  });
 });
 
 describe('getTemperatureRange', () => {
