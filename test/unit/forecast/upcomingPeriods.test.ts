@@ -6,7 +6,7 @@ import {
 } from '@nordet/core/weather/upcomingPeriods';
 import { describe, expect, it } from 'vitest';
 
-import { buildDailyPeriod, buildDailyPeriods, buildHourlyPeriods } from '../../builders/weather';
+import { buildDailyPeriods, buildHourlyPeriods } from '../../builders/weather';
 import { TEST_NOW_MS } from '../../support/fakeClock';
 
 const TIME_ZONE = 'America/Toronto';
