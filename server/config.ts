@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { serviceAccountSchema } from './google/serviceAccount';
+import { privateKeySchema } from './privateKey';
 import { StartupError } from './startupError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
@@ -21,6 +23,13 @@ const configSchema = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  APNS_KEY_ID: z.string().length(10).optional(),
+  APNS_TEAM_ID: z.string().length(10).optional(),
+  /** The text of the .p8 file. */
+  APNS_PRIVATE_KEY: privateKeySchema.optional(),
+  /** The iOS app's bundle id. */
+  APNS_TOPIC: z.string().default('ca.nordet.app'),
+  FCM_SERVICE_ACCOUNT: serviceAccountSchema.optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -7,7 +7,11 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { FeedScheduler } from './feeds/feedScheduler';
 import type { ProviderClient } from './feeds/providerClient';
+import type { JobQueues } from './jobs/jobQueues';
+import type { WorkLoops } from './jobs/workLoops';
 import type { PeriodicTasks } from './periodicTasks';
+import type { PushQueue } from './push/pushQueue';
+import type { PushSender } from './push/pushSender';
 import type { Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
@@ -21,6 +25,10 @@ export interface FeatureContext {
   workers: WorkerPool;
   feeds: FeedScheduler;
   tasks: PeriodicTasks;
+  loops: WorkLoops;
+  jobs: JobQueues;
+  pushSender: PushSender;
+  pushQueue: PushQueue;
   router: Router;
   authenticate: Authenticate;
   /** The area for which radar and lightning are ingested. */

@@ -2,7 +2,9 @@ import { pino } from 'pino';
 
 import { systemClock } from './clock';
 import { parseConfig } from './config';
+import { CREDENTIAL_GROUPS, listMissingCredentials } from './credentialGroups';
 import { startListener } from './http/httpListener';
+import { createPlatformSender } from './push/platformSender';
 import { createServer } from './server';
 import { exitOnStartupError } from './startupError';
 import { createWorkerPool } from './workers/workerPool';
@@ -10,8 +12,12 @@ import { createWorkerPool } from './workers/workerPool';
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
   const logger = pino();
+  for (const group of listMissingCredentials(config)) {
+    logger.warn({ group, settings: CREDENTIAL_GROUPS[group] }, 'Credential group is missing');
+  }
   const workers = createWorkerPool();
-  const server = await createServer({ config, clock: systemClock, logger, workers });
+  const pushSender = createPlatformSender(config, systemClock);
+  const server = await createServer({ config, clock: systemClock, logger, workers, pushSender });
   const listener = await startListener(server.app, config.PORT);
   server.startBackgroundWork();
   logger.info({ port: listener.port }, 'Server listening');

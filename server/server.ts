@@ -12,7 +12,11 @@ import { registerFeatures } from './features';
 import { createFeedScheduler } from './feeds/feedScheduler';
 import { createProviderClient } from './feeds/providerClient';
 import { createHttpApp } from './http/httpApp';
+import { createJobQueues } from './jobs/jobQueues';
+import { createWorkLoops } from './jobs/workLoops';
 import { createPeriodicTasks } from './periodicTasks';
+import { createPushQueue } from './push/pushQueue';
+import type { PushSender } from './push/pushSender';
 import { NATIONAL_EXTENT, type Extent } from './wms/extent';
 import type { WorkerPool } from './workers/workerPool';
 
@@ -22,6 +26,7 @@ export interface ServerOptions {
   clock: Clock;
   logger: Logger;
   workers: WorkerPool;
+  pushSender: PushSender;
   providerRetryDelayMs?: number;
   /** The area of radar and lightning, widened to whole zoom-7 tiles. The default is national. */
   radarExtent?: Extent;
@@ -37,7 +42,7 @@ export interface NordetServer {
 
 /** Connects to PostgreSQL, applies migrations and registers every feature. It does not listen. */
 export async function createServer(options: ServerOptions): Promise<NordetServer> {
-  const { config, clock, logger, workers, providerRetryDelayMs = SECOND_MS } = options;
+  const { config, clock, logger, workers, pushSender, providerRetryDelayMs = SECOND_MS } = options;
   const database = await connectDatabase(config.DATABASE_URL, logger);
   await applyMigrations(config.DATABASE_URL, logger);
 
@@ -47,6 +52,8 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
   });
   const feeds = createFeedScheduler({ database, clock, logger });
   const tasks = createPeriodicTasks(database, logger);
+  const loops = createWorkLoops(logger);
+  const jobs = createJobQueues(database, loops);
   const context = {
     config,
     clock,
@@ -56,6 +63,10 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     provider,
     feeds,
     tasks,
+    loops,
+    jobs,
+    pushSender,
+    pushQueue: createPushQueue({ database, jobs, loops, pushSender, clock, logger }),
     router: Router(),
     authenticate: createAuthenticator(database, clock),
     radarExtent: options.radarExtent ?? NATIONAL_EXTENT,
@@ -68,11 +79,13 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     startBackgroundWork() {
       feeds.startTimer();
       tasks.startTimers();
+      loops.startTimers();
     },
     async stopServer() {
       provider.abortRequests();
       await feeds.stopTimer();
       await tasks.stopTimers();
+      await loops.stopTimers();
       await database.end();
     },
   };

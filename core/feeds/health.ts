@@ -16,5 +16,7 @@ export const healthSchema = z.object({
   database: z.enum(['ok', 'unavailable']),
   /** Keyed by feed name. The key type is open so that a new feed does not break a client. */
   feeds: z.record(z.string(), feedHealthSchema),
+  /** The optional credential groups that are not set. They do not affect `status`. */
+  missingCredentials: z.array(z.string()).default([]),
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -6,11 +6,14 @@ import { parseConfig } from '../../server/config';
 import type { FeatureContext } from '../../server/feature';
 import { createServer, type ServerOptions } from '../../server/server';
 import { createWorkerPool } from '../../server/workers/workerPool';
+import { SENT_PUSHES_PATH } from '../controls/pushControls';
+import { createFakePushSender } from './fakePushSender';
 import { startMailInbox, type MailInbox } from './mailInbox';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+const LISTED_PUSH_COUNT = 50;
 
-export interface DevServerOptions extends Omit<ServerOptions, 'config' | 'workers'> {
+export interface DevServerOptions extends Omit<ServerOptions, 'config' | 'workers' | 'pushSender'> {
   /** Server settings. The mail settings are replaced by those of a local inbox. */
   environment: Record<string, string | undefined>;
 }
@@ -38,10 +41,15 @@ export async function createDevServer({
   const inbox = await startMailInbox();
   const config = parseConfig({ ...environment, ...inbox.environment });
   const workers = createWorkerPool();
-  let server = await createServer({ ...options, config, workers });
+  const pushSender = createFakePushSender();
+  const serverOptions = { ...options, config, workers, pushSender };
+  let server = await createServer(serverOptions);
 
   const app = express();
   app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, exposedHeaders: ['Date', 'Retry-After'] }));
+  app.get(SENT_PUSHES_PATH, (_request, response) => {
+    response.json(pushSender.sentPushes.slice(-LISTED_PUSH_COUNT));
+  });
   app.use((request, response) => {
     onHeaders(response, () => {
       response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');
@@ -56,7 +64,7 @@ export async function createDevServer({
     startBackgroundWork: () => server.startBackgroundWork(),
     async restartServer({ radarExtent, shouldPreload }) {
       const previousServer = server;
-      const nextServer = await createServer({ ...options, radarExtent, config, workers });
+      const nextServer = await createServer({ ...serverOptions, radarExtent });
       if (shouldPreload) {
         await nextServer.context.feeds.runTick();
       }

@@ -1,8 +1,8 @@
 /** Small enough that encoding one batch of large rows does not delay a request. */
 const BATCH_SIZE = 50;
 
-export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
-    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+export function splitIntoBatches<Row>(rows: Row[], batchSize = BATCH_SIZE): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
+    rows.slice(index * batchSize, (index + 1) * batchSize),
   );
 }

@@ -8,7 +8,8 @@ import { StartupError } from '../startupError';
 export type Queryable = Pick<pg.Pool, 'query'>;
 
 // Each running poll holds one connection for its advisory lock and needs another for its queries.
-const MAX_CONNECTION_COUNT = 20;
+// Each running step of a work loop holds one.
+const MAX_CONNECTION_COUNT = 30;
 
 export function createConnectionError(databaseUrl: string, cause: unknown): StartupError {
   const { host, port, database } = new pg.Client(databaseUrl);

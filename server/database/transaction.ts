@@ -1,5 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 
+import type { Queryable } from './connection';
+
 /** Destroys the connection if `action` throws, which rolls back its work and releases its locks. */
 async function runWithClient<Result>(
   pool: Pool,
@@ -26,6 +28,11 @@ export function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   });
+}
+
+/** Waits for the advisory lock `lockName`, and holds it until the transaction of `client` ends. */
+export async function acquireTransactionLock(client: Queryable, lockName: string): Promise<void> {
+  await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [lockName]);
 }
 
 /** Runs `action` under the advisory lock `lockName`, or skips it if another session holds the lock. */

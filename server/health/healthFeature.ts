@@ -2,6 +2,7 @@ import type { FeedHealth, Health } from '@nordet/core/feeds/health';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import { getAgeMs } from '@nordet/core/time/timestamp';
 
+import { listMissingCredentials } from '../credentialGroups';
 import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { FeedFreshness } from '../feeds/feedRunner';
@@ -20,7 +21,7 @@ function describeFeed({ status, fetchedAt }: FeedFreshness, nowMs: number): Feed
   return { status, fetchedAt, ageSeconds };
 }
 
-export function registerHealth({ router, database, feeds, clock }: FeatureContext): void {
+export function registerHealth({ router, database, feeds, clock, config }: FeatureContext): void {
   router.get('/health', async (_request, response) => {
     const databaseStatus = await checkDatabase(database);
     const healthByFeed = Object.fromEntries(
@@ -35,6 +36,7 @@ export function registerHealth({ router, database, feeds, clock }: FeatureContex
       status: isHealthy ? 'ok' : 'degraded',
       database: databaseStatus,
       feeds: healthByFeed,
+      missingCredentials: listMissingCredentials(config),
     };
     response.status(isHealthy ? 200 : 503).json(health);
   });

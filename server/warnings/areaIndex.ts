@@ -10,6 +10,8 @@ type Bounds = [west: number, south: number, east: number, north: number];
 export interface AreaIndex {
   /** Returns the indexes of the polygons that touch the grid cell centered on `point`, in order. */
   searchCell(point: Coordinates): number[];
+  /** Returns the indexes of the polygons that contain `point`. */
+  searchPoint(point: Coordinates): number[];
 }
 
 function getCellBounds({ lat, lon }: Coordinates): Bounds {
@@ -31,7 +33,7 @@ export function isTouchingCell(polygon: MultiPolygon, point: Coordinates): boole
 
 export function createAreaIndex(polygons: MultiPolygon[]): AreaIndex {
   if (polygons.length === 0) {
-    return { searchCell: () => [] };
+    return { searchCell: () => [], searchPoint: () => [] };
   }
   const tree = new Flatbush(polygons.length);
   for (const polygon of polygons) {
@@ -44,5 +46,9 @@ export function createAreaIndex(polygons: MultiPolygon[]): AreaIndex {
       tree
         .search(...getCellBounds(point), (index) => isTouchingCell(polygons[index], point))
         .sort((left, right) => left - right),
+    searchPoint: (point) =>
+      tree.search(point.lon, point.lat, point.lon, point.lat, (index) =>
+        isPointInArea(point, { polygon: polygons[index] }),
+      ),
   };
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { MultiPolygon } from '@nordet/core/geo/geometry';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 import type { SeverityColour, WarningType } from '@nordet/core/warnings/warning';
@@ -68,6 +69,23 @@ export async function listActiveRecords(database: Queryable): Promise<StoredAler
      FROM warning_areas
      WHERE ended_at IS NULL
      ORDER BY warning_id, name_en, area_key`,
+  );
+  return rows.map(convertRow);
+}
+
+/** Returns the active areas whose bounding box holds any of `points`. Null `warningIds` means all. */
+export async function listActiveRecordsNear(
+  database: Queryable,
+  points: Coordinates[],
+  warningIds: string[] | null,
+): Promise<StoredAlertRecord[]> {
+  const { rows } = await database.query<AreaRow>(
+    `SELECT ${AREA_COLUMNS}
+     FROM warning_areas
+     WHERE ended_at IS NULL
+       AND ($1::text[] IS NULL OR warning_id = ANY($1))
+       AND bounding_box @> ANY($2::point[])`,
+    [warningIds, points.map(({ lat, lon }) => `(${lon},${lat})`)],
   );
   return rows.map(convertRow);
 }

@@ -2,6 +2,7 @@ import axios from 'axios';
 import { pino } from 'pino';
 import { afterAll, onTestFinished } from 'vitest';
 
+import { createFakePushSender, type FakePushSender } from '../../dev/server/fakePushSender';
 import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { parseConfig } from '../../server/config';
 import { startListener } from '../../server/http/httpListener';
@@ -18,6 +19,7 @@ interface TestServerOptions extends Partial<ServerOptions> {
   clock?: FakeClock;
   provider?: StubProvider;
   inbox?: MailInbox;
+  pushSender?: FakePushSender;
   environment?: Record<string, string>;
 }
 
@@ -36,6 +38,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     clock = createFakeClock(),
     provider = await startStubProvider(),
     inbox = await startTestInbox(),
+    pushSender = createFakePushSender(),
     environment,
     ...overrides
   } = options;
@@ -50,6 +53,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     clock,
     logger: pino({}, { write: (line) => logLines.push(line) }),
     workers,
+    pushSender,
     providerRetryDelayMs: 0,
     ...overrides,
   });
@@ -68,6 +72,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     clock,
     provider,
     inbox,
+    pushSender,
     feeds,
     database,
     logLines,

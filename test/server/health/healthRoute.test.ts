@@ -71,3 +71,12 @@ it('is degraded when the database does not answer', async () => {
 
   expect(await getHealth(server)).toMatchObject({ statusCode: 503, database: 'unavailable' });
 });
+
+it('lists missing credential groups and stays healthy', async () => {
+  const server = await createHealthyServer();
+
+  expect(await getHealth(server)).toMatchObject({
+    statusCode: 200,
+    missingCredentials: expect.arrayContaining(['apns', 'fcm']),
+  });
+});

@@ -1,0 +1,79 @@
+import type { Logger } from 'pino';
+
+/** Background work that every process polls for, and does in short steps. */
+export interface WorkLoop {
+  name: string;
+  pollIntervalMs: number;
+  /** The number of steps that may run at once in one process. */
+  concurrency: number;
+  /** Resolves with false if there was no work. */
+  runStep(): Promise<boolean>;
+}
+
+export interface WorkLoops {
+  addLoop(loop: WorkLoop): void;
+  /** Runs one step of the loop `name`. */
+  runStep(name: string): Promise<boolean>;
+  /** Runs the steps of every loop, one at a time, until none has work. */
+  drainLoops(): Promise<void>;
+  startTimers(): void;
+  /** Resolves once running steps have finished. */
+  stopTimers(): Promise<void>;
+}
+
+interface ScheduledLoop extends WorkLoop {
+  activeRuns: Set<Promise<void>>;
+}
+
+export function createWorkLoops(logger: Logger): WorkLoops {
+  const loops: ScheduledLoop[] = [];
+  let timers: NodeJS.Timeout[] = [];
+
+  async function runUntilIdle(loop: WorkLoop): Promise<void> {
+    let hasWork = true;
+    while (hasWork && timers.length > 0) {
+      hasWork = await loop.runStep();
+    }
+  }
+
+  function startRun(loop: ScheduledLoop): void {
+    if (loop.activeRuns.size < loop.concurrency) {
+      const run = runUntilIdle(loop)
+        .catch((error) => logger.error({ loop: loop.name, reason: String(error) }, 'Step failed'))
+        .finally(() => loop.activeRuns.delete(run));
+      loop.activeRuns.add(run);
+    }
+  }
+
+  return {
+    addLoop(loop) {
+      loops.push({ ...loop, activeRuns: new Set() });
+    },
+    runStep(name) {
+      const loop = loops.find((candidate) => candidate.name === name);
+      if (loop === undefined) {
+        throw new Error(`No work loop is registered with name="${name}"`);
+      }
+      return loop.runStep();
+    },
+    async drainLoops() {
+      let hasWork = true;
+      while (hasWork) {
+        hasWork = false;
+        for (const loop of loops) {
+          hasWork = (await loop.runStep()) || hasWork;
+        }
+      }
+    },
+    startTimers() {
+      if (timers.length === 0) {
+        timers = loops.map((loop) => setInterval(startRun, loop.pollIntervalMs, loop));
+      }
+    },
+    async stopTimers() {
+      timers.forEach(clearInterval);
+      timers = [];
+      await Promise.all(loops.flatMap(({ activeRuns }) => [...activeRuns]));
+    },
+  };
+}

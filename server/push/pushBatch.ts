@@ -1,0 +1,80 @@
+import type { PushData, PushPayload } from '@nordet/core/notifications/pushPayload';
+import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
+
+import type { Queryable } from '../database/connection';
+import { deliverPushes, type DeliveryContext } from './pushDelivery';
+import {
+  deleteBatch,
+  listBatch,
+  scheduleRetries,
+  type PendingPush,
+  type PushRetry,
+} from './pushRepository';
+
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
+const MAX_JITTER_RATIO = 0.2;
+const POSTPONEMENT_MS = MINUTE_MS;
+
+export type PushAction = 'send' | 'postpone' | 'cancel';
+
+/** Decides just before each attempt whether queued pushes still apply. Returns one action for each. */
+export type PushValidator = (client: Queryable, payloads: PushPayload[]) => Promise<PushAction[]>;
+
+export interface BatchContext extends DeliveryContext {
+  validatorsByKind: Map<PushData['kind'], PushValidator>;
+}
+
+async function groupByAction(
+  { validatorsByKind, clock }: BatchContext,
+  client: Queryable,
+  batch: PendingPush[],
+): Promise<Record<PushAction, PendingPush[]>> {
+  function validateExpiry({ expiresAt }: PushPayload): PushAction {
+    return Date.parse(expiresAt) > clock.getTimeMs() ? 'send' : 'cancel';
+  }
+
+  const groups: Record<PushAction, PendingPush[]> = { send: [], postpone: [], cancel: [] };
+  for (const kind of new Set(batch.map(({ payload }) => payload.data.kind))) {
+    const pushes = batch.filter(({ payload }) => payload.data.kind === kind);
+    const payloads = pushes.map(({ payload }) => payload);
+    const validatePushes = validatorsByKind.get(kind);
+    const actions = validatePushes
+      ? await validatePushes(client, payloads)
+      : payloads.map(validateExpiry);
+    pushes.forEach((push, index) => groups[actions[index]].push(push));
+  }
+  return groups;
+}
+
+function createRetry({ id, failureCount }: PendingPush, nowMs: number, minDelayMs = 0): PushRetry {
+  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  const delayMs = Math.max(backoffMs, minDelayMs) * (1 + Math.random() * MAX_JITTER_RATIO);
+  return { id, failureCount: failureCount + 1, retryAt: new Date(nowMs + delayMs) };
+}
+
+/** Sends the batch `batchId`. Only its failed and postponed pushes stay queued. */
+export async function sendBatch(
+  context: BatchContext,
+  client: Queryable,
+  batchId: string,
+): Promise<void> {
+  const groups = await groupByAction(context, client, await listBatch(client, batchId));
+  const results = await deliverPushes(context, client, groups.send);
+
+  const nowMs = context.clock.getTimeMs();
+  const retries = [
+    ...results.flatMap((result, index) =>
+      result.status === 'failed' ? createRetry(groups.send[index], nowMs, result.retryAfterMs) : [],
+    ),
+    ...groups.postpone.map(({ id, failureCount }) => ({
+      id,
+      failureCount,
+      retryAt: new Date(nowMs + POSTPONEMENT_MS),
+    })),
+  ];
+  if (retries.length > 0) {
+    await scheduleRetries(client, retries);
+  }
+  await deleteBatch(client, batchId);
+}
