@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
 import { timestampSchema } from '../time/timestamp';
 
+export const NEARBY_STORM_RADIUS_KM = 150;
+
 /** An item of `GET /storms`. */
 export const stormCellSchema = coordinatesSchema.extend({
   /** Persists between radar frames. */
