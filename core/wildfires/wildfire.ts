@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../geo/coordinates';
 import { timestampSchema } from '../time/timestamp';
 
+export const NEARBY_WILDFIRE_RADIUS_KM = 100;
+
 export const wildfireStageSchema = z.enum(['out-of-control', 'being-held', 'under-control']);
 export type WildfireStage = z.infer<typeof wildfireStageSchema>;
 

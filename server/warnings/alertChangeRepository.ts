@@ -37,6 +37,8 @@ export async function upsertAreas(database: Queryable, rows: string[], now: Date
          name_en = excluded.name_en,
          name_fr = excluded.name_fr,
          severity_colour = excluded.severity_colour,
+         previous_colours =
+           array_remove(stored.previous_colours, stored.severity_colour) || stored.severity_colour,
          text_en = excluded.text_en,
          text_fr = excluded.text_fr,
          issued_at = excluded.issued_at,

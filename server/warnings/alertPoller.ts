@@ -5,6 +5,7 @@ import { DAY_MS, SECOND_MS } from '@nordet/core/time/durations';
 import { splitIntoBatches } from '../database/batches';
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import { recordCompletePoll } from '../history/recordedPeriodRepository';
 import {
   deleteEndedAreas,
   listAreaStates,
@@ -50,6 +51,9 @@ export async function pollAlerts(context: FeatureContext): Promise<{ hasChanged:
     await updateAreaPresences(client, presences, now);
     if (hasUnreadableChanged) {
       await replaceUnreadableAlerts(client, unreadableAlerts);
+    }
+    if (unreadableAlerts.length === 0) {
+      await recordCompletePoll(client, 'warnings', now);
     }
     await deleteEndedAreas(client, new Date(now.getTime() - RETENTION_MS));
   });

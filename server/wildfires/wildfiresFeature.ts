@@ -2,10 +2,11 @@ import { createPointIndex } from '@nordet/core/geo/pointIndex';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { DAY_MS, MINUTE_MS } from '@nordet/core/time/durations';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
-import type { Wildfire } from '@nordet/core/wildfires/wildfire';
+import { NEARBY_WILDFIRE_RADIUS_KM, type Wildfire } from '@nordet/core/wildfires/wildfire';
 
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import { recordCompletePoll } from '../history/recordedPeriodRepository';
 import { sendEnvelope, serializeJson } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
 import { computeWildfireUpdates } from './wildfireChanges';
@@ -18,7 +19,6 @@ import {
   upsertFires,
 } from './wildfireRepository';
 
-const NEARBY_RADIUS_KM = 100;
 const RETENTION_MS = 30 * DAY_MS;
 
 interface WildfireSnapshot {
@@ -30,7 +30,8 @@ function createWildfireSnapshot(fires: Wildfire[]): WildfireSnapshot {
   const index = createPointIndex(fires);
   return {
     nationalJson: serializeJson(fires),
-    serializeNearbyFires: (point) => serializeJson(index.listWithinRadius(point, NEARBY_RADIUS_KM)),
+    serializeNearbyFires: (point) =>
+      serializeJson(index.listWithinRadius(point, NEARBY_WILDFIRE_RADIUS_KM)),
   };
 }
 
@@ -42,6 +43,7 @@ async function pollWildfires(context: FeatureContext): Promise<{ hasChanged: boo
     const { fires, changes } = computeWildfireUpdates(listing, trackedFires, formatTimestamp(now));
     await upsertFires(client, fires, now);
     await insertFireChanges(client, changes);
+    await recordCompletePoll(client, 'wildfires', now);
     await deleteFireHistory(client, new Date(now.getTime() - RETENTION_MS));
   });
   return { hasChanged: true };

@@ -42,6 +42,19 @@ export async function insertRaster(
   }
 }
 
+export async function hasRaster(
+  database: Queryable,
+  id: string,
+  kind: EncodedRaster['kind'],
+): Promise<boolean> {
+  const { rows } = await database.query(
+    `SELECT FROM radar_rasters
+     WHERE id = $1 AND kind = $2`,
+    [id, kind],
+  );
+  return rows.length > 0;
+}
+
 export async function findBlock(
   database: Queryable,
   rasterId: string,

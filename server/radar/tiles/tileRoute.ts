@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 import { HttpError } from '../../http/httpError';
 import { parseInput } from '../../http/requestInput';
-import type { TileRenderer } from './tileRenderer';
+import type { TileRenderer, TileRequest } from './tileRenderer';
+
+export const TILE_ROUTE_SUFFIX = '/:rasterId/:zoom/:x/:y.png';
 
 const indexSchema = z
   .string()
@@ -31,12 +33,16 @@ export function formatTileTemplate(routeUrl: string, rasterId: string): string {
   return `${routeUrl}/${rasterId}/{z}/{x}/{y}.png`;
 }
 
+export function parseTileRequest(params: unknown): TileRequest {
+  return parseInput(tileRequestSchema, params);
+}
+
 export function addTileRoute(
   router: Router,
   { path, renderTile, isRasterPublic }: TileRoute,
 ): void {
-  router.get(`${path}/:rasterId/:zoom/:x/:y.png`, async (request, response) => {
-    const tile = parseInput(tileRequestSchema, request.params);
+  router.get(path + TILE_ROUTE_SUFFIX, async (request, response) => {
+    const tile = parseTileRequest(request.params);
     if (!(await isRasterPublic(tile.rasterId))) {
       throw new HttpError(404, 'NOT_FOUND', `No recent frame has rasterId="${tile.rasterId}"`);
     }
