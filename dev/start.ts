@@ -36,7 +36,7 @@ async function startLiveServer(): Promise<DevServer> {
 }
 
 async function startSampleServer(ports: DevPorts): Promise<SampleServer> {
-  const server = await createSampleServer({
+  const server: SampleServer = await createSampleServer({
     environment: { ...process.env, DATABASE_URL: await createDatabase(DEV_DATABASE_NAME) },
     providerPort: ports.provider,
     clock: systemClock,
@@ -45,6 +45,10 @@ async function startSampleServer(ports: DevPorts): Promise<SampleServer> {
     async onScenarioLoaded(loadedServer) {
       await widenRadarExtent(loadedServer);
       loadedServer.startBackgroundWork();
+      // These queue behind the scenario, so the current weather never waits for them.
+      Promise.all([server.controls.seedHistory(), server.controls.seedRewind()]).catch((error) =>
+        logger.error({ reason: String(error) }, 'Seeding past weather failed'),
+      );
     },
   });
   server.controls

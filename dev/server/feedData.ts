@@ -35,6 +35,7 @@ export async function deleteFeedData(
   for (const tableName of FEED_TABLES[name]) {
     await database.query(`DELETE FROM ${tableName}`);
   }
+  await database.query('DELETE FROM recorded_periods WHERE feed_name = $1', [name]);
   await database.query('DELETE FROM feed_states WHERE name = ANY($1)', [listAffectedFeeds(name)]);
 }
 

@@ -16,6 +16,8 @@ import { createSampleState, type SampleState } from '../provider/sampleState';
 import type { BackdatingClock } from './backdatingClock';
 import type { DevServer } from './devServer';
 import { deleteFeedData, pollProviderFeed } from './feedData';
+import { seedHistory } from './historySeed';
+import { seedRewindFrames } from './rewindSeed';
 
 const FEED_NAMES = providerFeedNameSchema.options;
 
@@ -29,6 +31,10 @@ export interface SampleControls {
   issueAlert(request: AlertRequest): Promise<string>;
   endAlert(id: string): Promise<void>;
   pollFeeds(): Promise<void>;
+  /** Adds 48 hours of radar around Ottawa. */
+  seedRewind(): Promise<void>;
+  /** Adds the alerts and fire reports of earlier days. */
+  seedHistory(): Promise<void>;
 }
 
 interface SampleControlOptions {
@@ -125,6 +131,11 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
     await Promise.all(FEED_NAMES.map(pollFeed));
   }
 
+  async function seedFeeds(names: ProviderFeedName[], seedData: typeof seedHistory): Promise<void> {
+    names.forEach((name) => modifiedFeeds.add(name));
+    await seedData(server.getContext(), store.getState());
+  }
+
   return {
     getStatus: () => describeState(store.getState()),
     startScenario: (name) => queue(() => startScenario(name)),
@@ -132,5 +143,7 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
     issueAlert: (request) => queue(() => issueAlert(request)),
     endAlert: (id) => queue(() => endAlert(id)),
     pollFeeds: () => queue(pollFeeds),
+    seedRewind: () => queue(() => seedFeeds(['radar'], seedRewindFrames)),
+    seedHistory: () => queue(() => seedFeeds(['warnings', 'wildfires'], seedHistory)),
   };
 }

@@ -34,5 +34,13 @@ export function createSampleRoutes(controls: SampleControls): Router {
     await controls.endAlert(request.params.id);
     response.sendStatus(204);
   });
+  router.post('/sample/rewind', async (_request, response) => {
+    await controls.seedRewind();
+    response.sendStatus(204);
+  });
+  router.post('/sample/history', async (_request, response) => {
+    await controls.seedHistory();
+    response.sendStatus(204);
+  });
   return router;
 }

@@ -45,6 +45,8 @@ export function createWeatherDriver(request: APIRequestContext) {
     delayFeed: (name: ProviderFeedName, ageMs: number) => setFeedMode(name, 'delayed', ageMs),
     removeFeed: (name: ProviderFeedName) => setFeedMode(name, 'unavailable'),
     restoreFeed: (name: ProviderFeedName) => setFeedMode(name, 'healthy'),
+    seedRewind: () => sendControlRequest(request, 'POST', '/sample/rewind'),
+    seedHistory: () => sendControlRequest(request, 'POST', '/sample/history'),
 
     /** Issues an alert, over Ottawa by default, and returns its id. */
     async issueAlert(kind: AlertKind, overrides: Partial<AlertRequest> = {}): Promise<string> {
