@@ -3,6 +3,7 @@ import { forecast } from './en/forecast';
 import { hazards } from './en/hazards';
 import { interests } from './en/interests';
 import { map } from './en/map';
+import { notifications } from './en/notifications';
 import { nowcast } from './en/nowcast';
 import { places } from './en/places';
 import { search } from './en/search';
@@ -17,6 +18,7 @@ export const ENGLISH_STRINGS = {
   hazards,
   interests,
   map,
+  notifications,
   nowcast,
   places,
   search,

@@ -3,6 +3,7 @@ import { forecast } from './fr/forecast';
 import { hazards } from './fr/hazards';
 import { interests } from './fr/interests';
 import { map } from './fr/map';
+import { notifications } from './fr/notifications';
 import { nowcast } from './fr/nowcast';
 import { places } from './fr/places';
 import { search } from './fr/search';
@@ -17,6 +18,7 @@ export const FRENCH_STRINGS = {
   hazards,
   interests,
   map,
+  notifications,
   nowcast,
   places,
   search,

@@ -1,16 +1,20 @@
 import { storeBillingGateway } from './billing/storeBillingGateway';
 import { deviceLocationService } from './location/deviceLocationService';
 import { NativeMapRenderer } from './map/NativeMapRenderer';
+import { createDevicePushGateway } from './push/devicePushGateway';
 import type { Services } from './services';
 import { openDeviceDatabase } from './storage/deviceDatabase';
 import { deviceSystemService } from './system/deviceSystemService';
+import { deviceTimePicker } from './timePicker/deviceTimePicker';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: storeBillingGateway,
     location: deviceLocationService,
+    push: createDevicePushGateway(),
     system: deviceSystemService,
+    timePicker: deviceTimePicker,
     MapRenderer: NativeMapRenderer,
     openDatabase: openDeviceDatabase,
   };

@@ -1,4 +1,5 @@
 import { coordinatesSchema } from '@nordet/core/geo/coordinates';
+import { pushDataSchema } from '@nordet/core/notifications/pushPayload';
 import { z } from 'zod';
 
 /** Keys in the preview's sessionStorage, which tests fill before the app starts. */
@@ -12,8 +13,13 @@ const systemCallSchema = z.discriminatedUnion('name', [
 ]);
 export type SystemCall = z.infer<typeof systemCallSchema>;
 
+const permissionSchema = z.enum(['undetermined', 'granted', 'denied']);
+
 export const deviceStateSchema = z.object({
-  locationPermission: z.enum(['undetermined', 'granted', 'denied']),
+  locationPermission: permissionSchema,
+  notificationPermission: permissionSchema,
+  /** The data of the notification whose tap launches the app. */
+  launchTap: pushDataSchema.nullable(),
   /** Null if the phone has no fix. */
   position: coordinatesSchema.nullable(),
   fontScale: z.number().positive(),
@@ -24,6 +30,8 @@ export type DeviceState = z.infer<typeof deviceStateSchema>;
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
   locationPermission: 'granted',
+  notificationPermission: 'undetermined',
+  launchTap: null,
   position: { lat: 45.4215, lon: -75.6972 },
   fontScale: 1,
   isOnline: true,

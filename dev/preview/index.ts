@@ -9,8 +9,10 @@ import { connectDeviceControls } from './device/deviceStore';
 import { fakeLocationService } from './device/fakeLocationService';
 import { installFakeNetwork } from './device/fakeNetwork';
 import { fakeSystemService } from './device/fakeSystemService';
+import { fakeTimePicker } from './device/fakeTimePicker';
 import { SystemDialogHost } from './device/SystemDialogHost';
 import { BrowserMapRenderer } from './map/BrowserMapRenderer';
+import { createPreviewPushGateway } from './push/previewPushGateway';
 
 const apiUrl = sessionStorage.getItem(API_URL_STORAGE_KEY) ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -24,7 +26,9 @@ registerApp(
     apiUrl,
     billing: createFakeBillingGateway(),
     location: fakeLocationService,
+    push: createPreviewPushGateway(apiUrl),
     system: fakeSystemService,
+    timePicker: fakeTimePicker,
     MapRenderer: BrowserMapRenderer,
     openDatabase: openDeviceDatabase,
   },

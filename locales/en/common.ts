@@ -8,6 +8,7 @@ export const common = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  done: 'Done',
   save: 'Save',
   offline: 'You’re offline',
   disclaimer: 'Nordet does not replace official emergency alerting.',

@@ -10,6 +10,7 @@ export const common: typeof english = {
   back: 'Retour',
   close: 'Fermer',
   cancel: 'Annuler',
+  done: 'Terminé',
   save: 'Enregistrer',
   offline: 'Vous êtes hors ligne',
   disclaimer: 'Nordet ne remplace pas les alertes d’urgence officielles.',

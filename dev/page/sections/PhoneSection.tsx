@@ -80,6 +80,14 @@ export function PhoneSection(): ReactNode {
           onChange={(locationPermission) => setDevice({ locationPermission })}
         />
       </Row>
+      <Row label="Notifications">
+        <SegmentedPicker
+          label="Notification permission"
+          options={PERMISSION_OPTIONS}
+          value={device.notificationPermission}
+          onChange={(notificationPermission) => setDevice({ notificationPermission })}
+        />
+      </Row>
       <Row label="Network">
         <SegmentedPicker
           label="Network"

@@ -2,12 +2,15 @@ import { useStore } from 'zustand';
 
 import { deviceSystemService } from '../../../services/system/deviceSystemService';
 import type { SystemPreferences, SystemService } from '../../../services/system/systemService';
-import type { SystemCall } from '../../controls/deviceControls';
+import type { DeviceState, SystemCall } from '../../controls/deviceControls';
 import { changeSystemSettings, deviceStore } from './deviceStore';
 import { showSystemDialog } from './dialogStore';
 
 const RETURN_LABEL = 'Back to Nordet';
-const GRANT_LOCATION_LABEL = 'Grant Location Access';
+const SETTINGS_CHANGES_BY_LABEL: Record<string, Partial<DeviceState>> = {
+  'Grant Location Access': { locationPermission: 'granted' },
+  'Allow Notifications': { notificationPermission: 'granted' },
+};
 
 function usePreferences(): SystemPreferences {
   const fontScale = useStore(deviceStore, (state) => state.fontScale);
@@ -31,9 +34,9 @@ export const fakeSystemService: SystemService = {
     const label = await showSystemDialog({
       title: 'System settings',
       message: 'On a phone, this opens Nordet’s page in the system settings.',
-      buttonLabels: [GRANT_LOCATION_LABEL, RETURN_LABEL],
+      buttonLabels: [...Object.keys(SETTINGS_CHANGES_BY_LABEL), RETURN_LABEL],
     });
-    changeSystemSettings(label === GRANT_LOCATION_LABEL ? { locationPermission: 'granted' } : {});
+    changeSystemSettings(SETTINGS_CHANGES_BY_LABEL[label] ?? {});
   },
 
   async openUrl(url) {

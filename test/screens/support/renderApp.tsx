@@ -4,11 +4,13 @@ import { getNetworkStateAsync } from 'expo-network';
 import { act, renderRouter } from 'expo-router/testing-library';
 
 import { createFakeBillingGateway } from '../../../dev/fakes/fakeBillingGateway';
+import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
 import { NativeMapRenderer } from '../../../services/map/NativeMapRenderer';
 import type { Services } from '../../../services/services';
 import type { SqlDatabase } from '../../../services/storage/sqlDatabase';
 import type { PermissionStatus } from '../../../services/system/permissionStatus';
 import type { SystemPreferences } from '../../../services/system/systemService';
+import { deviceTimePicker } from '../../../services/timePicker/deviceTimePicker';
 import { ServicesContext } from '../../../state/runtime/runtimeContext';
 import { OTTAWA } from '../../builders/points';
 import { TEST_NOW_MS } from '../../support/fakeClock';
@@ -44,6 +46,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
       },
       getPosition: async () => position,
     },
+    push: createFakePushGateway(),
     system: {
       usePreferences: () => ({ locale, timeZone, fontScale }),
       setAppearance: jest.fn(),
@@ -51,6 +54,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
       openUrl: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
+    timePicker: deviceTimePicker,
     MapRenderer: NativeMapRenderer,
     openDatabase: async () => database,
     ...options.services,
