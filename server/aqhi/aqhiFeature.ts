@@ -1,13 +1,16 @@
+import type { AqhiReading } from '@nordet/core/aqhi/aqhiReading';
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
-import { sendEnvelope, serializeJson } from '../http/envelopeResponse';
+import type { PointReader } from '../feeds/pointReader';
 import { parsePointQuery } from '../http/pointQuery';
 import { pollAqhi } from './aqhiPoller';
 import { listAqhiLocations } from './aqhiRepository';
 import { createAqhiSnapshot } from './aqhiSnapshot';
 
-export function registerAqhi(context: FeatureContext): void {
+export function registerAqhi(context: FeatureContext): PointReader<AqhiReading> {
   const { clock, database, feeds, router } = context;
   let snapshot = createAqhiSnapshot([]);
 
@@ -20,15 +23,18 @@ export function registerAqhi(context: FeatureContext): void {
     },
   });
 
-  router.get('/aqhi', (request, response) => {
-    const reading = snapshot.findReading(parsePointQuery(request.query), clock.getTimeMs());
+  function createPointEnvelope(point: Coordinates): FeedEnvelope<AqhiReading> {
+    const reading = snapshot.findReading(point, clock.getTimeMs());
     const { status, fetchedAt } = feeds.getFreshness('aqhi');
     if (reading !== null) {
-      sendEnvelope(response, { status, fetchedAt, data: serializeJson(reading) });
-      return;
+      return { status, fetchedAt, data: reading };
     }
     // Only a current, complete poll shows that no location reports here.
-    const emptyStatus = status === 'fresh' ? 'not-covered' : 'unavailable';
-    sendEnvelope(response, { status: emptyStatus, fetchedAt, data: null });
+    return { status: status === 'fresh' ? 'not-covered' : 'unavailable', fetchedAt, data: null };
+  }
+
+  router.get('/aqhi', (request, response) => {
+    response.json(createPointEnvelope(parsePointQuery(request.query)));
   });
+  return createPointEnvelope;
 }

@@ -5,6 +5,7 @@ import type { Nowcast } from '@nordet/core/nowcast/nowcast';
 import { SECOND_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
+import type { PointReader } from '../feeds/pointReader';
 import { parsePointQuery } from '../http/pointQuery';
 import { getPublicUrl } from '../http/publicUrl';
 import { getNoDataStatus, loadAnalysis, type Analysis } from './analysis';
@@ -22,7 +23,7 @@ interface Snapshot {
   analysis: Analysis;
 }
 
-export function registerNowcast(context: FeatureContext): void {
+export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
   const { clock, config, database, feeds, router } = context;
   let snapshot: Snapshot | null = null;
 
@@ -73,4 +74,5 @@ export function registerNowcast(context: FeatureContext): void {
     response.json(createEnvelope(({ run }, nowMs) => listEstimatedFrames(run, nowMs, publicUrl)));
   });
   addEstimatedTileRoute(context);
+  return createPointEnvelope;
 }

@@ -7,6 +7,7 @@ import { SECOND_MS } from '@nordet/core/time/durations';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 
 import type { FeatureContext } from '../feature';
+import type { PointReader } from '../feeds/pointReader';
 import { parsePointQuery } from '../http/pointQuery';
 import { getNoDataStatus, loadAnalysis, type Analysis } from '../nowcast/analysis';
 import { listRecentFrames } from '../radar/frameRepository';
@@ -41,7 +42,7 @@ async function readSnapshot({ database, radarExtent }: FeatureContext): Promise<
   };
 }
 
-export function registerStorms(context: FeatureContext): void {
+export function registerStorms(context: FeatureContext): PointReader<StormCell[]> {
   const { clock, feeds, router } = context;
   let snapshot: Snapshot | null = null;
 
@@ -72,4 +73,5 @@ export function registerStorms(context: FeatureContext): void {
   router.get('/storms', (request, response) => {
     response.json(createStormsEnvelope(parsePointQuery(request.query)));
   });
+  return createStormsEnvelope;
 }

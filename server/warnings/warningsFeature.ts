@@ -1,9 +1,12 @@
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
+import type { Warning } from '@nordet/core/warnings/warning';
 import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
-import type { Response } from 'express';
 import { z } from 'zod';
 
 import type { FeatureContext } from '../feature';
+import { deserializeEnvelope, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { parsePointQuery } from '../http/pointQuery';
@@ -16,7 +19,7 @@ const warningParamsSchema = z.object({
   id: z.string().regex(/^[!-~]{1,200}$/, 'expected 1 to 200 printable ASCII characters'),
 });
 
-export function registerWarnings(context: FeatureContext): void {
+export function registerWarnings(context: FeatureContext): PointReader<Warning[]> {
   const { clock, database, feeds, router } = context;
   let snapshot = createWarningSnapshot(database, [], []);
 
@@ -32,15 +35,14 @@ export function registerWarnings(context: FeatureContext): void {
   });
 
   /** Warnings are never "stale": anything short of a complete, current answer is "unavailable". */
-  function sendWarnings(
-    response: Response,
+  function createEnvelope(
     hasUnreadableAlert: boolean,
     serializeData: (isIncluded: RecordFilter) => Buffer,
-  ): void {
+  ): FeedEnvelope<Buffer> {
     const { status, fetchedAt } = feeds.getFreshness('warnings');
     const isFresh = status === 'fresh';
     const nowMs = clock.getTimeMs();
-    sendEnvelope(response, {
+    return {
       status: isFresh && !hasUnreadableAlert ? 'fresh' : 'unavailable',
       fetchedAt,
       // While the feed is fresh, only the issuer ends an alert, whatever its expiry.
@@ -48,18 +50,22 @@ export function registerWarnings(context: FeatureContext): void {
         fetchedAt === null
           ? null
           : serializeData(({ area }) => isFresh || !hasWarningLapsed(area, nowMs)),
-    });
+    };
+  }
+
+  function createPointEnvelope(point: Coordinates): FeedEnvelope<Buffer> {
+    return createEnvelope(snapshot.isUnreadableAt(point), (isIncluded) =>
+      snapshot.serializeWarningsAt(point, isIncluded),
+    );
   }
 
   router.get('/warnings', (request, response) => {
-    const point = parsePointQuery(request.query);
-    sendWarnings(response, snapshot.isUnreadableAt(point), (isIncluded) =>
-      snapshot.serializeWarningsAt(point, isIncluded),
-    );
+    sendEnvelope(response, createPointEnvelope(parsePointQuery(request.query)));
   });
 
   router.get('/warnings/map', (_request, response) => {
-    sendWarnings(response, snapshot.unreadableAlerts.length > 0, snapshot.serializeShapes);
+    const hasUnreadableAlert = snapshot.unreadableAlerts.length > 0;
+    sendEnvelope(response, createEnvelope(hasUnreadableAlert, snapshot.serializeShapes));
   });
 
   router.get('/warnings/:id', async (request, response) => {
@@ -69,6 +75,10 @@ export function registerWarnings(context: FeatureContext): void {
       throw new HttpError(404, 'NOT_FOUND', 'No warning of the last 30 days has this id');
     }
     const hasUnreadableAlert = snapshot.unreadableAlerts.some(({ warningId }) => warningId === id);
-    sendWarnings(response, hasUnreadableAlert, () => warningJson);
+    sendEnvelope(
+      response,
+      createEnvelope(hasUnreadableAlert, () => warningJson),
+    );
   });
+  return (point) => deserializeEnvelope(createPointEnvelope(point));
 }

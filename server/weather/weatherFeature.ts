@@ -1,8 +1,12 @@
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
+import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
+import type { Weather } from '@nordet/core/weather/weather';
 
 import { splitIntoBatches } from '../database/batches';
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import { deserializeEnvelope, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
 import { CITY_PAGES_TASK } from './cityPageParser';
@@ -30,7 +34,7 @@ async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boole
   return { hasChanged: true };
 }
 
-export function registerWeather(context: FeatureContext): void {
+export function registerWeather(context: FeatureContext): PointReader<Weather> {
   const { database, feeds, router } = context;
   let snapshot = createWeatherSnapshot([]);
 
@@ -43,8 +47,12 @@ export function registerWeather(context: FeatureContext): void {
     },
   });
 
+  function createPointEnvelope(point: Coordinates): FeedEnvelope<Buffer> {
+    return { ...feeds.getFreshness('weather'), data: snapshot.findWeatherJson(point) };
+  }
+
   router.get('/weather', (request, response) => {
-    const data = snapshot.findWeatherJson(parsePointQuery(request.query));
-    sendEnvelope(response, { ...feeds.getFreshness('weather'), data });
+    sendEnvelope(response, createPointEnvelope(parsePointQuery(request.query)));
   });
+  return (point) => deserializeEnvelope(createPointEnvelope(point));
 }
