@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { certificateSchema } from './billing/stores/certificate';
 import { serviceAccountSchema } from './google/serviceAccount';
 import { privateKeySchema } from './privateKey';
 import { StartupError } from './startupError';
@@ -30,6 +31,15 @@ const configSchema = z.object({
   /** The iOS app's bundle id. */
   APNS_TOPIC: z.string().default('ca.nordet.app'),
   FCM_SERVICE_ACCOUNT: serviceAccountSchema.optional(),
+  APP_STORE_KEY_ID: z.string().length(10).optional(),
+  APP_STORE_ISSUER_ID: z.guid().optional(),
+  /** The text of the In-App Purchase key's .p8 file. */
+  APP_STORE_PRIVATE_KEY: privateKeySchema.optional(),
+  /** The app's numeric Apple ID. */
+  APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+  /** Apple Root CA - G3, in PEM format. */
+  APP_STORE_ROOT_CERTIFICATE: certificateSchema.optional(),
+  GOOGLE_PLAY_SERVICE_ACCOUNT: serviceAccountSchema.optional(),
 });
 export type Config = z.infer<typeof configSchema>;
 

@@ -3,6 +3,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { Authenticate } from './auth/authentication';
+import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { FeedScheduler } from './feeds/feedScheduler';
@@ -29,6 +30,7 @@ export interface FeatureContext {
   jobs: JobQueues;
   pushSender: PushSender;
   pushQueue: PushQueue;
+  receiptVerifier: ReceiptVerifier;
   router: Router;
   authenticate: Authenticate;
   /** The area for which radar and lightning are ingested. */

@@ -2,6 +2,7 @@ import { registerAccount } from './account/accountFeature';
 import { registerAnalytics } from './analytics/analyticsFeature';
 import { registerAqhi } from './aqhi/aqhiFeature';
 import { registerAuth } from './auth/authFeature';
+import { registerBilling } from './billing/billingFeature';
 import { registerDevices } from './devices/devicesFeature';
 import type { FeatureContext } from './feature';
 import { registerHealth } from './health/healthFeature';
@@ -29,6 +30,7 @@ export function registerFeatures(context: FeatureContext): void {
   registerWildfires(context);
   registerAuth(context);
   registerAccount(context);
+  registerBilling(context);
   registerPlaces(context);
   registerDevices(context);
   registerNotifications(context);

@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 
+import { createStoreVerifier } from './billing/stores/storeVerifier';
 import { systemClock } from './clock';
 import { parseConfig } from './config';
 import { CREDENTIAL_GROUPS, listMissingCredentials } from './credentialGroups';
@@ -17,7 +18,15 @@ async function runServer(): Promise<void> {
   }
   const workers = createWorkerPool();
   const pushSender = createPlatformSender(config, systemClock);
-  const server = await createServer({ config, clock: systemClock, logger, workers, pushSender });
+  const receiptVerifier = createStoreVerifier(config, systemClock);
+  const server = await createServer({
+    config,
+    clock: systemClock,
+    logger,
+    workers,
+    pushSender,
+    receiptVerifier,
+  });
   const listener = await startListener(server.app, config.PORT);
   server.startBackgroundWork();
   logger.info({ port: listener.port }, 'Server listening');

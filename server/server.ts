@@ -3,6 +3,7 @@ import { Router, type Express } from 'express';
 import type { Logger } from 'pino';
 
 import { createAuthenticator } from './auth/authentication';
+import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import { connectDatabase } from './database/connection';
@@ -27,6 +28,7 @@ export interface ServerOptions {
   logger: Logger;
   workers: WorkerPool;
   pushSender: PushSender;
+  receiptVerifier: ReceiptVerifier;
   providerRetryDelayMs?: number;
   /** The area of radar and lightning, widened to whole zoom-7 tiles. The default is national. */
   radarExtent?: Extent;
@@ -67,6 +69,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     jobs,
     pushSender,
     pushQueue: createPushQueue({ database, jobs, loops, pushSender, clock, logger }),
+    receiptVerifier: options.receiptVerifier,
     router: Router(),
     authenticate: createAuthenticator(database, clock),
     radarExtent: options.radarExtent ?? NATIONAL_EXTENT,

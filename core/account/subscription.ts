@@ -1,15 +1,22 @@
 import { z } from 'zod';
 
+import { planSchema, storeSchema } from '../billing/products';
 import { timestampSchema } from '../time/timestamp';
 
-export const planSchema = z.enum(['monthly', 'yearly']);
-
-/** `plan` and `expiresAt` are null when `status` is "none". */
+/** `plan`, `store` and `expiresAt` are null when `status` is "none". */
 export const subscriptionSchema = z.object({
   status: z.enum(['active', 'grace', 'expired', 'none']),
   plan: planSchema.nullable(),
+  store: storeSchema.nullable(),
   expiresAt: timestampSchema.nullable(),
+  willRenew: z.boolean(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
-export const NO_SUBSCRIPTION: Subscription = { status: 'none', plan: null, expiresAt: null };
+export const NO_SUBSCRIPTION: Subscription = {
+  status: 'none',
+  plan: null,
+  store: null,
+  expiresAt: null,
+  willRenew: false,
+};

@@ -1,11 +1,10 @@
 import type { Account } from '@nordet/core/account/account';
 import { quietHoursSchema } from '@nordet/core/account/quietHours';
-import { NO_SUBSCRIPTION } from '@nordet/core/account/subscription';
 import { userChangesSchema, type User } from '@nordet/core/account/user';
 
 import { deleteUserEvents } from '../analytics/eventRepository';
 import { ACCOUNT_WRITE_LIMIT, enforceRateLimit } from '../auth/rateLimit';
-import type { Queryable } from '../database/connection';
+import { findSubscription } from '../billing/subscriptionRepository';
 import type { FeatureContext } from '../feature';
 import { parseJsonBody } from '../http/jsonBody';
 import { parseInput } from '../http/requestInput';
@@ -13,9 +12,10 @@ import { deleteAccount } from './accountDeletion';
 import { findQuietHours, saveQuietHours } from './quietHoursRepository';
 import { updateUser } from './userRepository';
 
-async function loadAccount(database: Queryable, user: User): Promise<Account> {
+async function loadAccount({ database, clock }: FeatureContext, user: User): Promise<Account> {
   const quietHours = await findQuietHours(database, user.id);
-  return { user, quietHours, subscription: NO_SUBSCRIPTION };
+  const subscription = await findSubscription(database, user.id, clock.getTimeMs());
+  return { user, quietHours, subscription };
 }
 
 export function registerAccount(context: FeatureContext): void {
@@ -23,7 +23,7 @@ export function registerAccount(context: FeatureContext): void {
 
   router.get('/account', async (request, response) => {
     const { user } = await authenticate(request);
-    response.json(await loadAccount(database, user));
+    response.json(await loadAccount(context, user));
   });
 
   router.patch('/account', parseJsonBody, async (request, response) => {
@@ -34,7 +34,7 @@ export function registerAccount(context: FeatureContext): void {
     if (changes.analyticsConsent === false) {
       await deleteUserEvents(database, user.id);
     }
-    response.json(await loadAccount(database, { ...user, ...changes }));
+    response.json(await loadAccount(context, { ...user, ...changes }));
   });
 
   router.delete('/account', async (request, response) => {

@@ -3,6 +3,7 @@ import { appendFileSync } from 'node:fs';
 
 import { pino } from 'pino';
 
+import { createFakeReceiptVerifier } from '../../dev/store/fakeReceiptVerifier';
 import { parseConfig } from '../../server/config';
 import { createServer } from '../../server/server';
 import { createWorkerPool } from '../../server/workers/workerPool';
@@ -16,6 +17,7 @@ const server = await createServer({
   clock: createFakeClock(),
   logger: pino(),
   workers: createWorkerPool(),
+  receiptVerifier: createFakeReceiptVerifier(),
   pushSender: {
     async send({ token }, { collapseId }) {
       appendFileSync(outputPath, `${token} ${collapseId}\n`);

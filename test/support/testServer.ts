@@ -4,6 +4,7 @@ import { afterAll, onTestFinished } from 'vitest';
 
 import { createFakePushSender, type FakePushSender } from '../../dev/server/fakePushSender';
 import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
+import { createFakeReceiptVerifier } from '../../dev/store/fakeReceiptVerifier';
 import { parseConfig } from '../../server/config';
 import { startListener } from '../../server/http/httpListener';
 import { createServer, type ServerOptions } from '../../server/server';
@@ -54,6 +55,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
     logger: pino({}, { write: (line) => logLines.push(line) }),
     workers,
     pushSender,
+    receiptVerifier: createFakeReceiptVerifier(),
     providerRetryDelayMs: 0,
     ...overrides,
   });
