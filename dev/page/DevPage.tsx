@@ -6,6 +6,7 @@ import { AlertsSection } from './sections/AlertsSection';
 import { FeedsSection } from './sections/FeedsSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ScenarioSection } from './sections/ScenarioSection';
+import { StoreSection } from './sections/StoreSection';
 
 export function DevPage({ config }: { config: PageConfig }): ReactNode {
   const { isLive, apiUrl, previewUrl } = config;
@@ -30,6 +31,7 @@ export function DevPage({ config }: { config: PageConfig }): ReactNode {
           <PhoneSection />
           {!isLive && <FeedsSection apiUrl={apiUrl} />}
           {!isLive && <AlertsSection />}
+          <StoreSection apiUrl={apiUrl} />
         </div>
       </main>
     </div>

@@ -10,7 +10,7 @@ import { sampleStatusSchema, type SampleStatus } from '../controls/weatherContro
 import { setDevice } from './previewDevice';
 
 interface ControlRequest {
-  method: 'PUT' | 'POST' | 'DELETE';
+  method: 'PUT' | 'PATCH' | 'POST' | 'DELETE';
   url: string;
   data?: object;
 }

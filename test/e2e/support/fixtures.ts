@@ -3,11 +3,13 @@ import { test as baseTest, expect } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/controls/weatherControls';
 import { TEST_NOW } from '../../support/fakeClock';
 import { createAppDriver, type AppDriver } from './appDriver';
+import { createStoreDriver, type StoreDriver } from './storeDriver';
 import { createWeatherDriver, sendControlRequest, type WeatherDriver } from './weatherDriver';
 
 export interface Fixtures {
   app: AppDriver;
   weather: WeatherDriver;
+  store: StoreDriver;
   /** The scenario at the start of each test. Set it with `test.use`. */
   scenario: ScenarioName;
 }
@@ -19,6 +21,15 @@ export const test = baseTest.extend<Fixtures>({
     async ({ request, scenario }, provideFixture) => {
       await sendControlRequest(request, 'POST', '/reset', { scenario });
       await provideFixture(createWeatherDriver(request));
+    },
+    { auto: true },
+  ],
+
+  store: [
+    async ({ request }, provideFixture) => {
+      const store = createStoreDriver(request);
+      await store.resetStore();
+      await provideFixture(store);
     },
     { auto: true },
   ],

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/controls/weatherControls';
 import type { AppDriver } from '../../e2e/support/appDriver';
 import { test } from '../../e2e/support/fixtures';
+import type { StoreDriver } from '../../e2e/support/storeDriver';
 import type { WeatherDriver } from '../../e2e/support/weatherDriver';
 import { watchRequests } from './requestWatcher';
 
@@ -20,6 +21,7 @@ const VARIANTS = [
 interface CaptureContext {
   app: AppDriver;
   weather: WeatherDriver;
+  store: StoreDriver;
   page: Page;
   locale: 'en' | 'fr';
 }
@@ -45,14 +47,14 @@ export function captureState(
         viewport: { width: viewport.width, height: height ?? viewport.height },
       });
 
-      test(`${stateName}-${name}`, async ({ app, weather, page }) => {
+      test(`${stateName}-${name}`, async ({ app, weather, store, page }) => {
         const { waitForIdleNetwork } = watchRequests(page);
         const variantApp: AppDriver = {
           ...app,
           open: (path, device) => app.open(path, { fontScale, ...device }),
         };
 
-        await arrangeState({ app: variantApp, weather, page, locale });
+        await arrangeState({ app: variantApp, weather, store, page, locale });
 
         await waitForIdleNetwork();
         await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${stateName}-${name}.png` });
