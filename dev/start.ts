@@ -10,6 +10,7 @@ import { parseDevPorts, type DevPorts } from './ports';
 import { createControlApp } from './server/controlApp';
 import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
+import { createInboxRoutes } from './server/inboxRoutes';
 import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
 import { createPageRoutes } from './server/pageRoutes';
 import { OTTAWA_REGION_EXTENT, widenRadarExtent } from './server/radarExtents';
@@ -77,6 +78,7 @@ async function runDevStack(): Promise<void> {
       apiUrl: getLoopbackUrl(ports.api),
       previewUrl: `http://localhost:${ports.preview}`,
     }),
+    createInboxRoutes(server.inbox),
   ];
   if (sampleServer) {
     routers.push(createSampleRoutes(sampleServer.controls));

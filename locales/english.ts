@@ -1,3 +1,4 @@
+import { account } from './en/account';
 import { common } from './en/common';
 import { forecast } from './en/forecast';
 import { hazards } from './en/hazards';
@@ -8,11 +9,13 @@ import { nowcast } from './en/nowcast';
 import { places } from './en/places';
 import { search } from './en/search';
 import { settings } from './en/settings';
+import { signIn } from './en/signIn';
 import { today } from './en/today';
 import { upgrade } from './en/upgrade';
 import { warnings } from './en/warnings';
 
 export const ENGLISH_STRINGS = {
+  account,
   common,
   forecast,
   hazards,
@@ -23,6 +26,7 @@ export const ENGLISH_STRINGS = {
   places,
   search,
   settings,
+  signIn,
   today,
   upgrade,
   warnings,

@@ -1,3 +1,4 @@
+import { account } from './fr/account';
 import { common } from './fr/common';
 import { forecast } from './fr/forecast';
 import { hazards } from './fr/hazards';
@@ -8,11 +9,13 @@ import { nowcast } from './fr/nowcast';
 import { places } from './fr/places';
 import { search } from './fr/search';
 import { settings } from './fr/settings';
+import { signIn } from './fr/signIn';
 import { today } from './fr/today';
 import { upgrade } from './fr/upgrade';
 import { warnings } from './fr/warnings';
 
 export const FRENCH_STRINGS = {
+  account,
   common,
   forecast,
   hazards,
@@ -23,6 +26,7 @@ export const FRENCH_STRINGS = {
   places,
   search,
   settings,
+  signIn,
   today,
   upgrade,
   warnings,

@@ -1,3 +1,4 @@
+import { secureTokenStore } from './account/secureTokenStore';
 import { storeBillingGateway } from './billing/storeBillingGateway';
 import { deviceLocationService } from './location/deviceLocationService';
 import { NativeMapRenderer } from './map/NativeMapRenderer';
@@ -15,6 +16,7 @@ export function createDeviceServices(apiUrl: string): Services {
     push: createDevicePushGateway(),
     system: deviceSystemService,
     timePicker: deviceTimePicker,
+    tokenStore: secureTokenStore,
     MapRenderer: NativeMapRenderer,
     openDatabase: openDeviceDatabase,
   };

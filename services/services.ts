@@ -1,3 +1,4 @@
+import type { TokenStore } from './account/tokenStore';
 import type { BillingGateway } from './billing/billingGateway';
 import type { LocationService } from './location/locationService';
 import type { MapRenderer } from './map/mapRenderer';
@@ -14,6 +15,7 @@ export interface Services {
   push: PushGateway;
   system: SystemService;
   timePicker: TimePicker;
+  tokenStore: TokenStore;
   MapRenderer: MapRenderer;
   openDatabase(): Promise<SqlDatabase>;
 }

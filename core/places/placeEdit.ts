@@ -1,15 +1,26 @@
-import type { SavedPlace } from './savedPlace';
+import { z } from 'zod';
 
-export type PlaceChanges = Partial<
-  Pick<SavedPlace, 'name' | 'interests' | 'dropOffTime' | 'notify'>
->;
+import { savedPlaceSchema, type SavedPlace } from './savedPlace';
+
+/** The fields are unwrapped from their defaults, so that an absent field stays unchanged. */
+const placeChangesSchema = z
+  .object({
+    name: savedPlaceSchema.shape.name,
+    interests: savedPlaceSchema.shape.interests.unwrap(),
+    dropOffTime: savedPlaceSchema.shape.dropOffTime.unwrap(),
+    notify: savedPlaceSchema.shape.notify.unwrap(),
+  })
+  .partial();
+export type PlaceChanges = z.infer<typeof placeChangesSchema>;
 
 /** One change to the list, as plain data that can be stored and applied to a newer list. */
-export type PlaceEdit =
-  | { type: 'add'; place: SavedPlace; index?: number }
-  | { type: 'remove'; id: string }
-  | { type: 'move'; id: string; index: number }
-  | { type: 'update'; id: string; changes: PlaceChanges };
+export const placeEditSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('add'), place: savedPlaceSchema, index: z.int().optional() }),
+  z.object({ type: z.literal('remove'), id: z.string() }),
+  z.object({ type: z.literal('move'), id: z.string(), index: z.int() }),
+  z.object({ type: z.literal('update'), id: z.string(), changes: placeChangesSchema }),
+]);
+export type PlaceEdit = z.infer<typeof placeEditSchema>;
 
 function insertPlace(places: SavedPlace[], place: SavedPlace, index = places.length): SavedPlace[] {
   return [...places.slice(0, index), place, ...places.slice(index)];

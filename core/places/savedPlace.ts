@@ -6,9 +6,10 @@ import { formatTimestamp, timestampSchema } from '../time/timestamp';
 
 export const MAX_PLACE_NAME_LENGTH = 60;
 
+/** PostgreSQL stores neither NUL nor an unpaired surrogate, so either would fail every sync. */
 export const placeNameSchema = z
   .string()
-  .overwrite((name) => name.replace(/\s+/g, ' '))
+  .overwrite((name) => name.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' '))
   .trim()
   .min(1)
   .max(MAX_PLACE_NAME_LENGTH);

@@ -4,6 +4,7 @@ import type { PageConfig } from '../controls/pageConfig';
 import { PhoneFrame } from './components/PhoneFrame';
 import { AlertsSection } from './sections/AlertsSection';
 import { FeedsSection } from './sections/FeedsSection';
+import { InboxSection } from './sections/InboxSection';
 import { PhoneSection } from './sections/PhoneSection';
 import { ScenarioSection } from './sections/ScenarioSection';
 import { StoreSection } from './sections/StoreSection';
@@ -29,6 +30,7 @@ export function DevPage({ config }: { config: PageConfig }): ReactNode {
         <div className="sections">
           {!isLive && <ScenarioSection />}
           <PhoneSection />
+          <InboxSection />
           {!isLive && <FeedsSection apiUrl={apiUrl} />}
           {!isLive && <AlertsSection />}
           <StoreSection apiUrl={apiUrl} />

@@ -5,6 +5,7 @@ import { openDeviceDatabase } from '../../services/storage/deviceDatabase';
 import { registerApp } from '../../ui/registerApp';
 import { API_URL_STORAGE_KEY } from '../controls/deviceControls';
 import { createFakeBillingGateway } from '../fakes/fakeBillingGateway';
+import { fakeTokenStore } from '../fakes/fakeTokenStore';
 import { connectDeviceControls } from './device/deviceStore';
 import { fakeLocationService } from './device/fakeLocationService';
 import { installFakeNetwork } from './device/fakeNetwork';
@@ -29,6 +30,7 @@ registerApp(
     push: createPreviewPushGateway(apiUrl),
     system: fakeSystemService,
     timePicker: fakeTimePicker,
+    tokenStore: fakeTokenStore,
     MapRenderer: BrowserMapRenderer,
     openDatabase: openDeviceDatabase,
   },

@@ -65,6 +65,7 @@ export const places = {
     'outside-canada': '$t(common.canadaOnly)',
     duplicate: 'You’ve already saved this place.',
     'limit-reached': 'Your list is full. Delete a place first.',
+    'read-only': 'This place is past your limit, so it can’t be edited.',
     'storage-failed': 'Couldn’t save. Free up space on your phone and try again.',
   },
   switcher: {

@@ -68,6 +68,7 @@ export const places: typeof english = {
     'outside-canada': '$t(common.canadaOnly)',
     duplicate: 'Ce lieu est déjà enregistré.',
     'limit-reached': 'Votre liste est pleine. Supprimez d’abord un lieu.',
+    'read-only': 'Ce lieu dépasse votre limite et ne peut pas être modifié.',
     'storage-failed':
       'Enregistrement impossible. Libérez de l’espace sur votre téléphone et réessayez.',
   },

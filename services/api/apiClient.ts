@@ -1,11 +1,14 @@
 import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import axios from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { convertToApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Matches only a response without a body, so a captive portal's page never confirms a request. */
+export const emptyBodySchema = z.literal('').nullish();
 
 export interface ApiRequest<Body> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -13,6 +16,8 @@ export interface ApiRequest<Body> {
   /** Sent as `lat` and `lon`, always rounded to 0.01°. */
   point?: Coordinates;
   body?: unknown;
+  /** Sent as the bearer token. */
+  token?: string;
   responseSchema: z.ZodType<Body>;
   /** A status outside 2xx whose body also matches `responseSchema`. */
   acceptedErrorStatus?: number;
@@ -26,11 +31,16 @@ export interface ApiClient {
 interface ApiClientOptions {
   baseUrl: string;
   onServerTime(serverTimeMs: number): void;
+  onUnauthorized(token: string): void;
 }
 
-export function createApiClient({ baseUrl, onServerTime }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  baseUrl,
+  onServerTime,
+  onUnauthorized,
+}: ApiClientOptions): ApiClient {
   return {
-    async sendRequest({ method, path, point, body, responseSchema, acceptedErrorStatus }) {
+    async sendRequest({ method, path, point, body, token, responseSchema, acceptedErrorStatus }) {
       try {
         const response = await axios.request({
           baseURL: baseUrl,
@@ -38,6 +48,7 @@ export function createApiClient({ baseUrl, onServerTime }: ApiClientOptions): Ap
           method,
           params: point && roundCoordinates(point),
           data: body,
+          headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
           timeout: REQUEST_TIMEOUT_MS,
           validateStatus: (status) =>
             (status >= 200 && status < 300) || status === acceptedErrorStatus,
@@ -49,7 +60,11 @@ export function createApiClient({ baseUrl, onServerTime }: ApiClientOptions): Ap
         }
         return responseBody;
       } catch (error) {
-        throw convertToApiError(error);
+        const apiError = convertToApiError(error);
+        if (apiError.statusCode === 401 && token !== undefined) {
+          onUnauthorized(token);
+        }
+        throw apiError;
       }
     },
   };

@@ -1,4 +1,5 @@
 import { errorBodySchema } from '@nordet/core/api/errorBody';
+import { SECOND_MS } from '@nordet/core/time/durations';
 import { AxiosError, isAxiosError } from 'axios';
 
 export class ApiError extends Error {
@@ -7,6 +8,7 @@ export class ApiError extends Error {
     readonly code: string,
     readonly statusCode: number | null,
     message: string,
+    readonly retryAfterMs: number | null = null,
   ) {
     super(message);
   }
@@ -25,5 +27,10 @@ export function convertToApiError(error: unknown): ApiError {
     body?.code ?? 'INVALID_RESPONSE',
     error.response.status,
     body?.message ?? error.message,
+    Number(error.response.headers['retry-after']) * SECOND_MS || null,
   );
+}
+
+export function hasStatusCode(error: unknown, statusCode: number): boolean {
+  return error instanceof ApiError && error.statusCode === statusCode;
 }

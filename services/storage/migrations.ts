@@ -12,6 +12,10 @@ const MIGRATIONS = [
      id TEXT PRIMARY KEY,
      body TEXT NOT NULL
    )`,
+  `CREATE TABLE place_sync (
+     id INTEGER PRIMARY KEY CHECK (id = 1),
+     body TEXT NOT NULL
+   )`,
 ];
 
 const versionRowsSchema = z.tuple([z.object({ user_version: z.number() })]);

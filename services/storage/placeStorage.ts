@@ -14,7 +14,7 @@ export async function loadPlaces(database: SqlDatabase): Promise<SavedPlace[]> {
     .sort((left, right) => left.sortOrder - right.sortOrder);
 }
 
-/** Replaces `previousPlaces` with `places`. It deletes last, so a failed statement loses no place. */
+/** Replaces `previousPlaces` with `places`. Call it in a transaction. */
 export async function savePlaces(
   database: SqlDatabase,
   places: SavedPlace[],

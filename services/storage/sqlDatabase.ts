@@ -5,4 +5,5 @@ export interface SqlDatabase {
   execAsync(statements: string): Promise<void>;
   runAsync(statement: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync(statement: string, parameters: SqlValue[]): Promise<unknown[]>;
+  withTransactionAsync(runStatements: () => Promise<void>): Promise<void>;
 }

@@ -1,55 +1,76 @@
-import { applyPlaceEdit, type PlaceEdit } from '@nordet/core/places/placeEdit';
+import { recordEdit, type LocalPlaceList } from '@nordet/core/account/placeSync';
+import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
+import type { PlaceEdit } from '@nordet/core/places/placeEdit';
 import {
   findPlaceRejection,
   PLACE_LIMITS,
   type PlaceRejection,
 } from '@nordet/core/places/placeLimits';
-import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { createStore, type StoreApi } from 'zustand';
 
-import { loadPlaces, savePlaces } from '../../services/storage/placeStorage';
+import { loadLocalPlaceList, saveLocalPlaceList } from '../../services/account/placeSyncStorage';
 import type { SqlDatabase } from '../../services/storage/sqlDatabase';
 
-export type EditResult = 'saved' | 'storage-failed' | PlaceRejection;
+type EditRejection = PlaceRejection | 'read-only';
+export type EditResult = 'saved' | 'storage-failed' | EditRejection;
 
-export interface PlacesState {
-  places: SavedPlace[];
+/** The list changes only after the change has been stored. */
+export interface PlacesState extends LocalPlaceList {
   placeLimit: number;
-  /** Never rejects. `places` changes only after the edit has been stored. */
+  /** Never rejects. */
   editPlaces(edit: PlaceEdit): Promise<EditResult>;
+  /** Replaces the list without recording an edit. Rejects if it cannot be stored. */
+  updateList(getNewList: (list: LocalPlaceList) => LocalPlaceList): Promise<void>;
+}
+
+function findEditRejection(
+  { places, placeLimit }: PlacesState,
+  edit: PlaceEdit,
+): EditRejection | null {
+  if (edit.type === 'add') {
+    return findPlaceRejection(places, edit.place, placeLimit);
+  }
+  const isReadOnly = places.some(
+    (place) => place.id === edit.id && isPlaceReadOnly(place, placeLimit),
+  );
+  return edit.type === 'update' && isReadOnly ? 'read-only' : null;
 }
 
 export async function loadPlacesStore(database: SqlDatabase): Promise<StoreApi<PlacesState>> {
-  const storedPlaces = await loadPlaces(database);
-  let previousEdit: Promise<unknown> = Promise.resolve();
+  const storedList = await loadLocalPlaceList(database);
+  let previousWrite: Promise<unknown> = Promise.resolve();
+
+  /** Writes run in sequence, so that each sees the result of the previous one. */
+  function enqueueWrite<Result>(runWrite: () => Promise<Result>): Promise<Result> {
+    const result = previousWrite.then(runWrite, runWrite);
+    previousWrite = result;
+    return result;
+  }
 
   return createStore<PlacesState>((set, get) => {
+    async function commitList(list: LocalPlaceList): Promise<void> {
+      await saveLocalPlaceList(database, list, get());
+      set(list);
+    }
+
     async function commitEdit(edit: PlaceEdit): Promise<EditResult> {
-      const { places, placeLimit } = get();
-      const rejection =
-        edit.type === 'add' ? findPlaceRejection(places, edit.place, placeLimit) : null;
+      const rejection = findEditRejection(get(), edit);
       if (rejection !== null) {
         return rejection;
       }
-      const editedPlaces = applyPlaceEdit(places, edit);
       try {
-        await savePlaces(database, editedPlaces, places);
+        await commitList(recordEdit(get(), edit));
       } catch {
         return 'storage-failed';
       }
-      set({ places: editedPlaces });
       return 'saved';
     }
 
     return {
-      places: storedPlaces,
+      ...storedList,
       placeLimit: PLACE_LIMITS.free,
-      editPlaces(edit) {
-        // Edits run in sequence, so that each sees the result of the previous one.
-        const result = previousEdit.then(() => commitEdit(edit));
-        previousEdit = result;
-        return result;
-      },
+      editPlaces: (edit) => enqueueWrite(() => commitEdit(edit)),
+      updateList: (getNewList) => enqueueWrite(() => commitList(getNewList(get()))),
     };
   });
 }

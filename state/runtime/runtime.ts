@@ -1,23 +1,35 @@
+import { PLACE_LIMITS } from '@nordet/core/places/placeLimits';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
+import { createAnalytics, type Analytics } from '../../services/analytics/analytics';
 import { createApiClient, type ApiClient } from '../../services/api/apiClient';
 import { ApiError } from '../../services/api/apiError';
 import type { Services } from '../../services/services';
 import { migrateDatabase } from '../../services/storage/migrations';
 import { loadResponseCache, type ResponseCache } from '../../services/storage/responseCache';
 import { loadSettings, type Settings } from '../../services/storage/settingsStorage';
+import {
+  loadAccountStore,
+  selectConsentingToken,
+  selectTier,
+  type AccountState,
+} from '../account/accountStore';
 import { loadPlacesStore, type PlacesState } from '../places/placesStore';
+import { createSyncStore, type SyncState } from '../sync/syncStore';
 import { createClockStore, type ClockState } from '../time/clockStore';
 
 /** The clients and stores that live as long as the app, loaded before its first screen. */
 export interface Runtime {
   api: ApiClient;
+  analytics: Analytics;
   queryClient: QueryClient;
   responseCache: ResponseCache;
   clockStore: StoreApi<ClockState>;
   settingsStore: StoreApi<Settings>;
   placesStore: StoreApi<PlacesState>;
+  accountStore: StoreApi<AccountState>;
+  syncStore: StoreApi<SyncState>;
 }
 
 function createQueryClient(): QueryClient {
@@ -37,19 +49,42 @@ function createQueryClient(): QueryClient {
   });
 }
 
+function bindPlaceLimitToTier(
+  placesStore: StoreApi<PlacesState>,
+  accountStore: StoreApi<AccountState>,
+): void {
+  function updatePlaceLimit(accountState: AccountState): void {
+    placesStore.setState({ placeLimit: PLACE_LIMITS[selectTier(accountState)] });
+  }
+
+  updatePlaceLimit(accountStore.getState());
+  accountStore.subscribe(updatePlaceLimit);
+}
+
 export async function loadRuntime(services: Services): Promise<Runtime> {
-  const [database, settings] = await Promise.all([services.openDatabase(), loadSettings()]);
+  const [database, settings, accountStore] = await Promise.all([
+    services.openDatabase(),
+    loadSettings(),
+    loadAccountStore(services.tokenStore),
+  ]);
   await migrateDatabase(database);
+  const placesStore = await loadPlacesStore(database);
+  bindPlaceLimitToTier(placesStore, accountStore);
   const clockStore = createClockStore();
+  const api = createApiClient({
+    baseUrl: services.apiUrl,
+    onServerTime: clockStore.getState().applyServerTime,
+    onUnauthorized: accountStore.getState().handleUnauthorized,
+  });
   return {
-    api: createApiClient({
-      baseUrl: services.apiUrl,
-      onServerTime: clockStore.getState().applyServerTime,
-    }),
+    api,
+    analytics: createAnalytics(api, () => selectConsentingToken(accountStore.getState())),
     queryClient: createQueryClient(),
     responseCache: await loadResponseCache(database),
     clockStore,
     settingsStore: createStore(() => settings),
-    placesStore: await loadPlacesStore(database),
+    placesStore,
+    accountStore,
+    syncStore: createSyncStore({ api, accountStore, placesStore }),
   };
 }

@@ -9,5 +9,15 @@ export function createMemoryDatabase(): SqlDatabase {
     execAsync: async (statements) => database.exec(statements),
     runAsync: async (statement, parameters) => database.run(statement, parameters),
     getAllAsync: async (statement, parameters) => database.all(statement, parameters),
+    async withTransactionAsync(runStatements) {
+      database.exec('BEGIN');
+      try {
+        await runStatements();
+        database.exec('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
+    },
   };
 }

@@ -16,6 +16,7 @@ import { useServices } from '../../state/runtime/runtimeContext';
 import { PreferencesProvider } from '../../state/settings/PreferencesProvider';
 import { useSetting } from '../../state/settings/useSetting';
 import { useAppearance, usePalette } from '../../theme/theme';
+import { AccountEffects } from '../account/AccountEffects';
 import { ToastProvider } from '../components/Toast';
 
 const FONTS = {
@@ -52,6 +53,7 @@ function ConfiguredApp(): ReactNode {
     <PreferencesProvider language={language} theme={theme}>
       <ToastProvider>
         <RootStack />
+        <AccountEffects />
       </ToastProvider>
     </PreferencesProvider>
   );

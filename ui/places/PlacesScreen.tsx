@@ -9,6 +9,8 @@ import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useTranslator } from '../../state/settings/preferences';
 import { useSetting } from '../../state/settings/useSetting';
 import { SPACING } from '../../theme/tokens';
+import { ReadOnlyPlacesCard } from '../account/ReadOnlyPlacesCard';
+import { SyncFailureCard } from '../account/SyncFailureCard';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
@@ -53,6 +55,8 @@ export function PlacesScreen(): ReactNode {
       {hasPlaces ? (
         <>
           <AttentionPanel summaries={summaries} />
+          <SyncFailureCard />
+          <ReadOnlyPlacesCard />
           <PlaceList summaries={summaries} scrollRef={scrollRef} />
           <AppText variant="caption" style={styles.hint}>
             {t('places.gestureHint', { count: summaries.length })}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSourceHealth } from '../../state/health/useSourceHealth';
 import { useTranslator } from '../../state/settings/preferences';
 import { useSetting } from '../../state/settings/useSetting';
+import { AccountPanel } from '../account/AccountPanel';
 import { AppText } from '../components/AppText';
 import { Disclaimer } from '../components/Disclaimer';
 import { ListGroup } from '../components/ListGroup';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
       <AppText variant="title" role="heading">
         {t('common.tabs.settings')}
       </AppText>
+      <AccountPanel />
       <ListGroup title={t('settings.groups.personal')}>
         <ListRow
           icon={profile ? PROFILE_ICONS[profile] : 'heart'}

@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { pino } from 'pino';
 
 import { createControlApp } from '../../../dev/server/controlApp';
+import { createInboxRoutes } from '../../../dev/server/inboxRoutes';
 import { startLoopbackListener } from '../../../dev/server/loopback';
 import { OTTAWA_REGION_EXTENT } from '../../../dev/server/radarExtents';
 import { createSampleRoutes } from '../../../dev/server/sampleRoutes';
@@ -13,7 +14,7 @@ process.on('disconnect', () => process.exit());
 
 const clock = createFakeClock();
 const logger = pino({ level: 'error', base: null });
-const { app, controls } = await createSampleServer({
+const { app, controls, inbox } = await createSampleServer({
   environment: { DATABASE_URL: process.env.DATABASE_URL, RATE_LIMIT_PER_MINUTE: '1000000' },
   providerPort: 0,
   clock,
@@ -33,7 +34,10 @@ testRoutes.post('/clock/advance', async (request, response) => {
   response.sendStatus(204);
 });
 
-const controlApp = createControlApp([createSampleRoutes(controls), testRoutes], logger);
+const controlApp = createControlApp(
+  [createSampleRoutes(controls), createInboxRoutes(inbox), testRoutes],
+  logger,
+);
 const apiListener = await startLoopbackListener(app, 0);
 const controlListener = await startLoopbackListener(controlApp, 0);
 await controls.startScenario('summer');

@@ -5,6 +5,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { createFakeBillingGateway } from '../../../dev/fakes/fakeBillingGateway';
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
+import { fakeTokenStore } from '../../../dev/fakes/fakeTokenStore';
 import { NativeMapRenderer } from '../../../services/map/NativeMapRenderer';
 import type { Services } from '../../../services/services';
 import type { SqlDatabase } from '../../../services/storage/sqlDatabase';
@@ -55,6 +56,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     timePicker: deviceTimePicker,
+    tokenStore: fakeTokenStore,
     MapRenderer: NativeMapRenderer,
     openDatabase: async () => database,
     ...options.services,
