@@ -40,8 +40,8 @@ CREATE INDEX saved_places_position_index ON saved_places (lat, lon, id);
 CREATE TABLE user_checks (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  -- The end of quiet hours, or null for an immediate check. Nulls never conflict, so a change made
-  -- during a running check gets its own row.
+  -- Usually the end of quiet hours. Null for an immediate check: nulls never conflict, so a change
+  -- made during a running check gets its own row.
   due_at timestamptz,
   UNIQUE (user_id, due_at)
 );

@@ -14,18 +14,13 @@ import {
   type AreaScan,
 } from './scanRepository';
 import { takeUserChecks } from './userCheckRepository';
-import { isWarningFeedFresh } from './warningMatches';
 
 export const SCAN_CHUNK_SIZE = 2000;
 const CHECK_CHUNK_SIZE = 500;
 
-async function findMostSevereScan(
-  context: FeatureContext,
-  client: Queryable,
-): Promise<AreaScan | undefined> {
+async function findMostSevereScan(client: Queryable): Promise<AreaScan | undefined> {
   await synchronizeScans(client);
-  const unlapsedAt = isWarningFeedFresh(context) ? null : new Date(context.clock.getTimeMs());
-  return (await listPendingScans(client, unlapsedAt)).sort(compareSeverity).at(0);
+  return (await listPendingScans(client)).sort(compareSeverity).at(0);
 }
 
 async function scanNextPlaces(
@@ -64,7 +59,7 @@ export function runFanOutStep(context: FeatureContext): Promise<boolean> {
   return runWorkTransaction(context.database, async (client) => {
     // Steps run one at a time across processes, so each sees every earlier log row.
     await acquireTransactionLock(client, 'fan-out');
-    const scan = await findMostSevereScan(context, client);
+    const scan = await findMostSevereScan(client);
     if (scan === undefined) {
       return checkNextUsers(context, client, { includesDeferred: true });
     }

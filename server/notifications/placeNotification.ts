@@ -1,4 +1,5 @@
 import { decideDelivery, isNewOrUpgraded } from '@nordet/core/notifications/delivery';
+import { SECOND_MS } from '@nordet/core/time/durations';
 
 import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
@@ -7,6 +8,8 @@ import { insertLogs, type NotificationLog } from './logRepository';
 import { insertDeferredChecks, type DeferredCheck } from './userCheckRepository';
 import { findWarningMatches, type MatchScope, type WarningMatch } from './warningMatches';
 import { createWarningPayload } from './warningPayload';
+
+const UNCONFIRMED_RECHECK_DELAY_MS = 30 * SECOND_MS;
 
 function createLog({ recipient, warning }: WarningMatch, overrodeQuiet: boolean): NotificationLog {
   return {
@@ -38,14 +41,16 @@ export async function notifyPlaces(
   const pushes: UserPush[] = [];
   const deferredChecks: DeferredCheck[] = [];
   for (const match of matches) {
-    const { warning, recipient } = match;
+    const { warning, recipient, isConfirmed } = match;
     const { userId, quietHours } = recipient;
     const decision = decideDelivery(warning, quietHours, nowMs);
-    if (decision.action === 'send') {
-      logs.push(createLog(match, decision.overrodeQuiet));
-      pushes.push({ userId, payload: createWarningPayload(warning, recipient, nowMs) });
-    } else {
+    if (decision.action === 'defer') {
       deferredChecks.push({ userId, dueAt: new Date(decision.untilMs) });
+    } else if (!isConfirmed) {
+      deferredChecks.push({ userId, dueAt: new Date(nowMs + UNCONFIRMED_RECHECK_DELAY_MS) });
+    } else {
+      logs.push(createLog(match, decision.overrodeQuiet));
+      pushes.push({ userId, payload: createWarningPayload(warning, recipient) });
     }
   }
 

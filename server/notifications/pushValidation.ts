@@ -4,12 +4,13 @@ import type { PushPayload } from '@nordet/core/notifications/pushPayload';
 import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { PushAction } from '../push/pushBatch';
+import { listActiveWarnings } from './activeWarningRepository';
 import { listPositionsById } from './recipientRepository';
 import { findWarningMatches, formatMatchKey } from './warningMatches';
 
 /**
- * Cancels a queued push if its warning has ended at the place, the place no longer notifies, or an
- * upgrade has replaced it. Postpones it if quiet hours have begun.
+ * Cancels a queued push only if its warning has ended, its place is deleted or an upgrade has
+ * replaced it. Any other push that does not apply now is postponed, since its log row prevents a new one.
  */
 export async function validateWarningPushes(
   context: FeatureContext,
@@ -18,17 +19,22 @@ export async function validateWarningPushes(
 ): Promise<PushAction[]> {
   const pushes = payloads.map(({ data }) => data).filter((data) => data.kind === 'warning');
   const placeIds = pushes.map(({ placeId }) => placeId);
-  const matches = await findWarningMatches(context, client, {
-    places: await listPositionsById(client, placeIds),
-    warningIds: [...new Set(pushes.map(({ warningId }) => warningId))],
-  });
+  const warningIds = [...new Set(pushes.map(({ warningId }) => warningId))];
+  const places = await listPositionsById(client, placeIds);
+  const savedPlaceIds = new Set(places.map(({ id }) => id));
+  const activeWarnings = await listActiveWarnings(client, warningIds);
+  const activeWarningIds = new Set(activeWarnings.map(({ id }) => id));
+  const matches = await findWarningMatches(context, client, { places, warningIds });
   const matchesByKey = new Map(matches.map((match) => [formatMatchKey(match.recipient), match]));
 
   const nowMs = context.clock.getTimeMs();
   return pushes.map((push) => {
-    const match = matchesByKey.get(formatMatchKey(push));
-    if (match === undefined) {
+    if (!savedPlaceIds.has(push.placeId) || !activeWarningIds.has(push.warningId)) {
       return 'cancel';
+    }
+    const match = matchesByKey.get(formatMatchKey(push));
+    if (!match?.isConfirmed) {
+      return 'postpone';
     }
     const { notifiedLevels, quietHours } = match.recipient;
     const isSuperseded = notifiedLevels.length > push.upgradeCount + 1;

@@ -37,11 +37,7 @@ export async function synchronizeScans(client: Queryable): Promise<void> {
   );
 }
 
-/** Returns the incomplete scans. With `unlapsedAt`, it omits areas that have lapsed by then. */
-export async function listPendingScans(
-  client: Queryable,
-  unlapsedAt: Date | null,
-): Promise<AreaScan[]> {
+export async function listPendingScans(client: Queryable): Promise<AreaScan[]> {
   // PostgreSQL stores a box's upper right corner at index 0.
   const { rows } = await client.query<AreaScan>(
     `SELECT warning_id AS "warningId", area_key AS "areaKey", last_place AS "lastPlace",
@@ -51,9 +47,7 @@ export async function listPendingScans(
      FROM area_scans
      JOIN warning_areas USING (warning_id, area_key)
      WHERE NOT is_complete
-       AND ($1::timestamptz IS NULL OR greatest(expires_at, hazard_ends_at) > $1)
      ORDER BY scanned_count, first_seen_at`,
-    [unlapsedAt],
   );
   return rows;
 }

@@ -1,5 +1,4 @@
 import type { Warning } from '@nordet/core/warnings/warning';
-import { isPointInArea } from '@nordet/core/warnings/warningAreas';
 import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
 
 import type { Queryable } from '../database/connection';
@@ -7,6 +6,7 @@ import type { FeatureContext } from '../feature';
 import { createAreaIndex } from '../warnings/areaIndex';
 import { composeWarnings } from '../warnings/warningComposition';
 import { listActiveRecordsNear } from '../warnings/warningRepository';
+import { listActiveWarnings } from './activeWarningRepository';
 import {
   listRecipients,
   type PlacePosition,
@@ -18,6 +18,8 @@ export interface WarningMatch {
   recipient: Recipient;
   /** The alert as it applies at the recipient's place. */
   warning: Warning;
+  /** False if the alert has lapsed and no fresh poll shows that the issuer keeps it active. */
+  isConfirmed: boolean;
 }
 
 export interface MatchScope {
@@ -30,9 +32,17 @@ export function formatMatchKey({ placeId, warningId }: PlaceWarningKey): string 
   return `${placeId}_${warningId}`;
 }
 
-/** While this is true, only the issuer ends an alert. Otherwise it also ends when it lapses. */
-export function isWarningFeedFresh({ feeds }: FeatureContext): boolean {
-  return feeds.getFreshness('warnings').status === 'fresh';
+/** Returns those of `warningIds` that a fresh poll lists. */
+async function findListedIds(
+  { feeds }: FeatureContext,
+  client: Queryable,
+  warningIds: string[],
+): Promise<Set<string>> {
+  if (feeds.getFreshness('warnings').status !== 'fresh') {
+    return new Set();
+  }
+  const warnings = await listActiveWarnings(client, warningIds);
+  return new Set(warnings.filter(({ isListed }) => isListed).map(({ id }) => id));
 }
 
 /**
@@ -45,10 +55,9 @@ export async function findWarningMatches(
   { places, warningIds }: MatchScope,
 ): Promise<WarningMatch[]> {
   const nowMs = context.clock.getTimeMs();
-  const isFresh = isWarningFeedFresh(context);
-  const records = (await listActiveRecordsNear(client, places, warningIds)).filter(
-    ({ area }) => isFresh || !hasWarningLapsed(area, nowMs),
-  );
+  const records = await listActiveRecordsNear(client, places, warningIds);
+  const nearbyIds = records.map(({ identity }) => identity.id);
+  const listedIds = await findListedIds(context, client, nearbyIds);
   const areaIndex = createAreaIndex(records.map(({ area }) => area.polygon));
 
   const placeWarnings = places.flatMap((place) =>
@@ -64,6 +73,7 @@ export async function findWarningMatches(
   );
   return placeWarnings.flatMap(({ warning, ...key }) => {
     const recipient = recipientsByKey.get(formatMatchKey(key));
-    return recipient ? { recipient, warning } : [];
+    const isConfirmed = listedIds.has(warning.id) || !hasWarningLapsed(warning, nowMs);
+    return recipient ? { recipient, warning, isConfirmed } : [];
   });
 }

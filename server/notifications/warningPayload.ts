@@ -4,7 +4,6 @@ import { getLocalized } from '@nordet/core/locale/locale';
 import type { PushPayload } from '@nordet/core/notifications/pushPayload';
 import { formatWarningPushTitle } from '@nordet/core/notifications/warningTitle';
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
-import { MINUTE_MS } from '@nordet/core/time/durations';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 import { isCriticalWarning } from '@nordet/core/warnings/severity';
 import type { Warning } from '@nordet/core/warnings/warning';
@@ -12,21 +11,13 @@ import type { Warning } from '@nordet/core/warnings/warning';
 import { truncatePushBody } from '../push/pushText';
 import type { Recipient } from './recipientRepository';
 
-/** The issuer can keep an alert active after its bulletin expires. */
-const MIN_LIFETIME_MS = 15 * MINUTE_MS;
-
-function getExpiryMs({ expiresAt, hazardEndsAt }: Warning, nowMs: number): number {
-  return Math.max(
-    Date.parse(expiresAt),
-    Date.parse(hazardEndsAt ?? expiresAt),
-    nowMs + MIN_LIFETIME_MS,
-  );
+function getExpiryMs({ expiresAt, hazardEndsAt }: Warning): number {
+  return Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt));
 }
 
 export function createWarningPayload(
   warning: Warning,
   { placeId, place, locale, notifiedLevels }: Recipient,
-  nowMs: number,
 ): PushPayload {
   const text: string = getLocalized(warning, 'text', locale);
   return {
@@ -35,6 +26,6 @@ export function createWarningPayload(
     data: { kind: 'warning', placeId, warningId: warning.id, upgradeCount: notifiedLevels.length },
     channel: isCriticalWarning(warning) ? 'critical' : 'warnings',
     collapseId: createHash('sha256').update(`${placeId}_${warning.id}`).digest('base64url'),
-    expiresAt: formatTimestamp(getExpiryMs(warning, nowMs)),
+    expiresAt: formatTimestamp(getExpiryMs(warning)),
   };
 }

@@ -1,5 +1,6 @@
 import type { PushData, PushPayload } from '@nordet/core/notifications/pushPayload';
 import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
+import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import type { Queryable } from '../database/connection';
 import { deliverPushes, type DeliveryContext } from './pushDelivery';
@@ -15,6 +16,7 @@ const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
 const MAX_JITTER_RATIO = 0.2;
 const POSTPONEMENT_MS = MINUTE_MS;
+const EXPIRY_EXTENSION_MS = 15 * MINUTE_MS;
 
 export type PushAction = 'send' | 'postpone' | 'cancel';
 
@@ -47,6 +49,15 @@ async function groupByAction(
   return groups;
 }
 
+/** A validator can approve a push past its expiry, which no service would keep for an offline device. */
+function extendPastExpiry(push: PendingPush, nowMs: number): PendingPush {
+  if (Date.parse(push.payload.expiresAt) > nowMs) {
+    return push;
+  }
+  const expiresAt = formatTimestamp(nowMs + EXPIRY_EXTENSION_MS);
+  return { ...push, payload: { ...push.payload, expiresAt } };
+}
+
 function createRetry({ id, failureCount }: PendingPush, nowMs: number, minDelayMs = 0): PushRetry {
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   const delayMs = Math.max(backoffMs, minDelayMs) * (1 + Math.random() * MAX_JITTER_RATIO);
@@ -60,12 +71,13 @@ export async function sendBatch(
   batchId: string,
 ): Promise<void> {
   const groups = await groupByAction(context, client, await listBatch(client, batchId));
-  const results = await deliverPushes(context, client, groups.send);
+  const pushes = groups.send.map((push) => extendPastExpiry(push, context.clock.getTimeMs()));
+  const results = await deliverPushes(context, client, pushes);
 
   const nowMs = context.clock.getTimeMs();
   const retries = [
     ...results.flatMap((result, index) =>
-      result.status === 'failed' ? createRetry(groups.send[index], nowMs, result.retryAfterMs) : [],
+      result.status === 'failed' ? createRetry(pushes[index], nowMs, result.retryAfterMs) : [],
     ),
     ...groups.postpone.map(({ id, failureCount }) => ({
       id,

@@ -1,3 +1,4 @@
+import type { DeviceToken } from '@nordet/core/notifications/deviceToken';
 import type { PushPayload } from '@nordet/core/notifications/pushPayload';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import pTimeout from 'p-timeout';
@@ -7,7 +8,6 @@ import type { Clock } from '../clock';
 import type { Queryable } from '../database/connection';
 import { deleteDeadTokens, type DeadToken } from '../devices/deviceRepository';
 import type { PushSender, SendResult } from './pushSender';
-import type { DeviceToken } from '@nordet/core/notifications/deviceToken';
 
 const SEND_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -32,7 +32,7 @@ async function signInByMail(server: NotificationServer) {
   return { api, user };
 }
 
-it('delivers a tornado warning at 23:00 and logs that it overrode quiet hours', async () => {
+it('acceptance check 4: delivers a tornado warning at 23:00 and logs that it overrode quiet hours', async () => {
   const server = await createNotificationServer();
   const { user } = await signInByMail(server);
   server.clock.setTime(LOCAL_23_00);
@@ -56,7 +56,7 @@ it('delivers a tornado warning at 23:00 and logs that it overrode quiet hours', 
   ]);
 });
 
-it('sends no push for an advisory at 23:00', async () => {
+it('acceptance check 5: sends no push for an advisory at 23:00', async () => {
   const server = await createNotificationServer();
   await signInByMail(server);
   server.clock.setTime(LOCAL_23_00);
@@ -67,7 +67,7 @@ it('sends no push for an advisory at 23:00', async () => {
   expect(server.listTitles()).toEqual([]);
 });
 
-it('sends neither queued nor new pushes after the account is deleted', async () => {
+it('acceptance check 11: sends neither queued nor new pushes after the account is deleted', async () => {
   const server = await createNotificationServer();
   const { api } = await signInByMail(server);
   server.pushSender.setResult(DEVICE_TOKEN, SEND_FAILURE);

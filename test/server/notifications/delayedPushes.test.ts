@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@nordet/core/time/durations';
 import { describe, expect, it } from 'vitest';
 
 import { buildAlertFeature } from '../../builders/provider/alertFeature';
+import { HOME } from '../../builders/savedPlace';
 import {
   buildEndedFeature,
   createNotificationServer,
@@ -11,7 +12,10 @@ import {
   savePlaces,
   SEND_FAILURE,
   WIND_WARNING,
+  type NotificationServer,
 } from './notificationServer';
+
+type Phone = Awaited<ReturnType<NotificationServer['addHomePhone']>>;
 
 describe('an advisory issued in quiet hours', () => {
   async function deferAdvisory() {
@@ -81,6 +85,27 @@ describe('a warning whose send failed', () => {
     expect(server.listTitles()).toHaveLength(1);
   });
 
+  it('is retried with an expiry in the future, so that an offline phone still gets it', async () => {
+    const server = await failFirstSend();
+
+    await server.advanceTime(3 * HOUR_MS);
+
+    const [{ expiresAt }] = server.listPayloads();
+    expect(Date.parse(expiresAt)).toBeGreaterThan(server.clock.getTimeMs());
+  });
+
+  it('is retried when its place is turned off and on again', async () => {
+    const server = await failFirstSend();
+    await savePlaces(server.phone, [{ ...HOME, notify: false }]);
+    await server.advanceTime(MINUTE_MS);
+    expect(server.listTitles()).toEqual([]);
+
+    await savePlaces(server.phone, [HOME]);
+    await server.advanceTime(MINUTE_MS);
+
+    expect(server.listTitles()).toHaveLength(1);
+  });
+
   it('is not retried after it ends', async () => {
     const server = await failFirstSend();
 
@@ -117,5 +142,49 @@ describe('a warning whose send failed', () => {
     await server.advanceTime(9 * HOUR_MS);
 
     expect(server.listTitles()).toHaveLength(1);
+  });
+});
+
+describe.each([
+  {
+    cause: 'a failed send',
+    async blockPush(server: NotificationServer, { deviceToken }: Phone) {
+      server.pushSender.setResult(deviceToken, SEND_FAILURE);
+      await server.publishAlerts([WIND_WARNING]);
+      server.pushSender.setResult(deviceToken, { status: 'sent' });
+    },
+  },
+  {
+    cause: 'quiet hours',
+    async blockPush(server: NotificationServer, { api }: Phone) {
+      await api.put('/quiet-hours', { ...OVERNIGHT_QUIET_HOURS, start: '16:00', end: '19:00' });
+      await server.publishAlerts([WIND_WARNING]);
+    },
+  },
+])('a warning delayed by $cause that lapses while the feed is down', ({ blockPush }) => {
+  async function lapseDuringOutage() {
+    const server = await createNotificationServer();
+    await blockPush(server, await server.addHomePhone());
+    await server.failPoll();
+    await server.advanceTime(3 * HOUR_MS);
+    return server;
+  }
+
+  it('is sent if the recovered feed still lists it', async () => {
+    const server = await lapseDuringOutage();
+
+    await server.publishAlerts([WIND_WARNING]);
+    await server.advanceTime(MINUTE_MS);
+
+    expect(server.listTitles()).toHaveLength(1);
+  });
+
+  it('is not sent if the recovered feed no longer lists it', async () => {
+    const server = await lapseDuringOutage();
+
+    await server.publishAlerts([]);
+    await server.advanceTime(MINUTE_MS);
+
+    expect(server.listTitles()).toEqual([]);
   });
 });
