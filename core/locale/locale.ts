@@ -4,10 +4,9 @@ export const localeSchema = z.enum(['en', 'fr']);
 export type Locale = z.infer<typeof localeSchema>;
 
 /** Returns `record[fieldEn]` or `record[fieldFr]`, as in `getLocalized(warning, 'text', 'fr')`. */
-export function getLocalized<Field extends string, Text extends string | null>(
-  record: Record<`${NoInfer<Field>}En` | `${NoInfer<Field>}Fr`, Text>,
-  field: Field,
-  locale: Locale,
-): Text {
+export function getLocalized<
+  Field extends string,
+  Source extends Record<`${Field}En` | `${Field}Fr`, string | null>,
+>(record: Source, field: Field, locale: Locale): Source[`${Field}En`] | Source[`${Field}Fr`] {
   return locale === 'fr' ? record[`${field}Fr`] : record[`${field}En`];
 }

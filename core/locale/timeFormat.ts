@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { addDays, getLocalTime, getWeekdayIndex, getZoneAbbreviation } from '../time/timeZone';
-import { FRENCH_ZONE_ABBREVIATIONS, TIME_WORDS } from './timeWords';
+import { addDays, getLocalTime, getWeekdayIndex } from '../time/timeZone';
 import type { Locale } from './locale';
+import { TIME_WORDS } from './timeWords';
+import { getZoneLabel } from './zoneLabel';
 
 export interface TimeFormatContext {
   locale: Locale;
@@ -70,9 +71,7 @@ export function formatTime(timeMs: number, context: TimeFormatContext): string {
   if (localTime.utcOffsetMinutes === getLocalTime(timeMs, deviceTimeZone).utcOffsetMinutes) {
     return clockTime;
   }
-  const abbreviation = getZoneAbbreviation(timeMs, timeZone);
-  const frenchAbbreviation = FRENCH_ZONE_ABBREVIATIONS[abbreviation] ?? abbreviation;
-  return joinWithoutBreaks(clockTime, locale === 'fr' ? frenchAbbreviation : abbreviation);
+  return joinWithoutBreaks(clockTime, getZoneLabel(timeMs, timeZone, locale));
 }
 
 /** Formats as "today, 4:30 pm" or "Jul 12, 4:30 pm". */

@@ -32,18 +32,3 @@ export const TIME_WORDS = {
     },
   },
 };
-
-export const FRENCH_ZONE_ABBREVIATIONS: Partial<Record<string, string>> = {
-  NST: 'HNT',
-  NDT: 'HAT',
-  AST: 'HNA',
-  ADT: 'HAA',
-  EST: 'HNE',
-  EDT: 'HAE',
-  CST: 'HNC',
-  CDT: 'HAC',
-  MST: 'HNR',
-  MDT: 'HAR',
-  PST: 'HNP',
-  PDT: 'HAP',
-};

@@ -21,7 +21,7 @@ export function getPlaceCommunity(
 
 /** Returns the name without its qualifier: "Ottawa" for "Ottawa (Kanata - Orléans)". */
 export function getShortCommunityName(community: Community, locale: Locale): string {
-  const name: string = getLocalized(community, 'name', locale);
+  const name = getLocalized(community, 'name', locale);
   return name.replace(/ \(.*\)$/, '');
 }
 

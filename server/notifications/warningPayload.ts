@@ -19,7 +19,7 @@ export function createWarningPayload(
   warning: Warning,
   { placeId, place, locale, notifiedLevels }: Recipient,
 ): PushPayload {
-  const text: string = getLocalized(warning, 'text', locale);
+  const text = getLocalized(warning, 'text', locale);
   return {
     title: formatWarningPushTitle(warning, getPlaceName(place, locale), locale),
     body: truncatePushBody(text.replace(/\s+/g, ' ').trim()),

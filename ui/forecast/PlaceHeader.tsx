@@ -39,7 +39,7 @@ export function PlaceHeader({
     getLocalTime(nowMs, place.timeZone).time !== getLocalTime(nowMs, deviceTimeZone).time;
 
   function describeCommunity(): string {
-    const name: string = getLocalized(community, 'name', locale);
+    const name = getLocalized(community, 'name', locale);
     const distanceKm = getDistanceKm(place.point, community);
     if (distanceKm >= COMMUNITY_RADIUS_KM) {
       return t('forecast.sourceCommunity', {

@@ -25,7 +25,7 @@ export function SearchResultRow({ result, origin, onSelect }: SearchResultRowPro
   const locale = useLocale();
   const { places } = useSavedPlaces();
   const { lat, lon, communityCode, province } = result;
-  const name: string = getLocalized(result, 'name', locale);
+  const name = getLocalized(result, 'name', locale);
   const distance = origin && formatNumber(Math.max(1, getDistanceKm(origin, result)), locale);
   const position = joinDetails(
     t(`common.provinces.${province}`),

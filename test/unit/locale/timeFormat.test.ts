@@ -39,6 +39,13 @@ it.each([
 });
 
 it.each([
+  ['America/Vancouver', '1:42 pm PT'],
+  ['America/Edmonton', '2:42 pm local'],
+])('does not label %s with the zone to its east', (timeZone, expected) => {
+  expect(normalizeSpaces(formatTime(TEST_NOW_MS, { ...CONTEXT, timeZone }))).toBe(expected);
+});
+
+it.each([
   ['2027-07-13T19:30:00Z', 'en', '3:30 pm'],
   ['2027-07-12T19:30:00Z', 'en', 'yesterday, 3:30 pm'],
   ['2027-07-13T19:30:00Z', 'fr', 'à 15 h 30'],
