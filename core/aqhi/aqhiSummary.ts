@@ -3,9 +3,13 @@ import {
   type FeedState,
   type ReadingFreshness,
 } from '../feeds/readingFreshness';
-import type { Timestamp } from '../time/timestamp';
+import { HOUR_MS } from '../time/durations';
+import { getAgeMs, type Timestamp } from '../time/timestamp';
 import { getAqhiAdvice, type AqhiAdvice } from './aqhiAdvice';
 import type { AqhiForecastPeriod, AqhiReading } from './aqhiReading';
+
+/** Hourly observations are published 40 minutes late, so the newest is often flagged as old. */
+const ADVICE_MAX_AGE_MS = 2 * HOUR_MS;
 
 export interface AqhiSummary {
   kind: 'observation' | 'forecast';
@@ -29,7 +33,9 @@ export function summarizeAqhi(
   const { value, observedAt, forecastIssuedAt } = reading;
   if (value !== null && observedAt !== null) {
     const freshness = getReadingFreshness('observation', observedAt, feed, nowMs);
-    const advice = freshness === 'current' ? getAqhiAdvice(value) : null;
+    const isAdviceCurrent =
+      freshness !== 'stale' && getAgeMs(observedAt, nowMs) <= ADVICE_MAX_AGE_MS;
+    const advice = isAdviceCurrent ? getAqhiAdvice(value) : null;
     return { kind: 'observation', value, time: observedAt, freshness, advice, periods };
   }
 

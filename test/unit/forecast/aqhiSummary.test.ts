@@ -23,8 +23,14 @@ describe('summarizeAqhi', () => {
     expect(summary).toMatchObject({ kind: 'observation', value: 7, advice: getAqhiAdvice(7) });
   });
 
-  it('withholds the advice of an old observation', () => {
+  it('keeps the advice while the next hourly observation is not overdue', () => {
     const summary = summarizeAqhi(buildAqhiReading(), FRESH_FEED, TEST_NOW_MS + HOUR_MS);
+
+    expect(summary).toMatchObject({ freshness: 'latest', advice: getAqhiAdvice(2) });
+  });
+
+  it('withholds the advice of an old observation', () => {
+    const summary = summarizeAqhi(buildAqhiReading(), FRESH_FEED, TEST_NOW_MS + 2 * HOUR_MS);
 
     expect(summary).toMatchObject({ value: 2, advice: null });
   });
