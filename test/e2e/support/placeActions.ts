@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+const STEP_COUNT = 10;
+/** `pauseAt` rejects a time that has passed when the page receives it. */
+const PAUSE_LEAD_MS = 30_000;
+
 /** Saves the first search result of each of `names`, starting and ending on the Places tab. */
 export async function addPlaces(page: Page, names: string[]) {
   for (const name of names) {
@@ -34,8 +38,13 @@ export async function dragPlaceCard(
   const { x, y, width, height } = await card.evaluate((element) =>
     element.getBoundingClientRect().toJSON(),
   );
+  const center = { x: x + width / 2, y: y + height / 2 };
+  // The clock is paused until the first move, so that a slow machine cannot lengthen the press.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
   await page.mouse.down();
   await page.clock.runFor(holdMs);
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 10 });
+  await page.mouse.move(center.x + deltaX / STEP_COUNT, center.y + deltaY / STEP_COUNT);
+  await page.clock.resume();
+  await page.mouse.move(center.x + deltaX, center.y + deltaY, { steps: STEP_COUNT });
   await page.mouse.up();
 }
