@@ -14,7 +14,7 @@ process.on('disconnect', () => process.exit());
 
 const clock = createFakeClock();
 const logger = pino({ level: 'error', base: null });
-const { app, controls, inbox } = await createSampleServer({
+const { app, context, controls, inbox } = await createSampleServer({
   environment: { DATABASE_URL: process.env.DATABASE_URL, RATE_LIMIT_PER_MINUTE: '1000000' },
   providerPort: 0,
   clock,
@@ -25,6 +25,7 @@ const { app, controls, inbox } = await createSampleServer({
 const testRoutes = Router();
 testRoutes.post('/reset', async (request, response) => {
   clock.setTime(TEST_NOW);
+  await context.database.query('DELETE FROM users; DELETE FROM rate_limits');
   await controls.startScenario(request.body.scenario);
   response.sendStatus(204);
 });
