@@ -20,10 +20,12 @@ import {
 export async function loadPlaceList(database: Queryable, user: User): Promise<PlaceList> {
   // The revision is read first: after a concurrent write it is outdated, which only causes a 409.
   const revision = await findRevision(database, user.id);
-  if (revision === null) {
+  const places = await listPlaces(database, user.id);
+  // An account deleted between the two reads has no places, and a phone must not sync to that.
+  const isDeleted = places.length === 0 && (await findRevision(database, user.id)) === null;
+  if (revision === null || isDeleted) {
     throw createUnauthorizedError();
   }
-  const places = await listPlaces(database, user.id);
   const placeLimit = PLACE_LIMITS[user.tier];
   return {
     revision,
