@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { quietHoursSchema } from './quietHours';
+import { applyQuietHoursChanges, quietHoursChangesSchema, quietHoursSchema } from './quietHours';
 import { subscriptionSchema } from './subscription';
 import { userChangesSchema, userSchema } from './user';
 
@@ -14,11 +14,14 @@ export const accountSchema = z.object({
 export type Account = z.infer<typeof accountSchema>;
 
 export const accountChangesSchema = userChangesSchema.extend({
-  quietHours: quietHoursSchema.optional(),
+  quietHours: quietHoursChangesSchema.optional(),
 });
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export function applyAccountChanges(account: Account, changes: AccountChanges): Account {
-  const { quietHours = account.quietHours, ...userChanges } = changes;
+  const { quietHours: quietHoursChanges, ...userChanges } = changes;
+  const quietHours = quietHoursChanges
+    ? applyQuietHoursChanges(account.quietHours, quietHoursChanges)
+    : account.quietHours;
   return { ...account, quietHours, user: { ...account.user, ...userChanges } };
 }

@@ -1,6 +1,6 @@
 import {
   createDefaultQuietHours,
-  quietHoursSchema,
+  quietHoursChangesSchema,
   type QuietHours,
 } from '@nordet/core/account/quietHours';
 
@@ -18,7 +18,7 @@ export function useQuietHours(): [QuietHours, (changes: QuietHoursChanges) => Pr
   async function changeQuietHours(changes: QuietHoursChanges): Promise<void> {
     // A pending value that the server refuses would fail every later sync.
     await changeAccount({
-      quietHours: quietHoursSchema.parse({ ...quietHours, ...changes, timezone }),
+      quietHours: quietHoursChangesSchema.parse({ ...changes, timezone }),
     });
   }
 

@@ -1,4 +1,5 @@
 import type { Account, AccountChanges } from '@nordet/core/account/account';
+import { applyQuietHoursChanges } from '@nordet/core/account/quietHours';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -47,11 +48,15 @@ async function exchangeAccount(
   sessionApi: ApiClient,
   { quietHours, ...userChanges }: AccountChanges,
 ): Promise<Account> {
-  if (quietHours !== undefined) {
-    await putQuietHours(sessionApi, quietHours);
-  }
   const hasUserChanges = Object.keys(userChanges).length > 0;
-  return hasUserChanges ? patchAccount(sessionApi, userChanges) : fetchAccount(sessionApi);
+  const account = hasUserChanges
+    ? await patchAccount(sessionApi, userChanges)
+    : await fetchAccount(sessionApi);
+  if (quietHours === undefined) {
+    return account;
+  }
+  const newQuietHours = applyQuietHoursChanges(account.quietHours, quietHours);
+  return { ...account, quietHours: await putQuietHours(sessionApi, newQuietHours) };
 }
 
 async function syncSession({ api, accountStore, placesStore }: SyncOptions): Promise<void> {
