@@ -41,8 +41,7 @@ export function CodeField({ code, isInvalid, onChange }: CodeFieldProps): ReactN
     if (index === code.length && /^\d$/.test(text)) {
       onChange(code + text);
     } else {
-      // `handleKeyPress` has already applied the deletion that emptied a cell.
-      replaceCode(text === '' ? code : applyCodeInput(code, index, text));
+      replaceCode(applyCodeInput(code, index, text));
     }
   }
 
