@@ -28,7 +28,8 @@ function findEditRejection(
   edit: PlaceEdit,
 ): EditRejection | null {
   if (edit.type === 'add') {
-    return findPlaceRejection(places, edit.place, placeLimit);
+    // Only Undo passes an `index`, and it must also restore a place to a list past its limit.
+    return findPlaceRejection(places, edit.place, edit.index === undefined ? placeLimit : Infinity);
   }
   const isReadOnly = places.some(
     (place) => place.id === edit.id && isPlaceReadOnly(place, placeLimit),

@@ -1,4 +1,5 @@
-import { createSavedPlace, type PlaceDraft } from '@nordet/core/places/savedPlace';
+import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
+import { createSavedPlace, type PlaceDraft, type SavedPlace } from '@nordet/core/places/savedPlace';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
@@ -21,4 +22,8 @@ export function useSavedPlaces(): SavedPlaces {
       return { id: place.id, result: await state.editPlaces({ type: 'add', place }) };
     },
   };
+}
+
+export function useIsPlaceReadOnly(place: SavedPlace): boolean {
+  return useStore(useRuntime().placesStore, ({ placeLimit }) => isPlaceReadOnly(place, placeLimit));
 }

@@ -3,12 +3,14 @@ import type { PlaceEdit } from '@nordet/core/places/placeEdit';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { useState, type ReactNode } from 'react';
 
-import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useIsPlaceReadOnly, useSavedPlaces } from '../../state/places/useSavedPlaces';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { ErrorText } from '../components/ErrorText';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { PlaceNameField, usePlaceNameInput } from './PlaceNameField';
 import { usePlaceActions } from './usePlaceActions';
@@ -23,7 +25,8 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
   const t = useTranslator();
   const savedName = getPlaceName(place, useLocale());
   const nameInput = usePlaceNameInput(savedName);
-  const { places, editPlaces } = useSavedPlaces();
+  const { places, placeLimit, editPlaces } = useSavedPlaces();
+  const isReadOnly = useIsPlaceReadOnly(place);
   const { renamePlace, deletePlace } = usePlaceActions();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { id } = place;
@@ -58,7 +61,18 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
 
   return (
     <Sheet title={t('places.editTitle')} onClose={handleDismiss}>
-      <PlaceNameField input={nameInput} onSubmit={handleSave} />
+      {isReadOnly ? (
+        <Card>
+          <Notice
+            icon="lock-closed"
+            tone="stale"
+            title={savedName}
+            message={t('account.readOnly.message', { limit: placeLimit })}
+          />
+        </Card>
+      ) : (
+        <PlaceNameField input={nameInput} onSubmit={handleSave} />
+      )}
       <ErrorText message={errorMessage} />
       {places.length > 1 && (
         <ListGroup title={t('places.position', { position: index + 1, total: places.length })}>
@@ -80,7 +94,7 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
           )}
         </ListGroup>
       )}
-      <Button label={t('common.save')} onPress={handleSave} />
+      {!isReadOnly && <Button label={t('common.save')} onPress={handleSave} />}
       <Button
         variant="destructive"
         icon="trash"

@@ -6,6 +6,7 @@ import { getWarningTone } from '@nordet/core/warnings/warningDisplay';
 import type { WarningStatus } from '@nordet/core/warnings/warningStatus';
 import type { ReactNode } from 'react';
 
+import { useIsPlaceReadOnly } from '../../state/places/useSavedPlaces';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { Chip } from '../components/Chip';
@@ -74,9 +75,11 @@ function AqhiChip({ summary }: { summary: PlaceSummary }): ReactNode {
 export function PlaceChips({ summary }: { summary: PlaceSummary }): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat(summary.community.timeZone);
+  const isReadOnly = useIsPlaceReadOnly(summary.place);
   return (
     <>
       <WarningChips {...summary.warningStatus} />
+      {isReadOnly && <Chip tone="stale" icon="lock-closed" label={t('account.readOnly.label')} />}
       <AqhiChip summary={summary} />
       {summary.matches.map((match) => (
         <Chip

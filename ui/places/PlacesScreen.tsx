@@ -73,13 +73,16 @@ export function PlacesScreen(): ReactNode {
           )}
         </>
       ) : (
-        <EmptyState
-          icon="location"
-          title={t('places.empty.title')}
-          message={t('places.empty.message')}
-        >
-          <Button icon="add" label={t('places.add')} onPress={openAddPlace} />
-        </EmptyState>
+        <>
+          <SyncFailureCard />
+          <EmptyState
+            icon="location"
+            title={t('places.empty.title')}
+            message={t('places.empty.message')}
+          >
+            <Button icon="add" label={t('places.add')} onPress={openAddPlace} />
+          </EmptyState>
+        </>
       )}
     </ScrollScreen>
   );

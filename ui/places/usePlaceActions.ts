@@ -1,6 +1,7 @@
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
 import type { PlaceEdit } from '@nordet/core/places/placeEdit';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 
@@ -22,7 +23,7 @@ export function usePlaceActions(): PlaceActions {
   const locale = useLocale();
   const showToast = useToast();
   const { places, editPlaces } = useSavedPlaces();
-  const { selectPlace } = usePlaceSelection();
+  const { selectedPlace, selectPlace } = usePlaceSelection();
 
   async function submitEdit(edit: PlaceEdit): Promise<boolean> {
     const result = await editPlaces(edit);
@@ -30,6 +31,15 @@ export function usePlaceActions(): PlaceActions {
       showToast({ message: t(`places.errors.${result}`) });
     }
     return result === 'saved';
+  }
+
+  /** The place gets a new id, because the server ignores the id of a deleted place. */
+  async function restorePlace(place: SavedPlace, index: number): Promise<void> {
+    const id = randomUUID();
+    const isSaved = await submitEdit({ type: 'add', place: { ...place, id }, index });
+    if (isSaved && selectedPlace?.id === place.id) {
+      selectPlace(id);
+    }
   }
 
   return {
@@ -55,7 +65,7 @@ export function usePlaceActions(): PlaceActions {
           message: t('places.deleted', { name: getPlaceName(place, locale) }),
           action: {
             label: t('places.undo'),
-            onPress: () => void submitEdit({ type: 'add', place, index }),
+            onPress: () => void restorePlace(place, index),
           },
         });
       }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { settings } from '../../locales/en/settings';
 import { useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
+import { LegalLinks } from '../account/LegalLinks';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import type { IconName } from '../components/Icon';
@@ -35,6 +36,7 @@ export function PrivacyScreen(): ReactNode {
           <AppText>{t(`settings.privacy.topics.${name}.text`)}</AppText>
         </Card>
       ))}
+      <LegalLinks />
     </ScrollScreen>
   );
 }

@@ -63,6 +63,30 @@ it('enforces the limit across concurrent additions', async () => {
   expect(results).toEqual(['saved', 'limit-reached']);
 });
 
+it('refuses to rename a place past the limit', async () => {
+  const fourthPlace = buildSavedPlace({ ...BAKER_LAKE, sortOrder: 3 });
+  const { editPlaces } = await createTestStore([HOME, WORK, COTTAGE, fourthPlace]);
+
+  const result = await editPlaces({
+    type: 'update',
+    id: fourthPlace.id,
+    changes: { name: 'Camp' },
+  });
+
+  expect(result).toBe('read-only');
+});
+
+it('loads a pending edit with only its changed fields', async () => {
+  const database = await createPlacesDatabase([HOME]);
+  const { editPlaces, updateList } = (await loadPlacesStore(database)).getState();
+  await updateList(({ places }) => ({ places, userId: 'user', pendingEdits: [] }));
+  const edit = { type: 'update', id: HOME.id, changes: { name: 'House' } } as const;
+
+  await editPlaces(edit);
+
+  expect((await loadPlacesStore(database)).getState().pendingEdits).toEqual([edit]);
+});
+
 it('keeps the list when a write fails', async () => {
   const { database, editPlaces, getPlaces } = await createTestStore();
   await rejectWrites(database);
