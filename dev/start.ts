@@ -16,6 +16,7 @@ import { createPageRoutes } from './server/pageRoutes';
 import { OTTAWA_REGION_EXTENT, widenRadarExtent } from './server/radarExtents';
 import { createSampleRoutes } from './server/sampleRoutes';
 import { createSampleServer, type SampleServer } from './server/sampleServer';
+import { createSyncedPlaceRoutes } from './server/syncedPlaceRoutes';
 
 const logger = pino({ level: 'warn', base: null });
 
@@ -79,6 +80,7 @@ async function runDevStack(): Promise<void> {
       previewUrl: `http://localhost:${ports.preview}`,
     }),
     createInboxRoutes(server.inbox),
+    createSyncedPlaceRoutes(server),
   ];
   if (sampleServer) {
     routers.push(createSampleRoutes(sampleServer.controls));

@@ -6,6 +6,7 @@ import { AlertsSection } from './sections/AlertsSection';
 import { FeedsSection } from './sections/FeedsSection';
 import { InboxSection } from './sections/InboxSection';
 import { PhoneSection } from './sections/PhoneSection';
+import { PushesSection } from './sections/PushesSection';
 import { ScenarioSection } from './sections/ScenarioSection';
 import { StoreSection } from './sections/StoreSection';
 
@@ -31,6 +32,7 @@ export function DevPage({ config }: { config: PageConfig }): ReactNode {
           {!isLive && <ScenarioSection />}
           <PhoneSection />
           <InboxSection />
+          <PushesSection apiUrl={apiUrl} isLive={isLive} />
           {!isLive && <FeedsSection apiUrl={apiUrl} />}
           {!isLive && <AlertsSection />}
           <StoreSection apiUrl={apiUrl} />

@@ -18,6 +18,7 @@ import { useSetting } from '../../state/settings/useSetting';
 import { useAppearance, usePalette } from '../../theme/theme';
 import { AccountEffects } from '../account/AccountEffects';
 import { ToastProvider } from '../components/Toast';
+import { NotificationEffects } from '../notifications/NotificationEffects';
 
 const FONTS = {
   Figtree_400Regular,
@@ -54,6 +55,7 @@ function ConfiguredApp(): ReactNode {
       <ToastProvider>
         <RootStack />
         <AccountEffects />
+        <NotificationEffects />
       </ToastProvider>
     </PreferencesProvider>
   );

@@ -19,6 +19,7 @@ import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { NotificationsOffNotice } from '../notifications/NotificationRows';
 import { AttentionPanel } from './AttentionPanel';
 import { PlaceList } from './PlaceList';
 import { useAddPlaceNavigation } from './useAddPlaceNavigation';
@@ -61,6 +62,7 @@ export function PlacesScreen(): ReactNode {
           <AppText variant="caption" style={styles.hint}>
             {t('places.gestureHint', { count: summaries.length })}
           </AppText>
+          <NotificationsOffNotice />
           {profile === null && (
             <ListGroup>
               <ListRow

@@ -11,6 +11,7 @@ import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { PROFILE_ICONS } from '../interests/interestIcons';
+import { NotificationsRow } from '../notifications/NotificationRows';
 import { DisplaySettings } from './DisplaySettings';
 
 export function SettingsScreen(): ReactNode {
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
       </AppText>
       <AccountPanel />
       <ListGroup title={t('settings.groups.personal')}>
+        <NotificationsRow />
         <ListRow
           icon={profile ? PROFILE_ICONS[profile] : 'heart'}
           title={t('interests.title')}

@@ -1,5 +1,7 @@
 import { expect, type Page, type Request } from '@playwright/test';
 
+import { SENT_PUSHES_PATH } from '../../../dev/controls/pushControls';
+
 /** Long enough for the map to draw the tiles that it has received. */
 const IDLE_DURATION_MS = 1500;
 
@@ -17,7 +19,9 @@ export function watchRequests(page: Page) {
     if (request.isNavigationRequest()) {
       pendingRequests.clear();
     }
-    if (['xhr', 'fetch', 'font', 'image'].includes(request.resourceType())) {
+    // The fake push channel never stops polling.
+    const isPushPoll = request.url().endsWith(SENT_PUSHES_PATH);
+    if (!isPushPoll && ['xhr', 'fetch', 'font', 'image'].includes(request.resourceType())) {
       pendingRequests.add(request);
     }
   });

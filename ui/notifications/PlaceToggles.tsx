@@ -1,0 +1,69 @@
+import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
+import { getPlaceName } from '@nordet/core/places/placeCommunity';
+import type { SavedPlace } from '@nordet/core/places/savedPlace';
+import type { ReactNode } from 'react';
+
+import { usePushStatus } from '../../state/notifications/usePushStatus';
+import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { useToast } from '../components/Toast';
+import { Toggle } from '../components/Toggle';
+import { useAddPlaceNavigation } from '../places/useAddPlaceNavigation';
+
+function PlaceToggle({ place }: { place: SavedPlace }): ReactNode {
+  const t = useTranslator();
+  const showToast = useToast();
+  const { status } = usePushStatus();
+  const { placeLimit, editPlaces } = useSavedPlaces();
+  const name = getPlaceName(place, useLocale());
+
+  function getDisabledReason(): string | undefined {
+    if (isPlaceReadOnly(place, placeLimit)) {
+      return t('notifications.places.readOnly', { limit: placeLimit });
+    }
+    return status === 'denied' ? t('notifications.summary.denied') : undefined;
+  }
+
+  async function changeNotify(notify: boolean): Promise<void> {
+    const result = await editPlaces({ type: 'update', id: place.id, changes: { notify } });
+    if (result !== 'saved') {
+      showToast({ message: t(`places.errors.${result}`) });
+    }
+  }
+
+  const disabledReason = getDisabledReason();
+  const isDisabled = disabledReason !== undefined;
+  return (
+    <ListRow title={name} subtitle={disabledReason}>
+      <Toggle
+        label={t('notifications.places.toggle', { name })}
+        isOn={place.notify && !isDisabled}
+        isDisabled={isDisabled}
+        onChange={changeNotify}
+      />
+    </ListRow>
+  );
+}
+
+export function PlaceToggles(): ReactNode {
+  const t = useTranslator();
+  const { places } = useSavedPlaces();
+  const openAddPlace = useAddPlaceNavigation();
+  return (
+    <ListGroup title={t('notifications.places.title')}>
+      {places.map((place) => (
+        <PlaceToggle key={place.id} place={place} />
+      ))}
+      {places.length === 0 && (
+        <ListRow
+          icon="add"
+          title={t('places.add')}
+          subtitle={t('notifications.places.empty')}
+          onPress={openAddPlace}
+        />
+      )}
+    </ListGroup>
+  );
+}
