@@ -8,6 +8,7 @@ import {
   type DeviceState,
   type SystemCall,
 } from '../../../dev/controls/deviceControls';
+import { SENT_PUSHES_PATH, type SentPush } from '../../../dev/controls/pushControls';
 import { sendControlRequest } from './weatherDriver';
 
 const BLANK_PATH = '/blank.html';
@@ -34,6 +35,11 @@ export function createAppDriver(page: Page, request: APIRequestContext) {
     );
   }
 
+  async function listSentPushes(): Promise<SentPush[]> {
+    const url = `${process.env.E2E_API_URL}${SENT_PUSHES_PATH}`;
+    return (await request.get(url, { failOnStatusCode: true, maxRetries: 1 })).json();
+  }
+
   return {
     /** Starts the app at `path`. A second call is a cold start that keeps the app's stored data. */
     async open(path: string, device: Partial<DeviceState> = {}) {
@@ -48,6 +54,13 @@ export function createAppDriver(page: Page, request: APIRequestContext) {
     returnToForeground: () => setDevice({}),
     getSystemCalls: (): Promise<SystemCall[]> =>
       page.evaluate((key) => JSON.parse(sessionStorage[key]).systemCalls, DEVICE_STORAGE_KEY),
+    /** Makes the server send every push that is due. Returns their titles. */
+    async sendDuePushes() {
+      const earlierIds = new Set((await listSentPushes()).map(({ id }) => id));
+      await sendControlRequest(request, 'POST', '/loops/drain');
+      const pushes = await listSentPushes();
+      return pushes.filter(({ id }) => !earlierIds.has(id)).map(({ payload }) => payload.title);
+    },
     /** Moves the server's clock and polls every feed, then moves the phone's clock. */
     async advanceTime(durationMs: number) {
       await sendControlRequest(request, 'POST', '/clock/advance', { durationMs });

@@ -14,7 +14,7 @@ process.on('disconnect', () => process.exit());
 
 const clock = createFakeClock();
 const logger = pino({ level: 'error', base: null });
-const { app, context, controls, inbox } = await createSampleServer({
+const { app, getContext, controls, inbox } = await createSampleServer({
   environment: { DATABASE_URL: process.env.DATABASE_URL, RATE_LIMIT_PER_MINUTE: '1000000' },
   providerPort: 0,
   clock,
@@ -25,13 +25,17 @@ const { app, context, controls, inbox } = await createSampleServer({
 const testRoutes = Router();
 testRoutes.post('/reset', async (request, response) => {
   clock.setTime(TEST_NOW);
-  await context.database.query('DELETE FROM users; DELETE FROM rate_limits');
+  await getContext().database.query('DELETE FROM users; DELETE FROM rate_limits');
   await controls.startScenario(request.body.scenario);
   response.sendStatus(204);
 });
 testRoutes.post('/clock/advance', async (request, response) => {
   clock.advanceTime(request.body.durationMs);
   await controls.pollFeeds();
+  response.sendStatus(204);
+});
+testRoutes.post('/loops/drain', async (_request, response) => {
+  await getContext().loops.drainLoops();
   response.sendStatus(204);
 });
 

@@ -19,8 +19,20 @@ export async function openNotificationsSignedIn(
   return otherPhone;
 }
 
-/** Goes from the Notifications screen to the Places tab. */
-export async function returnToPlaces(page: Page) {
+/** As `openNotificationsSignedIn`, and waits until the server has this phone's token. */
+export async function openNotificationsRegistered(
+  context: { app: AppDriver; page: Page },
+  places: object[],
+) {
+  const [otherPhone] = await Promise.all([
+    openNotificationsSignedIn(context, places),
+    context.page.waitForResponse(`${process.env.E2E_API_URL}/devices`, { timeout: 0 }),
+  ]);
+  return otherPhone;
+}
+
+/** Goes from the Notifications screen to the tab `name`. */
+export async function returnToTab(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name: /^(Back|Retour)$/ }).click();
-  await page.getByRole('tab', { name: /Places|Lieux/ }).click();
+  await page.getByRole('tab', { name }).click();
 }
