@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { PageConfig } from '../controls/pageConfig';
 import { PhoneFrame } from './components/PhoneFrame';
 import { AlertsSection } from './sections/AlertsSection';
+import { CompassSection } from './sections/CompassSection';
 import { FeedsSection } from './sections/FeedsSection';
 import { InboxSection } from './sections/InboxSection';
 import { PhoneSection } from './sections/PhoneSection';
@@ -31,6 +32,7 @@ export function DevPage({ config }: { config: PageConfig }): ReactNode {
         <div className="sections">
           {!isLive && <ScenarioSection />}
           <PhoneSection />
+          <CompassSection />
           <InboxSection />
           <PushesSection apiUrl={apiUrl} isLive={isLive} />
           {!isLive && <FeedsSection apiUrl={apiUrl} />}

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
+import { watchDeviceHeading } from './deviceHeading';
 import type { LocationService } from './locationService';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
@@ -35,4 +36,5 @@ export const deviceLocationService: LocationService = {
     const { coords } = await acquireFix();
     return { lat: coords.latitude, lon: coords.longitude };
   },
+  watchHeading: watchDeviceHeading,
 };

@@ -13,7 +13,7 @@ import type { z } from 'zod';
 
 import type { FeedResource } from './useFeed';
 
-const SLOW_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
+export const SLOW_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export function defineResource<Data>(
   feedName: FeedName,

@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import type { z } from 'zod';
 
+import type { ApiClient } from '../../services/api/apiClient';
 import { ApiError } from '../../services/api/apiError';
 import { useIsOnline } from '../runtime/lifecycle';
 import type { Runtime } from '../runtime/runtime';
@@ -25,6 +26,8 @@ export interface FeedResource<Data> {
   path: string;
   envelopeSchema: z.ZodType<FeedEnvelope<Data>>;
   refetchIntervalMs: number;
+  /** Defaults to the anonymous client. */
+  api?: ApiClient;
 }
 
 export interface FeedResult<Data> extends FeedView<Data> {
@@ -36,8 +39,8 @@ export interface FeedResult<Data> extends FeedView<Data> {
 }
 
 function buildQueryOptions<Data>(
-  { api, responseCache }: Runtime,
-  { path, envelopeSchema, refetchIntervalMs }: FeedResource<Data>,
+  { api: anonymousApi, responseCache }: Runtime,
+  { path, envelopeSchema, refetchIntervalMs, api = anonymousApi }: FeedResource<Data>,
   precisePoint: Coordinates | null | undefined,
 ): UseQueryOptions<FeedEnvelope<Data>> {
   const point = precisePoint ? roundCoordinates(precisePoint) : undefined;

@@ -3,11 +3,11 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { LightningCell } from '@nordet/core/lightning/lightningCell';
 import { selectRecentLightning } from '@nordet/core/lightning/nearbyLightning';
 import { selectCurrentCells } from '@nordet/core/storms/stormArrival';
-import type { StormCell } from '@nordet/core/storms/stormCell';
+import { NEARBY_STORM_RADIUS_KM, type StormCell } from '@nordet/core/storms/stormCell';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 import type { WarningShape } from '@nordet/core/warnings/warning';
 import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
-import type { Wildfire } from '@nordet/core/wildfires/wildfire';
+import { NEARBY_WILDFIRE_RADIUS_KM, type Wildfire } from '@nordet/core/wildfires/wildfire';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,9 +16,6 @@ import { useFeed, type FeedResult } from '../feeds/useFeed';
 import { useIsOnline } from '../runtime/lifecycle';
 import { useRuntime } from '../runtime/runtimeContext';
 import { useSetting } from '../settings/useSetting';
-
-const NEARBY_STORM_RADIUS_KM = 150;
-const NEARBY_WILDFIRE_RADIUS_KM = 100;
 
 export type LayerStatus = FeedResult<unknown>['status'] | 'needs-place';
 

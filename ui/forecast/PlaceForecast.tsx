@@ -7,6 +7,7 @@ import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useNowMs } from '../../state/time/useNow';
 import { Disclaimer } from '../components/Disclaimer';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { HistoryLink } from '../history/HistoryLink';
 import { WarningList } from '../warnings/WarningList';
 import { AqhiCard } from './AqhiCard';
 import { CurrentConditionsCard } from './CurrentConditionsCard';
@@ -61,6 +62,7 @@ export const PlaceForecast = memo(function PlaceForecast({
           <SunCard weather={weather} timeZone={timeZone} />
         </>
       )}
+      {!place.isCurrentLocation && <HistoryLink placeId={place.id} />}
       <Disclaimer />
     </ScrollScreen>
   );

@@ -29,6 +29,8 @@ interface WildfireSheetProps {
   /** Where the distance is measured from. Null leaves it out. */
   point: Coordinates | null;
   onClose(): void;
+  /** Shown above the report. */
+  children?: ReactNode;
 }
 
 function getAgencyName({ agencyCode }: Wildfire, t: Translator): string | null {
@@ -39,7 +41,12 @@ function getAgencyName({ agencyCode }: Wildfire, t: Translator): string | null {
   return province ? t(`common.provinces.${province}`) : null;
 }
 
-export function WildfireSheet({ wildfire, point, onClose }: WildfireSheetProps): ReactNode {
+export function WildfireSheet({
+  wildfire,
+  point,
+  onClose,
+  children,
+}: WildfireSheetProps): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat();
   const { locale, nowMs } = timeFormat;
@@ -48,6 +55,7 @@ export function WildfireSheet({ wildfire, point, onClose }: WildfireSheetProps):
   const time = formatTimePhrase(Date.parse(updatedAt), timeFormat);
   return (
     <Sheet title={t('hazards.wildfire.title')} onClose={onClose}>
+      {children}
       <Card>
         <View style={styles.stage}>
           <MapIcon name={`fire-${stage}`} size={36} />

@@ -27,9 +27,12 @@ export function formatPosition(
   });
 }
 
-export function formatStormTitle({ intensity }: StormCell, locale: Locale): string {
-  const intensityName = INTENSITY_NAMES[intensity - 1] ?? 'veryStrong';
-  return TRANSLATORS[locale](`hazards.storm.titles.${intensityName}`);
+export function getIntensityName({ intensity }: StormCell): (typeof INTENSITY_NAMES)[number] {
+  return INTENSITY_NAMES[intensity - 1] ?? 'veryStrong';
+}
+
+export function formatStormTitle(cell: StormCell, locale: Locale): string {
+  return TRANSLATORS[locale](`hazards.storm.titles.${getIntensityName(cell)}`);
 }
 
 export function formatStormMotion(cell: StormCell, locale: Locale): string {

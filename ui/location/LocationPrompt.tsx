@@ -26,7 +26,7 @@ const ICONS: Record<PromptStatus, IconName> = {
 };
 
 /** Card content that says why there is no current location, and offers the next action. */
-export function LocationPrompt(): ReactNode {
+export function LocationPrompt({ hasSearch = true }: { hasSearch?: boolean }): ReactNode {
   const t = useTranslator();
   const { system } = useServices();
   const { status, requestLocation } = useDeviceLocation();
@@ -50,12 +50,14 @@ export function LocationPrompt(): ReactNode {
       />
       <View style={styles.actions}>
         {action && <Button label={action.label} onPress={action.onPress} />}
-        <Button
-          variant={action ? 'plain' : 'secondary'}
-          icon="search"
-          label={t('forecast.location.search')}
-          onPress={() => router.push('/search')}
-        />
+        {hasSearch && (
+          <Button
+            variant={action ? 'plain' : 'secondary'}
+            icon="search"
+            label={t('forecast.location.search')}
+            onPress={() => router.push('/search')}
+          />
+        )}
       </View>
     </View>
   );

@@ -12,6 +12,7 @@ import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { HistoryLink } from '../history/HistoryLink';
 import { PlaceNameField, usePlaceNameInput } from './PlaceNameField';
 import { usePlaceActions } from './usePlaceActions';
 
@@ -74,6 +75,7 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
         <PlaceNameField input={nameInput} onSubmit={handleSave} />
       )}
       <ErrorText message={errorMessage} />
+      <HistoryLink placeId={id} onNavigate={handleDismiss} />
       {places.length > 1 && (
         <ListGroup title={t('places.position', { position: index + 1, total: places.length })}>
           {index > 0 && (

@@ -24,6 +24,15 @@ export function changeSystemSettings(changes: Partial<DeviceState>): void {
   focusManager.setFocused(true);
 }
 
+/** Turning the phone leaves the app in the foreground. */
+function applyChanges(changes: Partial<DeviceState>): void {
+  if ('headingDeg' in changes || 'tiltDeg' in changes) {
+    deviceStore.setState(changes);
+  } else {
+    changeSystemSettings(changes);
+  }
+}
+
 function publishState(state: DeviceState): void {
   sessionStorage.setItem(DEVICE_STORAGE_KEY, JSON.stringify(state));
   window.parent.postMessage({ type: 'device-changed', state } satisfies DeviceReport, '*');
@@ -34,7 +43,7 @@ export function connectDeviceControls(): void {
   window.addEventListener('message', ({ source, data }) => {
     const command = deviceCommandSchema.safeParse(data);
     if (source === window.parent && command.success) {
-      changeSystemSettings(command.data.changes);
+      applyChanges(command.data.changes);
     }
   });
   deviceStore.subscribe(publishState);

@@ -26,4 +26,16 @@ export const fakeLocationService: LocationService = {
     }
     return position;
   },
+
+  async watchHeading(listener) {
+    if (deviceStore.getState().compass === 'absent') {
+      throw new Error('No heading (compass="absent")');
+    }
+    function reportHeading(): void {
+      const { compass, headingDeg, tiltDeg } = deviceStore.getState();
+      listener({ headingDeg, tiltDeg, isAccurate: compass === 'accurate' });
+    }
+    reportHeading();
+    return deviceStore.subscribe(reportHeading);
+  },
 };

@@ -46,6 +46,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
         return permission;
       },
       getPosition: async () => position,
+      watchHeading: jest.fn().mockResolvedValue(() => undefined),
     },
     push: createFakePushGateway(),
     system: {

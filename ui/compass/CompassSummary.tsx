@@ -1,0 +1,98 @@
+import type { NearbyStorms } from '@nordet/core/compass/compassView';
+import { getRelativeSide } from '@nordet/core/compass/pointing';
+import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
+import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
+import { estimateArrival } from '@nordet/core/storms/stormArrival';
+import type { StormCell } from '@nordet/core/storms/stormCell';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HeadingState } from '../../state/compass/useHeading';
+import type { SelectablePlace } from '../../state/places/usePlaceSelection';
+import { useTranslator } from '../../state/settings/preferences';
+import { useTimeFormat } from '../../state/time/useNow';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../components/AppText';
+import { EstimateBadge, StaleBadge } from '../components/Badges';
+import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
+import { getIntensityName } from '../hazards/hazardText';
+import { joinDetails } from '../places/joinDetails';
+
+interface CompassSummaryProps {
+  storms: NearbyStorms;
+  place: SelectablePlace;
+  heading: HeadingState;
+  pointedCell: Located<StormCell> | null;
+}
+
+export function CompassSummary({
+  storms: { status, cells, time },
+  place,
+  heading,
+  pointedCell,
+}: CompassSummaryProps): ReactNode {
+  const t = useTranslator();
+  const timeFormat = useTimeFormat(place.timeZone);
+  const isNarrowScreen = useIsNarrowScreen();
+
+  function describeStorms(): string {
+    const [nearestCell] = cells;
+    if (nearestCell === undefined) {
+      return t('compass.empty.title');
+    }
+    const arrivals = cells.map(({ item }) => estimateArrival(item, place.point, timeFormat.nowMs));
+    if (arrivals.some((arrival) => arrival.status === 'overhead')) {
+      return t('compass.overhead');
+    }
+    if (pointedCell) {
+      return t(`compass.ahead.${getIntensityName(pointedCell.item)}`);
+    }
+    return heading.status === 'accurate'
+      ? t(`compass.sides.${getRelativeSide(heading.headingDeg, nearestCell.bearingDeg)}`)
+      : t('compass.stormCount', { count: cells.length });
+  }
+
+  const caption = joinDetails(
+    heading.status === 'waiting' && t('compass.waiting'),
+    heading.headingDeg !== null &&
+      t('compass.facing', {
+        degrees: heading.headingDeg,
+        point: t(`compass.points.${getCompassPoint(heading.headingDeg)}`),
+      }),
+    t(cells.length > 0 ? 'compass.radarTime' : 'compass.checkTime', {
+      time: formatTimePhrase(Date.parse(time), timeFormat),
+    }),
+  );
+  return (
+    <View style={styles.summary}>
+      <AppText
+        variant={isNarrowScreen ? 'headline' : 'title'}
+        role="heading"
+        aria-live="polite"
+        style={styles.text}
+      >
+        {describeStorms()}
+      </AppText>
+      <View style={styles.details}>
+        <EstimateBadge />
+        {status === 'stale' && <StaleBadge time={time} />}
+        <AppText variant="caption" style={styles.text}>
+          {caption}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.tiny },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.small,
+    rowGap: SPACING.tiny,
+  },
+  text: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTier } from '../../state/account/useAccount';
+import { useTranslator } from '../../state/settings/preferences';
+import { Chip } from '../components/Chip';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+
+interface HistoryLinkProps {
+  placeId: string;
+  /** Called before the navigation, to close the sheet that holds the link. */
+  onNavigate?(): void;
+}
+
+export function HistoryLink({ placeId, onNavigate }: HistoryLinkProps): ReactNode {
+  const t = useTranslator();
+  const isLocked = useTier() !== 'pro';
+
+  function openHistory(): void {
+    onNavigate?.();
+    router.push({ pathname: '/history/[id]', params: { id: placeId } });
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="calendar"
+        title={t('history.title')}
+        subtitle={t('history.entry')}
+        onPress={openHistory}
+      >
+        {isLocked && <Chip size="small" tone="accent" icon="lock-closed" label={t('pro.badge')} />}
+      </ListRow>
+    </ListGroup>
+  );
+}
