@@ -35,6 +35,7 @@ const WEEKEND_INDEXES = [0, 6];
 interface RuleContext {
   /** Past samples too. */
   allSamples: Sample[];
+  recentTempsC: Weather['recentTempsC'];
   next24Hours: Sample[];
   next12Hours: Sample[];
   aqhiNext24Hours: Sample[];
@@ -48,8 +49,12 @@ interface InterestRule {
   findMatch(context: RuleContext): Finding | null;
 }
 
-function findFrost({ allSamples, next24Hours }: RuleContext): Finding | null {
-  const mildSamples = allSamples.filter(
+function findFrost({ allSamples, recentTempsC, next24Hours }: RuleContext): Finding | null {
+  const recentSamples = Object.entries(recentTempsC).map(([time, tempC]) => ({
+    startMs: Date.parse(time),
+    tempC,
+  }));
+  const mildSamples = [...recentSamples, ...allSamples].filter(
     ({ tempC }) => typeof tempC === 'number' && tempC > THRESHOLDS.frostPreviousHighC,
   );
   const afterMildDay = next24Hours.filter((sample) =>
@@ -163,6 +168,7 @@ export function findInterestMatches({
   const allSamples = weather ? listWeatherSamples(weather) : [];
   const context: RuleContext = {
     allSamples,
+    recentTempsC: weather?.recentTempsC ?? {},
     next24Hours: selectUpcomingSamples(allSamples, nowMs, 24),
     next12Hours: selectUpcomingSamples(allSamples, nowMs, 12),
     aqhiNext24Hours: aqhi ? selectUpcomingSamples(listAqhiSamples(aqhi), nowMs, 24) : [],

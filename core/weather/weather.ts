@@ -64,6 +64,8 @@ export const weatherSchema = z.object({
   observation: observationSchema.nullable(),
   hourly: z.array(hourlyPeriodSchema),
   daily: z.array(dailyPeriodSchema),
+  /** The observations and forecast highs of the last 24 hours by time, for the frost rule. */
+  recentTempsC: z.record(timestampSchema, z.number()).default({}),
   sunriseAt: timestampSchema.nullable(),
   sunsetAt: timestampSchema.nullable(),
 });

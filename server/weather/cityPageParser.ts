@@ -1,6 +1,7 @@
 import { provinceSchema, type Community } from '@nordet/core/communities/community';
 import { findCommunity, findNearestCommunity } from '@nordet/core/communities/communityList';
-import type { Timestamp } from '@nordet/core/time/timestamp';
+import { formatTimestamp, type Timestamp } from '@nordet/core/time/timestamp';
+import { resolveLocalTime } from '@nordet/core/time/timeZone';
 import type { Weather } from '@nordet/core/weather/weather';
 
 import { parseCompleteCollection } from '../feeds/featureCollection';
@@ -10,7 +11,7 @@ import { cityPageSchema, type CityPage } from './cityPageSchema';
 import { convertHour, convertObservation, getEnglishText } from './conditions';
 import { convertDailyPeriods } from './dailyPeriods';
 
-export interface CommunityWeather extends Weather {
+export interface CommunityWeather extends Omit<Weather, 'recentTempsC'> {
   /** When the provider last rewrote the record. It is neither an observation nor an issue time. */
   updatedAt: Timestamp | null;
 }
@@ -86,6 +87,24 @@ export function parseCityPage(feature: unknown): CommunityWeather | null {
   };
 }
 
+/** The afternoon forecast drops the day's high, so it is kept, dated at noon, with the observations. */
+function getRecentTempsC({
+  community,
+  observation,
+  daily,
+}: CommunityWeather): Weather['recentTempsC'] {
+  const tempsC: Weather['recentTempsC'] = {};
+  if (observation !== null && observation.tempC !== null) {
+    tempsC[observation.observedAt] = observation.tempC;
+  }
+  const period = daily.at(0);
+  if (period !== undefined && !period.isNight && period.tempC !== null) {
+    const noonMs = resolveLocalTime(period.date, '12:00', community.timeZone);
+    tempsC[formatTimestamp(noonMs)] = period.tempC;
+  }
+  return tempsC;
+}
+
 function serializeRow(weather: CommunityWeather): string {
   const { community, hourly, daily } = weather;
   return JSON.stringify({
@@ -97,6 +116,7 @@ function serializeRow(weather: CommunityWeather): string {
     observation: weather.observation,
     hourly: hourly.length > 0 ? hourly : null,
     daily: daily.length > 0 ? daily : null,
+    recent_temps_c: getRecentTempsC(weather),
     sunrise_at: weather.sunriseAt,
     sunset_at: weather.sunsetAt,
   });

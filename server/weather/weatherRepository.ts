@@ -16,9 +16,10 @@ export interface StoredWeather extends Coordinates {
 export async function upsertWeather(database: Queryable, rows: string[], now: Date): Promise<void> {
   await database.query(
     `INSERT INTO community_weather AS stored
-       (code, lat, lon, updated_at, community, observation, hourly, daily, sunrise_at, sunset_at)
+       (code, lat, lon, updated_at, community, observation, hourly, daily, recent_temps_c,
+        sunrise_at, sunset_at)
      SELECT code, lat, lon, least(updated_at, $2), community, observation, hourly, daily,
-            sunrise_at, sunset_at
+            recent_temps_c, sunrise_at, sunset_at
      FROM json_populate_recordset(NULL::community_weather, $1)
      ON CONFLICT (code) DO UPDATE
      SET lat = excluded.lat,
@@ -32,6 +33,11 @@ export async function upsertWeather(database: Queryable, rows: string[], now: Da
          END,
          hourly = coalesce(excluded.hourly, stored.hourly),
          daily = coalesce(excluded.daily, stored.daily),
+         recent_temps_c = (
+           SELECT coalesce(jsonb_object_agg(key, value), '{}')
+           FROM jsonb_each(stored.recent_temps_c || excluded.recent_temps_c)
+           WHERE key::timestamptz > $2 - interval '1 day'
+         ),
          sunrise_at = excluded.sunrise_at,
          sunset_at = excluded.sunset_at`,
     [`[${rows.join(',')}]`, now],
@@ -47,7 +53,7 @@ export async function listWeather(database: Queryable): Promise<StoredWeather[]>
      FROM community_weather, LATERAL (
        SELECT community, observation,
               coalesce(hourly, '[]') AS hourly, coalesce(daily, '[]') AS daily,
-              sunrise_at AS "sunriseAt", sunset_at AS "sunsetAt"
+              recent_temps_c AS "recentTempsC", sunrise_at AS "sunriseAt", sunset_at AS "sunsetAt"
      ) AS weather
      ORDER BY code`,
   );

@@ -93,6 +93,7 @@ export function buildWeather(overrides: Partial<Weather> = {}): Weather {
     observation: buildObservation(),
     hourly: buildHourlyPeriods(),
     daily: buildDailyPeriods(),
+    recentTempsC: {},
     sunriseAt: '2027-07-13T09:27:00Z',
     sunsetAt: '2027-07-14T00:50:00Z',
     ...overrides,

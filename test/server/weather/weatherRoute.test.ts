@@ -3,7 +3,11 @@ import { weatherSchema } from '@nordet/core/weather/weather';
 import { expect, it } from 'vitest';
 
 import { OTTAWA, SEATTLE } from '../../builders/points';
-import { buildCityPage } from '../../builders/provider/cityPage';
+import {
+  buildCityPage,
+  buildForecastGroup,
+  buildForecastPeriod,
+} from '../../builders/provider/cityPage';
 import { TEST_NOW } from '../../support/fakeClock';
 import { createTestServer, type TestServer } from '../../support/testServer';
 
@@ -115,4 +119,25 @@ it('refuses a point outside Canada', async () => {
   const server = await createTestServer();
 
   expect(await getWeather(server, SEATTLE)).toMatchObject({ error: { code: 'OUTSIDE_CANADA' } });
+});
+
+it('keeps the observation and the day’s high after they leave the feed', async () => {
+  const forecastGroup = buildForecastGroup([buildForecastPeriod('Tuesday')]);
+  const server = await createWeatherServer([buildCityPage({ forecastGroup })]);
+
+  await pollCityPages(server, [buildCityPage({ currentConditions: undefined })]);
+
+  expect((await getWeather(server)).data.recentTempsC).toEqual({
+    '2027-07-13T16:00:00Z': 29,
+    '2027-07-13T20:00:00Z': 27.4,
+  });
+});
+
+it('drops a recent temperature after a day', async () => {
+  const server = await createWeatherServer([buildCityPage()]);
+  server.clock.advanceTime(DAY_MS);
+
+  await pollCityPages(server, [buildCityPage()]);
+
+  expect((await getWeather(server)).data.recentTempsC).toEqual({});
 });

@@ -154,6 +154,20 @@ describe('frost', () => {
     expect(getChipText('frost', { weather })).toBe('Frost risk tonight, low 1°');
   });
 
+  it.each([
+    [9, 'Frost risk tonight, low 1°'],
+    [5, null],
+  ])('describes a cold evening after a past high of %i as %s', (highC, expectedText) => {
+    const weather = buildWeather({
+      observation: buildObservation({ tempC: 4 }),
+      hourly: [],
+      daily: [buildDailyPeriod({ isNight: true, tempC: 1 })],
+      recentTempsC: { '2027-07-13T16:00:00Z': highC },
+    });
+
+    expect(getChipText('frost', { weather })).toBe(expectedText);
+  });
+
   it('is worded in French', () => {
     const text = getChipText('frost', buildNightInput(12, 1), { locale: 'fr' });
 
