@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { applyBriefChanges, briefChangesSchema, briefSettingsSchema } from '../brief/briefSettings';
 import { applyQuietHoursChanges, quietHoursChangesSchema, quietHoursSchema } from './quietHours';
 import { subscriptionSchema } from './subscription';
 import { userChangesSchema, userSchema } from './user';
@@ -9,19 +10,25 @@ export const accountSchema = z.object({
   user: userSchema,
   /** Null until the user first sets them. */
   quietHours: quietHoursSchema.nullable(),
+  /** Null until the account is first Pro. */
+  morningBrief: briefSettingsSchema.nullable(),
   subscription: subscriptionSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
 
 export const accountChangesSchema = userChangesSchema.extend({
   quietHours: quietHoursChangesSchema.optional(),
+  morningBrief: briefChangesSchema.optional(),
 });
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
 export function applyAccountChanges(account: Account, changes: AccountChanges): Account {
-  const { quietHours: quietHoursChanges, ...userChanges } = changes;
+  const { quietHours: quietHoursChanges, morningBrief: briefChanges, ...userChanges } = changes;
   const quietHours = quietHoursChanges
     ? applyQuietHoursChanges(account.quietHours, quietHoursChanges)
     : account.quietHours;
-  return { ...account, quietHours, user: { ...account.user, ...userChanges } };
+  const morningBrief = briefChanges
+    ? applyBriefChanges(account.morningBrief, briefChanges)
+    : account.morningBrief;
+  return { ...account, quietHours, morningBrief, user: { ...account.user, ...userChanges } };
 }

@@ -1,8 +1,10 @@
+import { revertInterestChange } from '../interests/placeInterests';
 import { applyPlaceEdit, type PlaceEdit } from '../places/placeEdit';
-import { findDuplicatePlace } from '../places/placeLimits';
+import { findDuplicatePlace, PLACE_LIMITS } from '../places/placeLimits';
 import type { SavedPlace } from '../places/savedPlace';
 import { MAX_STORED_PLACE_COUNT } from './placeList';
 import { hasSameContent, isReadOnlyChange } from './readOnlyPlaces';
+import type { Tier } from './tier';
 
 /** A phone's places, and how they differ from those of an account. */
 export interface LocalPlaceList {
@@ -50,7 +52,7 @@ export function assignToUser(
 export function buildUpload(
   accountPlaces: SavedPlace[],
   edits: PlaceEdit[],
-  placeLimit: number,
+  tier: Tier,
 ): PlaceUpload {
   const accountPlacesById = new Map(accountPlaces.map((place) => [place.id, place]));
   const editedPlaces = edits.reduce(applyPlaceEdit, accountPlaces);
@@ -59,17 +61,18 @@ export function buildUpload(
   const freeSlotCount = MAX_STORED_PLACE_COUNT - keptPlaces.length;
   const includedPlaces = new Set([...keptPlaces, ...newPlaces.slice(0, freeSlotCount)]);
 
-  function revertReadOnlyChange(place: SavedPlace): SavedPlace {
+  function revertRefusedChange(place: SavedPlace): SavedPlace {
     const accountPlace = accountPlacesById.get(place.id);
-    return accountPlace && isReadOnlyChange(accountPlace, place, placeLimit)
-      ? { ...accountPlace, sortOrder: place.sortOrder }
-      : place;
+    if (accountPlace && isReadOnlyChange(accountPlace, place, PLACE_LIMITS[tier])) {
+      return { ...accountPlace, sortOrder: place.sortOrder };
+    }
+    return tier === 'pro' ? place : revertInterestChange(place, accountPlace);
   }
 
   return {
     places: editedPlaces
       .filter((place) => includedPlaces.has(place))
-      .map((place, sortOrder) => revertReadOnlyChange({ ...place, sortOrder })),
+      .map((place, sortOrder) => revertRefusedChange({ ...place, sortOrder })),
     editCount: edits.length,
     deferredEdits: createAdditions(newPlaces.slice(freeSlotCount)),
   };

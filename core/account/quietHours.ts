@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isKnownTimeZone } from '../time/timeZone';
 
-const localTimeSchema = z.iso.time({ precision: -1, error: 'expected a time as HH:mm' });
+export const localTimeSchema = z.iso.time({ precision: -1, error: 'expected a time as HH:mm' });
 
 export const timeZoneSchema = z
   .string()

@@ -4,7 +4,7 @@ import { HOUR_MS } from '../time/durations';
 import type { Timestamp } from '../time/timestamp';
 import type { Weather, Wind } from '../weather/weather';
 
-const DAILY_PERIOD_MS = 12 * HOUR_MS;
+export const DAILY_PERIOD_MS = 12 * HOUR_MS;
 
 /** An observation, a forecast hour or a forecast day or night, in one shape for the rules. */
 export interface Sample {
@@ -33,8 +33,7 @@ function createSample(
   return { kind, startMs, endMs: startMs + durationMs, sourceTime };
 }
 
-/** Returns the observation, then the hours, then the periods: the most precise samples first. */
-export function listWeatherSamples({ observation, hourly, daily }: Weather): Sample[] {
+function createWeatherSamples({ observation, hourly, daily }: Weather): Sample[] {
   return [
     ...(observation
       ? [{ ...observation, ...createSample('observation', observation.observedAt, 0) }]
@@ -48,6 +47,16 @@ export function listWeatherSamples({ observation, hourly, daily }: Weather): Sam
       ...createSample('period', period.start, DAILY_PERIOD_MS, period.issuedAt),
     })),
   ];
+}
+
+// The server applies the rules to one community's weather for thousands of users.
+const samplesByWeather = new WeakMap<Weather, Sample[]>();
+
+/** Returns the observation, then the hours, then the periods: the most precise samples first. */
+export function listWeatherSamples(weather: Weather): Sample[] {
+  const samples = samplesByWeather.get(weather) ?? createWeatherSamples(weather);
+  samplesByWeather.set(weather, samples);
+  return samples;
 }
 
 export function listAqhiSamples({

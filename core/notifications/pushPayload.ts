@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../time/timestamp';
 
+/** FCM carries the body twice in 4096 bytes, and JSON escapes can double its size. */
+export const MAX_PUSH_BODY_BYTES = 600;
+
 /** The Android channel ids. A "critical" push is also time-sensitive on iOS and has its own queue. */
 export const pushChannelSchema = z.enum(['critical', 'warnings', 'brief']);
 export type PushChannel = z.infer<typeof pushChannelSchema>;

@@ -7,13 +7,19 @@ const COLOR_NAMES: Record<Locale, Record<SeverityColour, string>> = {
   fr: { yellow: 'jaune', orange: 'orange', red: 'rouge' },
 };
 
-/** Returns a title such as "Tornado warning (red) · Home". The color shows what an upgrade changed. */
+type NamedWarning = Pick<Warning, 'event' | 'eventFr' | 'severityColour'>;
+
+/** Returns a name such as "Tornado warning (red)". The color shows what an upgrade changed. */
+export function formatWarningName(warning: NamedWarning, locale: Locale): string {
+  const { severityColour } = warning;
+  const colorSuffix = severityColour === null ? '' : ` (${COLOR_NAMES[locale][severityColour]})`;
+  return `${getWarningTitle(warning, locale)}${colorSuffix}`;
+}
+
 export function formatWarningPushTitle(
-  warning: Pick<Warning, 'event' | 'eventFr' | 'severityColour'>,
+  warning: NamedWarning,
   placeName: string,
   locale: Locale,
 ): string {
-  const { severityColour } = warning;
-  const colorSuffix = severityColour === null ? '' : ` (${COLOR_NAMES[locale][severityColour]})`;
-  return `${getWarningTitle(warning, locale)}${colorSuffix} · ${placeName}`;
+  return `${formatWarningName(warning, locale)} · ${placeName}`;
 }

@@ -1,15 +1,17 @@
+import type { Tier } from '../account/tier';
 import type { AqhiReading } from '../aqhi/aqhiReading';
 import { summarizeAqhi, type AqhiSummary } from '../aqhi/aqhiSummary';
 import type { Community } from '../communities/community';
 import type { FeedView } from '../feeds/feedView';
 import { getReadingFreshness, type FeedState } from '../feeds/readingFreshness';
 import { listNearbyItems, type Located } from '../geo/bearing';
-import type { InterestProfile } from '../interests/interest';
+import type { Interest, InterestProfile } from '../interests/interest';
 import { findInterestMatches, listInterests, type InterestMatch } from '../interests/interestRules';
-import { isSampleStale } from '../interests/samples';
+import { getActiveInterestSettings } from '../interests/placeInterests';
+import { DAILY_PERIOD_MS, isSampleStale } from '../interests/samples';
 import { resolveWarningStatus, type WarningStatus } from '../warnings/warningStatus';
 import type { Warning } from '../warnings/warning';
-import type { Observation, Weather } from '../weather/weather';
+import type { DailyPeriod, Observation, Weather } from '../weather/weather';
 import type { Wildfire } from '../wildfires/wildfire';
 import { getPlaceCommunity } from './placeCommunity';
 import type { SavedPlace } from './savedPlace';
@@ -33,6 +35,8 @@ export interface PlaceSummary {
   weatherStatus: CheckStatus;
   observation: Observation | null;
   isObservationStale: boolean;
+  /** The first forecast day or night that has not ended. */
+  currentPeriod: DailyPeriod | null;
   aqhiStatus: CheckStatus;
   aqhi: AqhiSummary | null;
   warningStatus: WarningStatus;
@@ -55,20 +59,20 @@ function getCheckStatus(feeds: FeedState[]): CheckStatus {
   return isLoading ? 'loading' : 'unavailable';
 }
 
-function listInterestFeeds(
-  place: SavedPlace,
-  profile: InterestProfile | null,
-  feeds: PlaceFeeds,
-): FeedState[] {
-  return listInterests(profile, place.interests).map((interest) =>
-    interest === 'air-quality' ? feeds.aqhi : feeds.weather,
-  );
+function listInterestFeeds(interests: Interest[], { weather, aqhi }: PlaceFeeds): FeedState[] {
+  const usesWeather = interests.some((interest) => interest !== 'air-quality');
+  const usesAqhi = interests.includes('air-quality') || interests.includes('school-drop-off');
+  return [...(usesWeather ? [weather] : []), ...(usesAqhi ? [aqhi] : [])];
+}
+
+function findCurrentPeriod(weather: Weather | null, nowMs: number): DailyPeriod | null {
+  return weather?.daily.find(({ start }) => Date.parse(start) + DAILY_PERIOD_MS > nowMs) ?? null;
 }
 
 export function summarizePlace(
   place: SavedPlace,
   feeds: PlaceFeeds,
-  profile: InterestProfile | null,
+  { profile, tier }: { profile: InterestProfile | null; tier: Tier },
   nowMs: number,
 ): PlaceSummary {
   const community = feeds.weather.data?.community ?? getPlaceCommunity(place);
@@ -77,12 +81,13 @@ export function summarizePlace(
   const uncontrolledFires = (feeds.wildfires.data ?? []).filter(
     ({ stage }) => stage === 'out-of-control',
   );
+  const { interests, dropOffTime } = getActiveInterestSettings(place, tier);
   const matches = findInterestMatches({
     weather: feeds.weather.data,
     aqhi: feeds.aqhi.data,
     profile,
-    placeInterests: place.interests,
-    dropOffTime: place.dropOffTime,
+    placeInterests: interests,
+    dropOffTime,
     timeZone: community.timeZone,
     nowMs,
   });
@@ -101,6 +106,7 @@ export function summarizePlace(
       observation !== null &&
       getReadingFreshness('observation', observation.observedAt, feeds.weather, nowMs) !==
         'current',
+    currentPeriod: findCurrentPeriod(feeds.weather.data, nowMs),
     aqhiStatus: getCheckStatus([feeds.aqhi]),
     aqhi: feeds.aqhi.data && summarizeAqhi(feeds.aqhi.data, feeds.aqhi, nowMs),
     warningStatus,
@@ -109,7 +115,7 @@ export function summarizePlace(
     checks: {
       warnings: warningStatus.status,
       wildfires: getCheckStatus([feeds.wildfires]),
-      interests: getCheckStatus(listInterestFeeds(place, profile, feeds)),
+      interests: getCheckStatus(listInterestFeeds(listInterests(profile, interests), feeds)),
     },
   };
 }

@@ -5,6 +5,7 @@ import { userChangesSchema, type User } from '@nordet/core/account/user';
 import { deleteUserEvents } from '../analytics/eventRepository';
 import { ACCOUNT_WRITE_LIMIT, enforceRateLimit } from '../auth/rateLimit';
 import { findSubscription } from '../billing/subscriptionRepository';
+import { findBriefSettings } from '../briefs/briefRepository';
 import type { FeatureContext } from '../feature';
 import { parseJsonBody } from '../http/jsonBody';
 import { parseInput } from '../http/requestInput';
@@ -14,8 +15,9 @@ import { updateUser } from './userRepository';
 
 async function loadAccount({ database, clock }: FeatureContext, user: User): Promise<Account> {
   const quietHours = await findQuietHours(database, user.id);
+  const morningBrief = await findBriefSettings(database, user.id);
   const subscription = await findSubscription(database, user.id, clock.getTimeMs());
-  return { user, quietHours, subscription };
+  return { user, quietHours, morningBrief, subscription };
 }
 
 export function registerAccount(context: FeatureContext): void {

@@ -1,6 +1,7 @@
 import type { PlaceList, PlaceListInput } from '@nordet/core/account/placeList';
 import { isPlaceReadOnly, isReadOnlyChange } from '@nordet/core/account/readOnlyPlaces';
 import type { User } from '@nordet/core/account/user';
+import { hasInterestChange } from '@nordet/core/interests/placeInterests';
 import { PLACE_LIMITS } from '@nordet/core/places/placeLimits';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
@@ -71,6 +72,10 @@ export async function replacePlaceList(
     const storedPlace = storedPlacesById.get(place.id);
     if (storedPlace && isReadOnlyChange(storedPlace, place, PLACE_LIMITS[user.tier])) {
       const message = `The place with id="${place.id}" is read-only for tier="${user.tier}"`;
+      return new HttpError(403, 'PRO_REQUIRED', message);
+    }
+    if (user.tier !== 'pro' && hasInterestChange(place, storedPlace)) {
+      const message = `Changing interests or dropOffTime of id="${place.id}" requires tier="pro"`;
       return new HttpError(403, 'PRO_REQUIRED', message);
     }
   }

@@ -3,7 +3,7 @@ import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import type { Queryable } from '../database/connection';
 
-type PlaceRow = Omit<SavedPlace, 'createdAt'> & { createdAt: Date };
+type PlaceRow = Omit<SavedPlace, 'createdAt'> & { userId: string; createdAt: Date };
 
 /** Returns null for a deleted user. */
 export async function findRevision(database: Queryable, userId: string): Promise<number | null> {
@@ -19,17 +19,28 @@ export async function lockPlaceList(client: Queryable, userId: string): Promise<
   await client.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
 
-export async function listPlaces(database: Queryable, userId: string): Promise<SavedPlace[]> {
+export async function listPlacesByUser(
+  database: Queryable,
+  userIds: string[],
+): Promise<Map<string, SavedPlace[]>> {
   const { rows } = await database.query<PlaceRow>(
     `SELECT id, user_id AS "userId", name, community_code AS "communityCode", lat, lon,
             sort_order AS "sortOrder", interests, drop_off_time AS "dropOffTime", notify,
             created_at AS "createdAt"
      FROM saved_places
-     WHERE user_id = $1
+     WHERE user_id = ANY($1)
      ORDER BY sort_order`,
-    [userId],
+    [userIds],
   );
-  return rows.map((row) => ({ ...row, createdAt: formatTimestamp(row.createdAt) }));
+  const placesByUser = new Map<string, SavedPlace[]>(userIds.map((userId) => [userId, []]));
+  for (const row of rows) {
+    placesByUser.get(row.userId)?.push({ ...row, createdAt: formatTimestamp(row.createdAt) });
+  }
+  return placesByUser;
+}
+
+export async function listPlaces(database: Queryable, userId: string): Promise<SavedPlace[]> {
+  return (await listPlacesByUser(database, [userId])).get(userId) ?? [];
 }
 
 export async function isAnyOwnedByOtherUser(

@@ -6,7 +6,7 @@ import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
 import { z } from 'zod';
 
 import type { FeatureContext } from '../feature';
-import { deserializeEnvelope, type PointReader } from '../feeds/pointReader';
+import { createCachingDeserializer, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { parsePointQuery } from '../http/pointQuery';
@@ -22,6 +22,7 @@ const warningParamsSchema = z.object({
 export function registerWarnings(context: FeatureContext): PointReader<Warning[]> {
   const { clock, database, feeds, router } = context;
   let snapshot = createWarningSnapshot(database, [], []);
+  const deserializeEnvelope = createCachingDeserializer<Warning[]>();
 
   feeds.addFeed({
     name: 'warnings',

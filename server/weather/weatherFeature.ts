@@ -6,7 +6,7 @@ import type { Weather } from '@nordet/core/weather/weather';
 import { splitIntoBatches } from '../database/batches';
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
-import { deserializeEnvelope, type PointReader } from '../feeds/pointReader';
+import { createCachingDeserializer, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
 import { CITY_PAGES_TASK } from './cityPageParser';
@@ -37,6 +37,7 @@ async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boole
 export function registerWeather(context: FeatureContext): PointReader<Weather> {
   const { database, feeds, router } = context;
   let snapshot = createWeatherSnapshot([]);
+  const deserializeEnvelope = createCachingDeserializer<Weather>();
 
   feeds.addFeed({
     name: 'weather',

@@ -7,6 +7,7 @@ import { NEARBY_WILDFIRE_RADIUS_KM, type Wildfire } from '@nordet/core/wildfires
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
 import { recordCompletePoll } from '../history/recordedPeriodRepository';
+import type { PointReader } from '../feeds/pointReader';
 import { sendEnvelope, serializeJson } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
 import { computeWildfireUpdates } from './wildfireChanges';
@@ -23,15 +24,14 @@ const RETENTION_MS = 30 * DAY_MS;
 
 interface WildfireSnapshot {
   nationalJson: Buffer;
-  serializeNearbyFires(point: Coordinates): Buffer;
+  listNearbyFires(point: Coordinates): Wildfire[];
 }
 
 function createWildfireSnapshot(fires: Wildfire[]): WildfireSnapshot {
   const index = createPointIndex(fires);
   return {
     nationalJson: serializeJson(fires),
-    serializeNearbyFires: (point) =>
-      serializeJson(index.listWithinRadius(point, NEARBY_WILDFIRE_RADIUS_KM)),
+    listNearbyFires: (point) => index.listWithinRadius(point, NEARBY_WILDFIRE_RADIUS_KM),
   };
 }
 
@@ -49,7 +49,7 @@ async function pollWildfires(context: FeatureContext): Promise<{ hasChanged: boo
   return { hasChanged: true };
 }
 
-export function registerWildfires(context: FeatureContext): void {
+export function registerWildfires(context: FeatureContext): PointReader<Wildfire[]> {
   const { database, feeds, router } = context;
   let snapshot = createWildfireSnapshot([]);
 
@@ -66,8 +66,13 @@ export function registerWildfires(context: FeatureContext): void {
     const isNational = query.lat === undefined && query.lon === undefined;
     const firesJson = isNational
       ? snapshot.nationalJson
-      : snapshot.serializeNearbyFires(parsePointQuery(query));
+      : serializeJson(snapshot.listNearbyFires(parsePointQuery(query)));
     const { status, fetchedAt } = feeds.getFreshness('wildfires');
     sendEnvelope(response, { status, fetchedAt, data: fetchedAt === null ? null : firesJson });
   });
+
+  return (point) => {
+    const { status, fetchedAt } = feeds.getFreshness('wildfires');
+    return { status, fetchedAt, data: fetchedAt === null ? null : snapshot.listNearbyFires(point) };
+  };
 }

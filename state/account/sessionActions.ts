@@ -11,7 +11,7 @@ export async function signIn(runtime: Runtime, submission: CodeSubmission): Prom
   const { language, interestProfile } = runtime.settingsStore.getState();
   await runtime.accountStore.getState().startSession({
     token,
-    account: { user, quietHours: null, subscription: NO_SUBSCRIPTION },
+    account: { user, quietHours: null, morningBrief: null, subscription: NO_SUBSCRIPTION },
     pendingChanges: {
       ...(language !== 'system' && { locale: language }),
       ...(interestProfile !== null && { interestProfile }),

@@ -2,6 +2,7 @@ import type { FeedView } from '@nordet/core/feeds/feedView';
 import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
 import { summarizePlace, type PlaceSummary } from '@nordet/core/places/placeSummary';
 
+import { useTier } from '../account/useAccount';
 import { AQHI, WARNINGS, WEATHER, WILDFIRES } from '../feeds/resources';
 import { useFeedAtPoints, type FeedResource } from '../feeds/useFeed';
 import { useSetting } from '../settings/useSetting';
@@ -29,6 +30,7 @@ function useFeedLookup<Data>(
 export function usePlaceSummaries(): PlaceSummary[] {
   const { places } = useSavedPlaces();
   const [profile] = useSetting('interestProfile');
+  const tier = useTier();
   const nowMs = useNowMs();
   const getWarnings = useFeedLookup(WARNINGS, places);
   const getWeather = useFeedLookup(WEATHER, places);
@@ -41,6 +43,6 @@ export function usePlaceSummaries(): PlaceSummary[] {
       aqhi: getAqhi(place),
       wildfires: getWildfires(place),
     };
-    return summarizePlace(place, feeds, profile, nowMs);
+    return summarizePlace(place, feeds, { profile, tier }, nowMs);
   });
 }

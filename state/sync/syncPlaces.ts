@@ -5,7 +5,6 @@ import {
   isSamePlaceList,
 } from '@nordet/core/account/placeSync';
 import type { User } from '@nordet/core/account/user';
-import { PLACE_LIMITS } from '@nordet/core/places/placeLimits';
 import type { StoreApi } from 'zustand';
 
 import { fetchPlaces, putPlaces } from '../../services/account/accountRequests';
@@ -25,7 +24,7 @@ interface PlaceSyncOptions {
 async function exchangePlaces({ sessionApi, user, placesStore }: PlaceSyncOptions): Promise<void> {
   const stored = await fetchPlaces(sessionApi);
   const { pendingEdits, updateList } = placesStore.getState();
-  const upload = buildUpload(stored.places, pendingEdits, PLACE_LIMITS[user.tier]);
+  const upload = buildUpload(stored.places, pendingEdits, user.tier);
   const { places } = isSamePlaceList(stored.places, upload.places)
     ? stored
     : await putPlaces(sessionApi, { revision: stored.revision, places: upload.places });

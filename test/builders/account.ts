@@ -22,6 +22,7 @@ export function buildAccount(
       ...userOverrides,
     },
     quietHours: null,
+    morningBrief: null,
     subscription: NO_SUBSCRIPTION,
     ...overrides,
   };

@@ -36,6 +36,7 @@ it('returns a new account with no quiet hours and no subscription', async () => 
   expect((await api.get('/account')).data).toMatchObject({
     user,
     quietHours: null,
+    morningBrief: null,
     subscription: { status: 'none' },
   });
 });

@@ -54,7 +54,7 @@ it('completes a place that has only an id, a name and coordinates', async () => 
 });
 
 it('stores each editable field as it was sent', async () => {
-  const phone = await signInUser(await createTestServer());
+  const phone = await signInUser(await createTestServer(), { proExpiresAt: TOMORROW });
   const [place] = buildPlaces(1);
   await putPlaces(phone, [place]);
   const changes = {
@@ -186,4 +186,28 @@ it('advances updated_at only for a place that changed', async () => {
     [TEST_NOW],
   );
   expect(rows).toEqual([{ id: changedPlace.id }]);
+});
+
+it.each([{ interests: ['frost'] }, { dropOffTime: '07:45' }])(
+  'refuses %j from a free user',
+  async (changes) => {
+    const phone = await signInUser(await createTestServer());
+    const [place] = buildPlaces(1);
+
+    const { status, data } = await putPlaces(phone, [{ ...place, ...changes }]);
+
+    expect([status, data.error.code]).toEqual([403, 'PRO_REQUIRED']);
+  },
+);
+
+it('keeps the interests of a place that is renamed after a lapse', async () => {
+  const server = await createTestServer();
+  const phone = await signInUser(server, { proExpiresAt: TOMORROW });
+  const place = { ...buildPlaces(1)[0], interests: ['frost'] };
+  await putPlaces(phone, [place]);
+  server.clock.advanceTime(DAY_MS);
+
+  const { data } = await putPlaces(phone, [{ ...place, name: 'Garden' }]);
+
+  expect(data.places).toMatchObject([{ name: 'Garden', interests: ['frost'] }]);
 });

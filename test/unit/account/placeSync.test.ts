@@ -23,7 +23,7 @@ it('queues no edit before the first sign-in', () => {
 });
 
 it('displaces no place of a full account', () => {
-  const upload = buildUpload(FULL_LIST, [{ type: 'add', place: COTTAGE, index: 0 }], 3);
+  const upload = buildUpload(FULL_LIST, [{ type: 'add', place: COTTAGE, index: 0 }], 'free');
 
   expect(upload.places).toEqual(FULL_LIST);
 });
@@ -31,7 +31,11 @@ it('displaces no place of a full account', () => {
 it('keeps a place on the phone while the account is full', () => {
   const local = assignToUser([COTTAGE], 'user', () => COTTAGE.id);
 
-  const { places } = confirmUpload(local, buildUpload(FULL_LIST, local.pendingEdits, 3), FULL_LIST);
+  const { places } = confirmUpload(
+    local,
+    buildUpload(FULL_LIST, local.pendingEdits, 'free'),
+    FULL_LIST,
+  );
 
   expect(places.at(-1)).toMatchObject({ name: 'Cottage', sortOrder: 20 });
 });
@@ -43,7 +47,7 @@ it('uploads a deferred place once there is room', () => {
       { type: 'add', place: COTTAGE },
       { type: 'remove', id: FULL_LIST[0].id },
     ],
-    3,
+    'free',
   );
 
   expect(places.at(-1)).toMatchObject({ name: 'Cottage', sortOrder: 19 });
@@ -53,7 +57,7 @@ it('omits an edit to a place that has become read-only', () => {
   const upload = buildUpload(
     FULL_LIST,
     [{ type: 'update', id: FULL_LIST[3].id, changes: { name: 'Renamed' } }],
-    3,
+    'free',
   );
 
   expect(upload.places).toEqual(FULL_LIST);
@@ -63,8 +67,28 @@ it('keeps the edits of two phones to different fields', () => {
   const upload = buildUpload(
     [{ ...HOME, notify: false }],
     [{ type: 'update', id: HOME.id, changes: { name: 'Renamed' } }],
-    3,
+    'free',
   );
 
   expect(upload.places).toMatchObject([{ name: 'Renamed', notify: false }]);
+});
+
+it('omits an edit to interests after a lapse', () => {
+  const upload = buildUpload(
+    [HOME],
+    [{ type: 'update', id: HOME.id, changes: { interests: ['frost'] } }],
+    'free',
+  );
+
+  expect(upload.places).toEqual([HOME]);
+});
+
+it('uploads a new place without its interests to a free account', () => {
+  const upload = buildUpload(
+    [],
+    [{ type: 'add', place: { ...HOME, interests: ['frost'] } }],
+    'free',
+  );
+
+  expect(upload.places).toEqual([HOME]);
 });

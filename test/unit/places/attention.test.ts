@@ -4,29 +4,16 @@ import {
   isChecking,
   listAttentionItems,
 } from '@nordet/core/places/attention';
-import { summarizePlace, type PlaceFeeds } from '@nordet/core/places/placeSummary';
 import type { Wildfire } from '@nordet/core/wildfires/wildfire';
 import { expect, it } from 'vitest';
 
 import { buildAqhiReading } from '../../builders/aqhi';
 import { buildEnvelope } from '../../builders/envelope';
-import { HOME, WORK } from '../../builders/savedPlace';
+import { buildSummary, FAILED_FEED } from '../../builders/placeSummary';
+import { buildSavedPlace, HOME, WORK } from '../../builders/savedPlace';
 import { buildSquare, buildWarning } from '../../builders/warning';
-import { buildWeather } from '../../builders/weather';
-import { TEST_NOW, TEST_NOW_MS } from '../../support/fakeClock';
-
-const FAILED_FEED = { status: 'unavailable', fetchedAt: null, data: null } as const;
-
-function buildSummary(overrides: Partial<PlaceFeeds> = {}, place = HOME) {
-  const feeds = {
-    warnings: buildEnvelope([]),
-    weather: buildEnvelope(buildWeather()),
-    aqhi: buildEnvelope(buildAqhiReading()),
-    wildfires: buildEnvelope([]),
-    ...overrides,
-  };
-  return summarizePlace(place, feeds, 'cyclists', TEST_NOW_MS);
-}
+import { buildHourlyPeriods, buildWeather } from '../../builders/weather';
+import { TEST_NOW } from '../../support/fakeClock';
 
 function buildFire(distanceKm: number, overrides: Partial<Wildfire> = {}, origin = HOME): Wildfire {
   return {
@@ -125,4 +112,20 @@ it('keeps the nearest fire of each place when collapsed', () => {
   ]);
 
   expect(collapseAttentionItems(items)).toEqual([items[0], items[1], items[2], items[4]]);
+});
+
+it.each([
+  ['pro', ['heat', 'frost']],
+  ['free', ['heat']],
+] as const)('applies a place’s own interests by tier: %s gets %j', (tier, expectedInterests) => {
+  const hourly = buildHourlyPeriods({ 1: { tempC: 31 }, 12: { tempC: 1 } });
+  const place = buildSavedPlace({ interests: ['frost'] });
+
+  const { matches } = buildSummary(
+    { weather: buildEnvelope(buildWeather({ hourly })) },
+    place,
+    tier,
+  );
+
+  expect(matches.map(({ interest }) => interest)).toEqual(expectedInterests);
 });

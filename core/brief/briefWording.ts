@@ -1,0 +1,55 @@
+import type { Locale } from '../locale/locale';
+import type { CheckName } from '../places/placeSummary';
+
+export type FailureName = CheckName | 'forecast';
+
+/** `{value}` is a formatted number or time. */
+interface BriefWording {
+  title: string;
+  placeSeparator: string;
+  failures: Record<FailureName, string>;
+  checkOfficialSources: string;
+  noAlerts: string;
+  wildfire: string;
+  high: string;
+  low: string;
+  stale: string;
+  omitted: string;
+}
+
+export const BRIEF_WORDING: Record<Locale, BriefWording> = {
+  en: {
+    title: 'Morning brief',
+    placeSeparator: ': ',
+    failures: {
+      warnings: 'Warnings unavailable',
+      wildfires: 'Wildfire data unavailable',
+      forecast: 'Forecast unavailable',
+      interests: 'Couldn’t check your interests',
+    },
+    checkOfficialSources: 'check official sources',
+    noAlerts: 'No alerts as of {value}',
+    wildfire: 'Out-of-control wildfire {value}\u00a0km away',
+    high: 'high {value}',
+    low: 'low {value}',
+    stale: 'as of {value}',
+    omitted: '{value} more in Nordet',
+  },
+  fr: {
+    title: 'Résumé du matin',
+    placeSeparator: '\u00a0: ',
+    failures: {
+      warnings: 'Alertes indisponibles',
+      wildfires: 'Données sur les feux indisponibles',
+      forecast: 'Prévisions indisponibles',
+      interests: 'Impossible de vérifier vos intérêts',
+    },
+    checkOfficialSources: 'consultez les sources officielles',
+    noAlerts: 'Aucune alerte {value}',
+    wildfire: 'Feu de forêt hors de contrôle à {value}\u00a0km',
+    high: 'maximum de {value}',
+    low: 'minimum de {value}',
+    stale: 'mise à jour {value}',
+    omitted: '{value} de plus dans Nordet',
+  },
+};
