@@ -1,5 +1,8 @@
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
+
 import { secureTokenStore } from './account/secureTokenStore';
-import { storeBillingGateway } from './billing/storeBillingGateway';
+import { createStoreBillingGateway } from './billing/storeBillingGateway';
 import { deviceLocationService } from './location/deviceLocationService';
 import { NativeMapRenderer } from './map/NativeMapRenderer';
 import { createDevicePushGateway } from './push/devicePushGateway';
@@ -11,7 +14,10 @@ import { deviceTimePicker } from './timePicker/deviceTimePicker';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
-    billing: storeBillingGateway,
+    billing: createStoreBillingGateway(
+      requireNativeModule('StoreBilling'),
+      Platform.OS === 'ios' ? 'app-store' : 'google-play',
+    ),
     location: deviceLocationService,
     push: createDevicePushGateway(),
     system: deviceSystemService,

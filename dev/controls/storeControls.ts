@@ -1,8 +1,15 @@
 import { planSchema } from '@nordet/core/billing/products';
 import { z } from 'zod';
 
+import type { Product } from '../../services/billing/billingGateway';
+
 /** The dev server runs the test store at this path of the API's origin, which a phone can reach. */
 export const TEST_STORE_PATH = '/dev/store';
+
+export const TEST_PRODUCTS: Product[] = [
+  { plan: 'yearly', displayPrice: '$19.99', priceMicros: 19_990_000 },
+  { plan: 'monthly', displayPrice: '$2.99', priceMicros: 2_990_000 },
+];
 
 export const storeSettingsSchema = z.object({
   purchaseOutcome: z.enum(['purchased', 'pending', 'cancelled', 'failed']),

@@ -17,6 +17,6 @@ const deviceServices = createDeviceServices(`http://${hostname}:${apiPort}`);
 
 registerApp({
   ...deviceServices,
-  billing: createFakeBillingGateway(),
+  billing: createFakeBillingGateway(deviceServices.apiUrl),
   push: createLocalPushGateway(deviceServices.push, deviceServices.apiUrl),
 });

@@ -1,10 +1,65 @@
-import type { BillingGateway } from '../../services/billing/billingGateway';
+import { SECOND_MS } from '@nordet/core/time/durations';
+import axios from 'axios';
 
-export function createFakeBillingGateway(): BillingGateway {
+import type { BillingGateway, Entitlement } from '../../services/billing/billingGateway';
+import {
+  storeStateSchema,
+  TEST_PRODUCTS,
+  TEST_STORE_PATH,
+  type StoreState,
+} from '../controls/storeControls';
+
+const APPROVAL_POLL_INTERVAL_MS = 2 * SECOND_MS;
+
+function listEntitlements({ purchases }: StoreState): Entitlement[] {
+  return purchases
+    .filter(({ status }) => status === 'active' || status === 'grace')
+    .map(({ token, isFinished }) => ({
+      transactionId: token,
+      receipt: { store: 'app-store', token },
+      isFinished,
+    }));
+}
+
+/** Buys from the test store of the dev server at `apiUrl`. */
+export function createFakeBillingGateway(apiUrl: string): BillingGateway {
+  const client = axios.create({ baseURL: apiUrl + TEST_STORE_PATH });
+  let hasPendingPurchase = false;
+
+  async function fetchState(): Promise<StoreState> {
+    const state = storeStateSchema.parse((await client.get('')).data);
+    hasPendingPurchase = state.purchases.at(-1)?.status === 'pending';
+    return state;
+  }
+
   return {
-    getProducts: async () => [
-      { plan: 'yearly', displayPrice: '$19.99', priceMicros: 19_990_000 },
-      { plan: 'monthly', displayPrice: '$2.99', priceMicros: 2_990_000 },
-    ],
+    async getProducts() {
+      if (!(await fetchState()).arePricesAvailable) {
+        throw new Error('The test store has arePricesAvailable=false');
+      }
+      return TEST_PRODUCTS;
+    },
+    async purchase(plan, purchaserId) {
+      await client.post('/purchases', { plan, purchaserId });
+      const state = await fetchState();
+      if (state.purchaseOutcome === 'failed') {
+        throw new Error('The test store has purchaseOutcome="failed"');
+      }
+      return state.purchaseOutcome === 'purchased'
+        ? { status: 'completed', entitlements: listEntitlements(state).slice(-1) }
+        : { status: state.purchaseOutcome };
+    },
+    restore: async () => ({
+      status: 'completed',
+      entitlements: listEntitlements(await fetchState()),
+    }),
+    getEntitlements: async () => listEntitlements(await fetchState()),
+    async finishPurchase({ transactionId }) {
+      await client.post(`/purchases/${transactionId}/finish`);
+    },
+    onEntitlement(listener) {
+      const timer = setInterval(() => hasPendingPurchase && listener(), APPROVAL_POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
   };
 }

@@ -25,7 +25,7 @@ installFakeNetwork();
 registerApp(
   {
     apiUrl,
-    billing: createFakeBillingGateway(),
+    billing: createFakeBillingGateway(apiUrl),
     location: fakeLocationService,
     push: createPreviewPushGateway(apiUrl),
     system: fakeSystemService,

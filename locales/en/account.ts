@@ -20,9 +20,16 @@ export const account = {
       monthly: 'Nordet Pro, monthly',
       yearly: 'Nordet Pro, yearly',
     },
-    statuses: {
+    manage: 'Manage subscription',
+    stores: {
+      'app-store': 'Change or cancel in the App Store',
+      'google-play': 'Change or cancel on Google Play',
+    },
+    phases: {
       none: 'See what Nordet Pro adds',
-      active: 'Active until {{day}}, {{year}}',
+      renewing: 'Renews {{day}}, {{year}}',
+      renewalDue: 'Waiting for the store to confirm your renewal',
+      ending: 'Ends {{day}}, {{year}} and won’t renew',
       grace: 'Payment problem. Pro ends {{day}}, {{year}} unless it’s fixed.',
       expired: 'Nordet Pro ended {{day}}, {{year}}',
     },

@@ -23,9 +23,16 @@ export const account: typeof english = {
       monthly: 'Nordet Pro, mensuel',
       yearly: 'Nordet Pro, annuel',
     },
-    statuses: {
+    manage: 'Gérer l’abonnement',
+    stores: {
+      'app-store': 'Modifier ou annuler dans l’App\u00a0Store',
+      'google-play': 'Modifier ou annuler sur Google\u00a0Play',
+    },
+    phases: {
       none: 'Découvrez Nordet Pro',
-      active: 'Actif jusqu’au {{day}} {{year}}',
+      renewing: 'Renouvellement le {{day}} {{year}}',
+      renewalDue: 'Renouvellement à confirmer par la boutique',
+      ending: 'Prend fin le {{day}} {{year}}, sans renouvellement',
       grace: 'Problème de paiement. Sans correction, Pro prendra fin le {{day}} {{year}}.',
       expired: 'Nordet Pro a pris fin le {{day}} {{year}}',
     },

@@ -4,6 +4,13 @@ export const upgrade: typeof english = {
   name: 'Nordet Pro',
   summary: 'Plus de lieux, 48\u00a0h de radar et l’historique',
   headline: 'Votre météo, plus en détail',
+  subscriberHeadline: 'Merci de soutenir\u00a0Nordet',
+  subscribe: 'S’abonner',
+  signIn: 'Se connecter pour s’abonner',
+  restore: 'Restaurer les achats',
+  restoring: 'Restauration…',
+  verifyAgain: 'Vérifier de nouveau',
+  done: 'Terminé',
   staysFree: 'Le radar, les prévisions et les alertes restent gratuits.',
   loadingPrices: 'Chargement des prix',
   pricesUnavailable: 'Les prix sont indisponibles',
@@ -14,19 +21,68 @@ export const upgrade: typeof english = {
     yearly: {
       name: 'Annuel',
       period: 'par année',
+      subscribe: 'S’abonner pour {{price}} par\u00a0an',
       terms: '{{price}} par année, renouvelé jusqu’à annulation.',
     },
     monthly: {
       name: 'Mensuel',
       period: 'par mois',
+      subscribe: 'S’abonner pour {{price}} par\u00a0mois',
       terms: '{{price}} par mois, renouvelé jusqu’à annulation.',
     },
   },
+  noRadar: {
+    title: 'Hors de portée des radars\u00a0: {{names}}',
+    message: 'Le radar à revoir, la boussole et les orages sur la montre n’y afficheront rien.',
+  },
+  outcomes: {
+    subscribed: { title: 'Nordet Pro est activé', message: 'Votre abonnement est à jour.' },
+    pending: {
+      title: 'Votre achat est en attente',
+      message:
+        'La boutique attend une approbation ou un paiement. Pro s’activera ensuite automatiquement.',
+    },
+    unverified: {
+      title: 'Nous confirmons votre achat',
+      message:
+        'C’est plus long que d’habitude. Inutile d’acheter de nouveau\u00a0: Pro s’activera dès la confirmation.',
+    },
+    cancelled: { title: 'Achat annulé', message: 'Rien ne vous a été facturé.' },
+    failed: {
+      title: 'L’achat n’a pas fonctionné',
+      message:
+        'Vous gardez le forfait gratuit. Vérifiez votre connexion et votre mode de paiement, puis réessayez.',
+    },
+    refused: {
+      title: 'Impossible de valider cet achat',
+      message:
+        'Votre forfait n’a pas changé. Si l’achat a été facturé, restaurez-le plus tard ou demandez un remboursement à la boutique.',
+    },
+    'already-owned': {
+      title: 'Cet abonnement est lié à un autre compte',
+      message: 'Déconnectez-vous, puis connectez-vous avec le courriel utilisé pour l’abonnement.',
+    },
+    'not-found': {
+      title: 'Aucun abonnement actif',
+      message: 'Vérifiez que ce téléphone utilise le compte de boutique qui a servi à l’achat.',
+    },
+    'restore-cancelled': {
+      title: 'Restauration annulée',
+      message: 'Votre forfait n’a pas changé.',
+    },
+    'restore-failed': {
+      title: 'Impossible de restaurer les achats',
+      message: '$t(upgrade.pricesUnavailableMessage)',
+    },
+  },
   features: {
-    places: { headline: 'Surveillez jusqu’à 10\u00a0lieux', label: '10 lieux plutôt que 3' },
+    places: {
+      headline: 'Surveillez jusqu’à 10\u00a0lieux',
+      label: '10 lieux, chacun avec ses intérêts',
+    },
     interests: {
       headline: 'Surveillez ce qui compte à\u00a0chaque endroit',
-      label: 'Des intérêts pour chaque lieu',
+      label: 'Des intérêts distincts pour 10 lieux',
     },
     brief: {
       headline: 'Commencez la journée par\u00a0un\u00a0résumé',

@@ -5,7 +5,6 @@ const PATHS_BY_STATE = {
   'settings-sources': '/sources',
   'settings-privacy': '/privacy',
   'settings-about': '/about',
-  'settings-upgrade': '/upgrade?feature=places',
   'settings-not-found': '/missing',
 };
 

@@ -1,18 +1,17 @@
 import { getLegalPagePath, type LegalPage } from '@nordet/core/account/legalPages';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { AppText } from '../components/AppText';
+import { SPACING } from '../../theme/tokens';
+import { TextLink } from '../components/TextLink';
 import { useToast } from '../components/Toast';
-import { Touchable } from '../components/Touchable';
 
 const LINKED_PAGES = ['terms', 'privacy'] as const;
 
-/** Opens the server's terms of use and privacy policy in the browser. */
-export function LegalLinks(): ReactNode {
+/** Opens the server's terms of use and privacy policy in the browser. `children` come first. */
+export function LegalLinks({ children }: PropsWithChildren): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const showToast = useToast();
@@ -26,12 +25,9 @@ export function LegalLinks(): ReactNode {
 
   return (
     <View style={styles.links}>
+      {children}
       {LINKED_PAGES.map((page) => (
-        <Touchable key={page} role="link" onPress={() => openPage(page)} style={styles.link}>
-          <AppText variant="caption" color="accent" weight="semibold">
-            {t(`account.legal.${page}`)}
-          </AppText>
-        </Touchable>
+        <TextLink key={page} label={t(`account.legal.${page}`)} onPress={() => openPage(page)} />
       ))}
     </View>
   );
@@ -44,5 +40,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.large,
   },
-  link: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
 });

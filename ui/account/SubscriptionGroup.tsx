@@ -1,40 +1,99 @@
 import type { Account } from '@nordet/core/account/account';
+import { MANAGEMENT_URLS, type Store } from '@nordet/core/billing/products';
+import { getSubscriptionPhase } from '@nordet/core/billing/subscriptionPhase';
 import { formatMonthDay } from '@nordet/core/locale/timeFormat';
 import { getLocalTime } from '@nordet/core/time/timeZone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useStoreFlow } from '../../state/billing/useStoreFlow';
+import { useServices } from '../../state/runtime/runtimeContext';
 import { useDeviceTimeZone, useLocale, useTranslator } from '../../state/settings/preferences';
+import { useNowMs } from '../../state/time/useNow';
+import { usePalette } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { useToast } from '../components/Toast';
+import { OutcomeNotice } from '../upgrade/OutcomeNotice';
 
-export function SubscriptionGroup({ account }: { account: Account }): ReactNode {
-  const { tier } = account.user;
-  const { status, plan, expiresAt } = account.subscription;
+function PlanRow({ account: { user, subscription } }: { account: Account }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const timeZone = useDeviceTimeZone();
+  const phase = getSubscriptionPhase(subscription, useNowMs());
+  const isPro = user.tier === 'pro';
 
-  function describeStatus(): string {
-    if (status === 'none' || expiresAt === null) {
-      return t(tier === 'pro' ? 'upgrade.summary' : 'account.subscription.statuses.none');
+  function describePhase(): string {
+    if (phase === 'none' || subscription.expiresAt === null) {
+      return t(isPro ? 'upgrade.summary' : 'account.subscription.phases.none');
     }
-    const { date } = getLocalTime(Date.parse(expiresAt), timeZone);
-    return t(`account.subscription.statuses.${status}`, {
+    const { date } = getLocalTime(Date.parse(subscription.expiresAt), timeZone);
+    return t(`account.subscription.phases.${phase}`, {
       day: formatMonthDay(date, locale, 'long'),
       year: date.slice(0, 4),
     });
   }
 
   return (
+    <ListRow
+      icon={phase === 'grace' ? 'alert-circle' : 'sparkles'}
+      iconTone={phase === 'grace' ? 'stale' : 'accent'}
+      title={t(`account.subscription.plans.${isPro ? (subscription.plan ?? 'pro') : 'free'}`)}
+      subtitle={describePhase()}
+      onPress={isPro ? undefined : () => router.push('/upgrade')}
+    />
+  );
+}
+
+function ManagementRow({ store }: { store: Store }): ReactNode {
+  const t = useTranslator();
+  const showToast = useToast();
+  const { system } = useServices();
+
+  function openStore(): void {
+    system
+      .openUrl(MANAGEMENT_URLS[store])
+      .catch(() => showToast({ message: t('account.legal.openFailed') }));
+  }
+
+  return (
+    <ListRow
+      role="link"
+      icon="card"
+      title={t('account.subscription.manage')}
+      subtitle={t(`account.subscription.stores.${store}`)}
+      trailingIcon="open-outline"
+      onPress={openStore}
+    />
+  );
+}
+
+export function SubscriptionGroup({ account }: { account: Account }): ReactNode {
+  const t = useTranslator();
+  const palette = usePalette();
+  const { result, runningType, runRequest } = useStoreFlow('account');
+  const { store } = account.subscription;
+  return (
     <ListGroup title={t('account.subscription.title')}>
-      <ListRow
-        icon="sparkles"
-        iconTone={status === 'grace' ? 'stale' : 'accent'}
-        title={t(`account.subscription.plans.${tier === 'pro' ? (plan ?? tier) : tier}`)}
-        subtitle={describeStatus()}
-        onPress={tier === 'free' ? () => router.push('/upgrade') : undefined}
-      />
+      <PlanRow account={account} />
+      {store !== null && <ManagementRow store={store} />}
+      {runningType === null ? (
+        <ListRow
+          icon="refresh"
+          title={t('upgrade.restore')}
+          trailingIcon={null}
+          onPress={() => runRequest({ type: 'restore' })}
+        />
+      ) : (
+        <ListRow icon="refresh" title={t('upgrade.restoring')}>
+          <ActivityIndicator color={palette.accent} />
+        </ListRow>
+      )}
+      {result && <OutcomeNotice result={result} style={styles.notice} />}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingVertical: SPACING.gap } });

@@ -19,6 +19,7 @@ import { useAppearance, usePalette } from '../../theme/theme';
 import { AccountEffects } from '../account/AccountEffects';
 import { ToastProvider } from '../components/Toast';
 import { NotificationEffects } from '../notifications/NotificationEffects';
+import { PurchaseEffects } from '../upgrade/PurchaseEffects';
 
 const FONTS = {
   Figtree_400Regular,
@@ -56,6 +57,7 @@ function ConfiguredApp(): ReactNode {
         <RootStack />
         <AccountEffects />
         <NotificationEffects />
+        <PurchaseEffects />
       </ToastProvider>
     </PreferencesProvider>
   );

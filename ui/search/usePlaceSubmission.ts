@@ -3,6 +3,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { useTier } from '../../state/account/useAccount';
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
 import { useSavedPlaces } from '../../state/places/useSavedPlaces';
 import { useTranslator } from '../../state/settings/preferences';
@@ -25,13 +26,14 @@ function returnToTabs(): void {
 export function usePlaceSubmission(input: unknown): PlaceSubmission {
   const t = useTranslator();
   const { source } = useLocalSearchParams();
+  const tier = useTier();
   const { addPlace } = useSavedPlaces();
   const { selectPlace } = usePlaceSelection();
   const [error, setError] = useState<{ input: unknown; message: string } | null>(null);
 
   async function submitPlace(draft: PlaceDraft): Promise<void> {
     const { id, result } = await addPlace(draft);
-    if (result === 'limit-reached') {
+    if (result === 'limit-reached' && tier === 'free') {
       router.navigate('/upgrade?feature=places');
       return;
     }

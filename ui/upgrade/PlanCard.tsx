@@ -1,7 +1,8 @@
+import type { Plan } from '@nordet/core/billing/products';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Plan, Product } from '../../services/billing/billingGateway';
+import type { Product } from '../../services/billing/billingGateway';
 import { useTranslator } from '../../state/settings/preferences';
 import { createStylesHook, useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';

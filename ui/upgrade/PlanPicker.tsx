@@ -1,24 +1,33 @@
+import type { Plan } from '@nordet/core/billing/products';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Plan } from '../../services/billing/billingGateway';
 import { getYearlySavingsPct } from '../../services/billing/yearlySavings';
+import { useAccount } from '../../state/account/useAccount';
 import { useProducts } from '../../state/billing/useProducts';
+import type { StoreFlow } from '../../state/billing/useStoreFlow';
 import { useTranslator } from '../../state/settings/preferences';
-import { createStylesHook, useIsLargeText } from '../../theme/theme';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
+import { OutlinedCard } from './OutlinedCard';
 import { PlanCard, PlanCardSkeleton } from './PlanCard';
 
 const PLANS: Plan[] = ['yearly', 'monthly'];
 
-/** The store's plans and the renewal terms of the selected one. */
-export function PlanPicker(): ReactNode {
+interface PlanPickerProps {
+  flow: StoreFlow;
+  /** Shown above the main button. */
+  notice: ReactNode;
+}
+
+/** The store's plans, and the button and renewal terms of the selected one. */
+export function PlanPicker({ flow, notice }: PlanPickerProps): ReactNode {
   const t = useTranslator();
-  const styles = useStyles();
+  const account = useAccount();
   const layoutStyle = useIsLargeText() ? styles.column : styles.row;
   const { data = [], isPending, isFetching, refetch } = useProducts();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -27,31 +36,40 @@ export function PlanPicker(): ReactNode {
 
   if (isPending) {
     return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('upgrade.loadingPrices')}
-        style={layoutStyle}
-      >
-        {PLANS.map((plan) => (
-          <PlanCardSkeleton key={plan} plan={plan} />
-        ))}
+      <View style={styles.column}>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('upgrade.loadingPrices')}
+          style={layoutStyle}
+        >
+          {PLANS.map((plan) => (
+            <PlanCardSkeleton key={plan} plan={plan} />
+          ))}
+        </View>
+        {notice}
+        <Button label={t('upgrade.subscribe')} isDisabled onPress={refetch} />
       </View>
     );
   }
   if (selectedProduct === undefined) {
     return (
-      <Card style={styles.failure}>
-        <Notice
-          icon="cloud-offline"
-          tone="stale"
-          title={t('upgrade.pricesUnavailable')}
-          message={t('upgrade.pricesUnavailableMessage')}
-        />
+      <View style={styles.column}>
+        <OutlinedCard>
+          <Notice
+            icon="cloud-offline"
+            tone="stale"
+            title={t('upgrade.pricesUnavailable')}
+            message={t('upgrade.pricesUnavailableMessage')}
+          />
+        </OutlinedCard>
+        {notice}
         <Button label={t('common.retry')} isBusy={isFetching} onPress={refetch} />
-      </Card>
+      </View>
     );
   }
+
+  const { plan, displayPrice: price } = selectedProduct;
   return (
     <View style={styles.column}>
       <View role="radiogroup" aria-label={t('upgrade.plansLabel')} style={layoutStyle}>
@@ -65,11 +83,20 @@ export function PlanPicker(): ReactNode {
           />
         ))}
       </View>
+      {notice}
+      {account === null ? (
+        <Button label={t('upgrade.signIn')} onPress={() => router.push('/sign-in')} />
+      ) : (
+        <Button
+          label={t(`upgrade.plans.${plan}.subscribe`, { price })}
+          isBusy={flow.runningType === 'purchase'}
+          isDisabled={flow.runningType !== null}
+          onPress={() => flow.runRequest({ type: 'purchase', plan, userId: account.user.id })}
+        />
+      )}
       <View>
-        <AppText weight="semibold" style={styles.terms}>
-          {t(`upgrade.plans.${selectedProduct.plan}.terms`, {
-            price: selectedProduct.displayPrice,
-          })}
+        <AppText variant="caption" style={styles.terms}>
+          {t(`upgrade.plans.${plan}.terms`, { price })}
         </AppText>
         <AppText variant="caption" style={styles.terms}>
           {t('upgrade.staysFree')}
@@ -79,9 +106,8 @@ export function PlanPicker(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((palette) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
   column: { gap: SPACING.gap },
-  failure: { borderWidth: 1, borderColor: palette.hairline },
   terms: { textAlign: 'center' },
-}));
+});

@@ -1,25 +1,53 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAccount, useTier } from '../../state/account/useAccount';
+import { useStoreFlow } from '../../state/billing/useStoreFlow';
 import { useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
+import { SubscriptionGroup } from '../account/SubscriptionGroup';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { NavyPanel } from '../components/NavyPanel';
 import { Notice } from '../components/Notice';
 import { navigateBack } from '../navigation/navigateBack';
-import { PlanPicker } from './PlanPicker';
-import { listProFeatures, PRO_FEATURE_ICONS, proFeatureSchema } from './proFeatures';
+import { Checkout } from './Checkout';
+import { listProBenefits, PRO_FEATURE_ICONS, proFeatureSchema } from './proFeatures';
+import { RadarCoverageCard } from './RadarCoverageCard';
+import { useReturnAfterUpgrade } from './useReturnAfterUpgrade';
+
+/** Returns true if the tier has been "free" at any time since the screen opened. */
+function useHasBeenFree(): boolean {
+  const isFree = useTier() === 'free';
+  const [hasBeenFree, setHasBeenFree] = useState(isFree);
+  if (isFree && !hasBeenFree) {
+    setHasBeenFree(true);
+  }
+  return hasBeenFree;
+}
 
 export function UpgradeScreen(): ReactNode {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const requestedFeature = proFeatureSchema.safeParse(useLocalSearchParams().feature).data;
+  const scrollRef = useRef<ScrollView>(null);
+  const feature = proFeatureSchema.safeParse(useLocalSearchParams().feature).data;
+  const flow = useStoreFlow(feature ?? 'upgrade');
+  const account = useAccount();
+  const hasBeenFree = useHasBeenFree();
+  useReturnAfterUpgrade(hasBeenFree && account?.user.tier === 'pro');
+  const offerHeadline = feature ? t(`upgrade.features.${feature}.headline`) : t('upgrade.headline');
+
+  // The notice of a result pushes the button below the fold.
+  function revealResult(): void {
+    if (flow.result !== null) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
+
   return (
     <NavyPanel style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
@@ -27,6 +55,8 @@ export function UpgradeScreen(): ReactNode {
         <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
       </View>
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={revealResult}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.small }]}
       >
         <View style={styles.heading}>
@@ -34,28 +64,26 @@ export function UpgradeScreen(): ReactNode {
             {t('upgrade.name')}
           </AppText>
           <AppText variant="title" role="heading">
-            {requestedFeature
-              ? t(`upgrade.features.${requestedFeature}.headline`)
-              : t('upgrade.headline')}
+            {hasBeenFree ? offerHeadline : t('upgrade.subscriberHeadline')}
           </AppText>
         </View>
-        <View style={styles.features}>
-          {listProFeatures(requestedFeature).map((feature) => (
+        <View style={styles.benefits}>
+          {listProBenefits(feature).map((benefit) => (
             <Notice
-              key={feature}
-              icon={PRO_FEATURE_ICONS[feature]}
-              title={t(`upgrade.features.${feature}.label`)}
+              key={benefit}
+              icon={PRO_FEATURE_ICONS[benefit]}
+              title={t(`upgrade.features.${benefit}.label`)}
             />
           ))}
         </View>
-        <PlanPicker />
-        <View style={styles.links}>
-          <Button
-            variant="plain"
-            label={t('settings.privacy.title')}
-            onPress={() => router.push('/privacy')}
-          />
-        </View>
+        {hasBeenFree || account === null ? (
+          <>
+            <RadarCoverageCard />
+            <Checkout flow={flow} />
+          </>
+        ) : (
+          <SubscriptionGroup account={account} />
+        )}
       </ScrollView>
     </NavyPanel>
   );
@@ -66,6 +94,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
   content: { flexGrow: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
   heading: { gap: 6, marginTop: SPACING.tiny },
-  features: { gap: 10 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: 'auto' },
+  benefits: { flexGrow: 1, gap: 10 },
 });

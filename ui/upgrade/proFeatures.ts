@@ -24,8 +24,11 @@ export const PRO_FEATURE_ICONS: Record<ProFeature, IconName> = {
   watch: 'watch',
 };
 
-/** Returns every feature, with `firstFeature` moved to the start. */
-export function listProFeatures(firstFeature: ProFeature | undefined): ProFeature[] {
-  const otherFeatures = proFeatureSchema.options.filter((feature) => feature !== firstFeature);
-  return firstFeature ? [firstFeature, ...otherFeatures] : otherFeatures;
+/** Returns the rows of Upgrade, `firstFeature` first. One row covers both places and interests. */
+export function listProBenefits(firstFeature: ProFeature = 'places'): ProFeature[] {
+  const omittedFeature = firstFeature === 'interests' ? 'places' : 'interests';
+  const otherFeatures = proFeatureSchema.options.filter(
+    (feature) => feature !== firstFeature && feature !== omittedFeature,
+  );
+  return [firstFeature, ...otherFeatures];
 }

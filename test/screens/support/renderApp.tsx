@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getNetworkStateAsync } from 'expo-network';
 import { act, renderRouter } from 'expo-router/testing-library';
 
-import { createFakeBillingGateway } from '../../../dev/fakes/fakeBillingGateway';
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
 import { fakeTokenStore } from '../../../dev/fakes/fakeTokenStore';
 import { NativeMapRenderer } from '../../../services/map/NativeMapRenderer';
@@ -17,6 +16,7 @@ import { OTTAWA } from '../../builders/points';
 import { TEST_NOW_MS } from '../../support/fakeClock';
 import { createMemoryDatabase } from '../../support/memoryDatabase';
 import { installStubApi, type StubApi } from './stubApi';
+import { createStubBillingGateway } from './stubBilling';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: TEST_NOW_MS });
@@ -38,7 +38,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
   let permission = options.locationPermission ?? 'granted';
   return {
     apiUrl: 'http://127.0.0.1',
-    billing: createFakeBillingGateway(),
+    billing: createStubBillingGateway(),
     location: {
       getPermission: async () => permission,
       async requestPermission() {
