@@ -19,7 +19,6 @@ const LAYERS: OverlayLayer[] = [
         'icon-image': 'lightning',
         'icon-size': 0.5 * MAP_ICON_SCALE,
         // Colliding markers give way to the newest, so that the radar under them stays readable.
-        'icon-padding': 3,
         'symbol-sort-key': ['-', 1, ['get', 'opacity']],
       },
       paint: { 'icon-opacity': ['get', 'opacity'] },

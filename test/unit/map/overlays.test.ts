@@ -106,3 +106,12 @@ it('draws a larger marker for a larger fire', () => {
 
   expect(largeSize).toBeGreaterThan(unknownSize);
 });
+
+// maplibre-react-native's MLRNStyleFactory.kt reads this property only as an array, and throws.
+it('sets no numeric icon-padding on an overlay', () => {
+  const paddings = Object.values(OVERLAYS)
+    .flatMap((overlay) => overlay.layers)
+    .map(({ specification }) => specification.layout?.['icon-padding']);
+
+  expect(paddings).not.toContainEqual(expect.any(Number));
+});
