@@ -2,6 +2,7 @@ import type { LayerSpecification, LineLayerSpecification } from '@maplibre/mapli
 
 import type { MapPalette } from '../../theme/mapPalettes';
 import { selectSourceLayer } from './basemapSource';
+import { SEA_SOURCE_ID } from './seaSource';
 
 type RoadClass = 'highway' | 'primary' | 'secondary' | 'minor';
 
@@ -70,7 +71,13 @@ export function buildGroundLayers(palette: MapPalette): LayerSpecification[] {
   const canadianLand = buildShoredArea('land_canada', palette.land, palette);
   const inlandWater = buildShoredArea('water', palette.water, palette);
   return [
-    { id: 'basemap-sea', type: 'background', paint: { 'background-color': palette.water } },
+    { id: 'basemap-background', type: 'background', paint: { 'background-color': palette.land } },
+    {
+      id: 'basemap-sea',
+      type: 'fill',
+      source: SEA_SOURCE_ID,
+      paint: { 'fill-color': palette.water },
+    },
     foreignLand.shore,
     canadianLand.shore,
     foreignLand.fill,

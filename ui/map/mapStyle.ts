@@ -4,6 +4,7 @@ import type { Locale } from '@nordet/core/locale/locale';
 import type { MapAssetUrls } from '../../services/map/mapRenderer';
 import type { Appearance } from '../../theme/palettes';
 import { BASEMAP_SOURCE_ID, buildBasemapLayers } from './basemapLayers';
+import { SEA_SOURCE, SEA_SOURCE_ID } from './seaSource';
 
 /**
  * The ids of invisible layers. Each overlay layer is inserted under one, so the drawing order does
@@ -37,7 +38,10 @@ export function buildMapStyle(
     glyphs: glyphsUrl,
     // Radar frames replace each other at once: a cross-fade would dim the echoes at every step.
     transition: { duration: 0, delay: 0 },
-    sources: { [BASEMAP_SOURCE_ID]: { type: 'vector', url: basemapUrl } },
+    sources: {
+      [BASEMAP_SOURCE_ID]: { type: 'vector', url: basemapUrl },
+      [SEA_SOURCE_ID]: SEA_SOURCE,
+    },
     layers: [
       ...ground,
       ...[coverage, warningFills, radar, warningOutlines].map(buildAnchorLayer),

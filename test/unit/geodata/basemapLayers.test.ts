@@ -3,10 +3,15 @@ import { readdirSync } from 'node:fs';
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { describe, expect, it } from 'vitest';
 
-import { BASEMAP_SOURCE_ID, buildBasemapLayers } from '../../../ui/map/basemapLayers';
+import { buildBasemapLayers } from '../../../ui/map/basemapLayers';
+import { buildMapStyle } from '../../../ui/map/mapStyle';
 import { readTileAt } from './basemapArchive';
 
 const NORTHERN_ONTARIO = { lat: 51, lon: -86 };
+const ASSET_URLS = {
+  basemapUrl: 'pmtiles://file:///basemap.pmtiles',
+  glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',
+};
 
 function listLayers(appearance = 'light', locale = 'en') {
   const { ground, overlay } = buildBasemapLayers(appearance, locale);
@@ -18,14 +23,7 @@ describe('buildBasemapLayers', () => {
     ['light', 'en'],
     ['dark', 'fr'],
   ])('builds a valid %s style for locale %s', (appearance, locale) => {
-    const errors = validateStyleMin({
-      version: 8,
-      glyphs: 'file:///glyphs/{fontstack}/{range}.pbf',
-      sources: {
-        [BASEMAP_SOURCE_ID]: { type: 'vector', url: 'pmtiles://file:///basemap.pmtiles' },
-      },
-      layers: listLayers(appearance, locale),
-    });
+    const errors = validateStyleMin(buildMapStyle(ASSET_URLS, appearance, locale));
 
     expect(errors).toEqual([]);
   });
