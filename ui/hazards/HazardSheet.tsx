@@ -21,7 +21,14 @@ function findLatestVersion<Item extends { id: string }>(selectedItem: Item, item
 export function HazardSheet({ selection, layers, place, onClose }: HazardSheetProps): ReactNode {
   if (selection.kind === 'wildfire') {
     const wildfire = findLatestVersion(selection.item, layers.wildfires.items);
-    return <WildfireSheet wildfire={wildfire} point={place?.point ?? null} onClose={onClose} />;
+    return (
+      <WildfireSheet
+        wildfire={wildfire}
+        point={place?.point ?? null}
+        timeZone={place?.timeZone}
+        onClose={onClose}
+      />
+    );
   }
   const cell = findLatestVersion(selection.item, layers.storms.items);
   return (

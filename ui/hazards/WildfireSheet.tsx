@@ -28,6 +28,7 @@ interface WildfireSheetProps {
   wildfire: Wildfire;
   /** Where the distance is measured from. Null leaves it out. */
   point: Coordinates | null;
+  timeZone?: string;
   onClose(): void;
   /** Shown above the report. */
   children?: ReactNode;
@@ -44,11 +45,12 @@ function getAgencyName({ agencyCode }: Wildfire, t: Translator): string | null {
 export function WildfireSheet({
   wildfire,
   point,
+  timeZone,
   onClose,
   children,
 }: WildfireSheetProps): ReactNode {
   const t = useTranslator();
-  const timeFormat = useTimeFormat();
+  const timeFormat = useTimeFormat(timeZone);
   const { locale, nowMs } = timeFormat;
   const { stage, hectares, source, updatedAt } = wildfire;
   const agencyName = getAgencyName(wildfire, t);

@@ -22,6 +22,11 @@ import { buildWarningOverlay } from './warningOverlay';
 const MAP_HEIGHT = 190;
 const AREA_PADDING = { top: 36, right: 24, bottom: 22, left: 24 };
 
+interface WarningAreaMapProps {
+  warning: Warning;
+  timeZone: string;
+}
+
 /** Returns the newest radar frame, or null if it is not current. */
 function useCurrentFrame(): RadarFrame | null {
   const { status, data } = useFeed(RADAR_FRAMES);
@@ -31,9 +36,9 @@ function useCurrentFrame(): RadarFrame | null {
 }
 
 /** A static map of a warning's area, with the newest radar frame and the user's position. */
-export function WarningAreaMap({ warning }: { warning: Warning }): ReactNode {
+export function WarningAreaMap({ warning, timeZone }: WarningAreaMapProps): ReactNode {
   const t = useTranslator();
-  const timeFormat = useTimeFormat();
+  const timeFormat = useTimeFormat(timeZone);
   const { point } = useDeviceLocation();
   const currentFrame = useCurrentFrame();
   const [failedFrame, setFailedFrame] = useState<RadarFrame | null>(null);

@@ -18,9 +18,14 @@ interface WarningAreasCardProps {
   warning: Warning;
   /** Its areas are listed first. */
   bulletin: Warning;
+  timeZone: string;
 }
 
-export function WarningAreasCard({ warning, bulletin }: WarningAreasCardProps): ReactNode {
+export function WarningAreasCard({
+  warning,
+  bulletin,
+  timeZone,
+}: WarningAreasCardProps): ReactNode {
   const t = useTranslator();
   const [isExpanded, setIsExpanded] = useState(false);
   const names = getAreaNames([bulletin, warning].flatMap(getAffectedAreas), useLocale());
@@ -28,7 +33,7 @@ export function WarningAreasCard({ warning, bulletin }: WarningAreasCardProps): 
   return (
     <Card>
       <View style={styles.map}>
-        <WarningAreaMap warning={warning} />
+        <WarningAreaMap warning={warning} timeZone={timeZone} />
       </View>
       <CardHeading title={t('warnings.detail.areas')} />
       <View style={styles.names}>

@@ -83,7 +83,7 @@ export function WarningBulletin({ warning, places }: WarningBulletinProps): Reac
         </Card>
       )}
       <WarningSummaryCard bulletin={bulletin} timeFormat={timeFormat} />
-      <WarningAreasCard warning={warning} bulletin={bulletin} />
+      <WarningAreasCard warning={warning} bulletin={bulletin} timeZone={timeFormat.timeZone} />
       <BulletinTextCard warning={warning} bulletin={bulletin} />
       <Button
         icon="share-outline"

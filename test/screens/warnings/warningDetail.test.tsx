@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEnvelope } from '../../builders/envelope';
+import { buildObservedFrames } from '../../builders/radarFrames';
 import { buildWarning } from '../../builders/warning';
 import { renderApp } from '../support/renderApp';
 import { installStubApi } from '../support/stubApi';
@@ -29,6 +30,26 @@ it('shows a hazard period that starts after the bulletin expires', async () => {
   await renderDetail(buildEnvelope(warning));
 
   expect(await screen.findByText('Tomorrow, 2:00 am to 8:00 am')).toBeOnTheScreen();
+});
+
+it('shows the radar’s time in the time zone of the area', async () => {
+  const vancouverRing = [
+    [-123.2, 49.2],
+    [-123, 49.2],
+    [-123, 49.3],
+    [-123.2, 49.2],
+  ];
+  const warning = buildWarning({
+    polygon: { type: 'MultiPolygon', coordinates: [[vancouverRing]] },
+  });
+  const api = installStubApi({
+    '/warnings/1001': buildEnvelope(warning),
+    '/radar/frames': buildEnvelope(buildObservedFrames(1)),
+  });
+
+  await renderApp('/warning/1001', { api, locationPermission: 'denied' });
+
+  expect(await screen.findByText(/^Radar estimate · 1:36\spm/)).toBeOnTheScreen();
 });
 
 it('shares the verbatim text with an absolute time and its source', async () => {
