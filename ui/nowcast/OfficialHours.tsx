@@ -1,4 +1,4 @@
-import { isReadingStale } from '@nordet/core/feeds/staleness';
+import { getReadingFreshness } from '@nordet/core/feeds/readingFreshness';
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import { selectUpcomingHours } from '@nordet/core/weather/upcomingPeriods';
 import type { ReactNode } from 'react';
@@ -21,22 +21,22 @@ const SKELETON_HEIGHT = 160;
 export function OfficialHours({ place }: { place: SelectablePlace }): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat(place.timeZone);
-  const { status, data } = useFeed(WEATHER, place.point);
-  const hours = selectUpcomingHours(data?.hourly ?? [], timeFormat.nowMs).slice(0, HOUR_COUNT);
+  const feed = useFeed(WEATHER, place.point);
+  const hours = selectUpcomingHours(feed.data?.hourly ?? [], timeFormat.nowMs).slice(0, HOUR_COUNT);
   const issuedAt = hours[0]?.issuedAt;
-  if (status === 'loading') {
+  if (feed.status === 'loading') {
     return <Skeleton height={SKELETON_HEIGHT} />;
   }
   if (issuedAt === undefined) {
     return <AppText>{t('nowcast.officialHours.unavailable')}</AppText>;
   }
   const time = formatTimePhrase(Date.parse(issuedAt), timeFormat);
-  const isStale = status !== 'fresh' || isReadingStale('forecast', issuedAt, timeFormat.nowMs);
+  const freshness = getReadingFreshness('forecast', issuedAt, feed, timeFormat.nowMs);
   return (
     <>
       <BadgeRow caption={t('nowcast.officialHours.issued', { time })}>
         <OfficialBadge />
-        {isStale && <StaleBadge time={issuedAt} />}
+        {freshness !== 'current' && <StaleBadge time={issuedAt} />}
       </BadgeRow>
       <HourlyStrip hours={hours} timeZone={place.timeZone} />
     </>
