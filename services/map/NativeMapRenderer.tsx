@@ -59,6 +59,7 @@ function NativeMap({
   assetUrls,
   buildStyle,
   overlays,
+  renderOverlays,
   camera,
   cameraDurationMs,
   isInteractive,
@@ -66,6 +67,7 @@ function NativeMap({
   onCameraChange,
   onRender,
   onTileError,
+  onLoadError,
 }: MapRendererProps & { assetUrls: MapAssetUrls }): ReactNode {
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
@@ -111,6 +113,7 @@ function NativeMap({
       doubleTapHoldZoom={isInteractive}
       onPress={({ nativeEvent }) => void handlePress(nativeEvent)}
       onRegionDidChange={({ nativeEvent }) => handleRegionChange(nativeEvent)}
+      onDidFailLoadingMap={() => onLoadError()}
       onDidFinishLoadingStyle={() => setIsMapReady(true)}
       onDidFinishRenderingFrame={() => onRender?.(true)}
       onDidFinishRenderingFrameFully={() => onRender?.(false)}
@@ -125,6 +128,7 @@ function NativeMap({
       {overlays.map((overlay) => (
         <NativeOverlay key={overlay.id} {...overlay} />
       ))}
+      {renderOverlays?.(NativeOverlay)}
     </MapView>
   );
 }

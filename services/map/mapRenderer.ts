@@ -1,7 +1,7 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { Feature, FeatureCollection } from 'geojson';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export const MIN_MAP_ZOOM = 1;
 export const MAX_MAP_ZOOM = 10;
@@ -50,6 +50,9 @@ export interface MapOverlay {
   layers: OverlayLayer[];
 }
 
+/** Draws one overlay on the map that contains it. Its `key` must be the overlay's `id`. */
+export type OverlayComponent = ComponentType<MapOverlay>;
+
 export interface MapAssetUrls {
   basemapUrl: string;
   glyphsUrl: string;
@@ -80,6 +83,8 @@ export interface MapRendererProps extends MapEventHandlers {
   /** The style reloads when this function's identity changes. */
   buildStyle(assetUrls: MapAssetUrls): StyleSpecification;
   overlays: MapOverlay[];
+  /** Renders overlays that have their own state, so that they change without the map. */
+  renderOverlays?(Overlay: OverlayComponent): ReactNode;
   camera: MapCamera;
   cameraDurationMs: number;
   isInteractive: boolean;

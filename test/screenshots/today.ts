@@ -1,4 +1,4 @@
-import { BAKER_LAKE } from '../builders/points';
+import { BAKER_LAKE, SEATTLE } from '../builders/points';
 import { TILE_URL_PATTERN, waitForMap } from '../e2e/support/mapDriver';
 import { captureState } from './support/captureState';
 
@@ -24,6 +24,18 @@ captureState('today-short-screen', async (context) => {
 captureState('today-national', (context) =>
   openToday(context, { locationPermission: 'undetermined' }),
 );
+
+captureState('today-denied', (context) => openToday(context, { locationPermission: 'denied' }));
+
+captureState('today-outside-canada', (context) => openToday(context, { position: SEATTLE }));
+
+captureState('today-loading', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    XMLHttpRequest.prototype.send = () => undefined;
+  });
+  await app.open('/');
+  await page.getByTestId('map').waitFor();
+});
 
 captureState('today-no-coverage', (context) => openToday(context, { position: BAKER_LAKE }));
 

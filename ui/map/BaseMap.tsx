@@ -6,6 +6,7 @@ import type {
   MapCamera,
   MapEventHandlers,
   MapOverlay,
+  MapRendererProps,
 } from '../../services/map/mapRenderer';
 import { useIsMotionReduced } from '../../state/radar/useIsMotionReduced';
 import { useServices } from '../../state/runtime/runtimeContext';
@@ -21,7 +22,7 @@ import { buildMapStyle } from './mapStyle';
 const CAMERA_DURATION_MS = 500;
 const NO_OVERLAYS: MapOverlay[] = [];
 
-export interface BaseMapProps extends MapEventHandlers {
+export interface BaseMapProps extends MapEventHandlers, Pick<MapRendererProps, 'renderOverlays'> {
   camera: MapCamera;
   /** What the map shows, for screen readers. */
   accessibilityLabel: string;

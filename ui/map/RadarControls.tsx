@@ -105,7 +105,7 @@ export function RadarControls({
     </Scrubber>
   );
   return (
-    <View>
+    <View testID="radar-timeline">
       {!isInline && scrubber}
       {!isInline && <HourAxis pastMinutes={getObservedSpanMin(frames)} />}
       <View style={styles.row}>

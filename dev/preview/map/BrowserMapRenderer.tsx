@@ -1,7 +1,15 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Map as BrowserMap, setMaxParallelImageRequests, type MapMouseEvent } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 
 import {
   NO_PADDING,
@@ -13,11 +21,10 @@ import { buildPressBox, getPressableLayerIds } from '../../../services/map/mapPr
 import {
   MAX_MAP_ZOOM,
   MIN_MAP_ZOOM,
-  type MapOverlay,
   type MapRendererProps,
 } from '../../../services/map/mapRenderer';
 import { addMapIcons, registerAssetProtocols } from './browserMapAssets';
-import { syncOverlays } from './browserOverlays';
+import { BrowserOverlay, StyledMapContext } from './BrowserOverlay';
 import { convertStyle } from './styleConversion';
 
 const ASSET_URLS = registerAssetProtocols();
@@ -37,13 +44,16 @@ function moveCamera(map: BrowserMap, stop: CameraStop, duration: number): void {
 
 /** Draws with maplibre-gl. Its element's data attributes describe the canvas to browser tests. */
 export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
-  const { buildStyle, overlays, camera } = props;
+  const { buildStyle, overlays, renderOverlays, camera } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const mountedOverlaysRef = useRef<MapOverlay[]>([]);
   const [readyMap, setReadyMap] = useState<BrowserMap | null>(null);
+  const styledMap = useMemo(
+    () => readyMap && { map: readyMap, style: convertStyle(buildStyle(ASSET_URLS)) },
+    [readyMap, buildStyle],
+  );
 
   const handleClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
-    const layers = getPressableLayerIds(mountedOverlaysRef.current);
+    const layers = styledMap ? getPressableLayerIds(overlays) : [];
     props.onPress?.({
       coordinates: { lat: lngLat.lat, lon: lngLat.wrap().lng },
       features: target.queryRenderedFeatures(buildPressBox(point.x, point.y), { layers }),
@@ -57,7 +67,7 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
   });
 
   const handleRender = useEffectEvent((map: BrowserMap) => {
-    const isLoading = readyMap === null || !map.isStyleLoaded() || !map.areTilesLoaded();
+    const isLoading = styledMap === null || !map.isStyleLoaded() || !map.areTilesLoaded();
     map.getContainer().dataset.loading = String(isLoading);
     props.onRender?.(isLoading);
   });
@@ -87,7 +97,11 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
     map.on('click', (event) => handleClick(event));
     map.on('moveend', (event) => handleMoveEnd(map, event.originalEvent !== undefined));
     map.on('render', () => handleRender(map));
-    map.on('error', (event) => handleError(event));
+    map.on('error', (event) => {
+      handleError(event);
+      // A failed tile causes no render, so the map would still be reported as loading.
+      map.triggerRepaint();
+    });
     map.once('style.load', () => {
       addMapIcons(map).then(
         () => setReadyMap(map),
@@ -103,19 +117,10 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
     return () => map?.remove();
   }, []);
 
-  useEffect(() => {
-    // The new style has no overlays, so the next effect adds them again.
-    readyMap?.setStyle(convertStyle(buildStyle(ASSET_URLS)));
-    mountedOverlaysRef.current = [];
-  }, [readyMap, buildStyle]);
-
-  useEffect(() => {
-    if (readyMap) {
-      syncOverlays(readyMap, mountedOverlaysRef.current, overlays);
-      mountedOverlaysRef.current = overlays;
-      readyMap.triggerRepaint();
-    }
-  }, [readyMap, buildStyle, overlays]);
+  // A layout effect runs before the overlays' effects, which add them to the new style.
+  useLayoutEffect(() => {
+    styledMap?.map.setStyle(styledMap.style);
+  }, [styledMap]);
 
   useCameraMoves(props, readyMap !== null, (stop, durationMs) => {
     if (readyMap) {
@@ -123,5 +128,13 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
     }
   });
 
-  return <div ref={containerRef} data-testid="map" style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <StyledMapContext value={styledMap}>
+      <div ref={containerRef} data-testid="map" style={{ position: 'absolute', inset: 0 }} />
+      {overlays.map((overlay) => (
+        <BrowserOverlay key={overlay.id} {...overlay} />
+      ))}
+      {renderOverlays?.(BrowserOverlay)}
+    </StyledMapContext>
+  );
 }

@@ -33,6 +33,10 @@ function failTile(frame) {
   act(() => handleLog({ level: 'error', tag: 'Mbgl', message }));
 }
 
+function listNativeViews(root) {
+  return root.findAll((node) => typeof node.type === 'string');
+}
+
 afterEach(() => focusManager.setFocused(undefined));
 
 it('shows the newest frame first, with its time', async () => {
@@ -52,6 +56,24 @@ it('steps to the next frame without replacing a source', async () => {
   expect(listNativeProps('MLRNRasterSource').map(({ id }) => id)).toEqual(sourceIds);
 });
 
+it('re-renders only the radar layers and the timeline at a step', async () => {
+  await renderToday();
+  // React gives a view a new props object whenever its parent renders.
+  const previousProps = new Set(listNativeViews(screen.UNSAFE_root).map(({ props }) => props));
+
+  await advanceTime(LOADING_FRAME_DURATION_MS);
+
+  const radarSources = screen.UNSAFE_root.findAllByType('MLRNRasterSource');
+  const expectedViews = [...radarSources, screen.getByTestId('radar-timeline')].flatMap(
+    listNativeViews,
+  );
+  const otherRenderedViews = listNativeViews(screen.UNSAFE_root).filter(
+    (view) => !previousProps.has(view.props) && !expectedViews.includes(view),
+  );
+  expect(listVisibleSourceIds()).toEqual([getSourceId(OLDEST_FRAME)]);
+  expect(otherRenderedViews.map(({ type }) => type)).toEqual([]);
+});
+
 it.each([
   ['it is paused', () => pressButton('Pause radar')],
   ['the app is in the background', () => act(() => focusManager.setFocused(false))],
@@ -65,13 +87,31 @@ it.each([
   expect(listVisibleSourceIds()).toEqual([getSourceId(NEWEST_FRAME)]);
 });
 
-it('starts paused under Reduce Motion', async () => {
-  const readSetting = jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+describe('under Reduce Motion', () => {
+  const readSetting = jest.mocked(AccessibilityInfo.isReduceMotionEnabled);
+  beforeEach(() => void readSetting.mockResolvedValue(true));
+  afterEach(() => void readSetting.mockResolvedValue(false));
 
-  await renderToday();
+  it('starts paused', async () => {
+    await renderToday();
 
-  expect(screen.getByRole('button', { name: 'Play radar' })).toBeOnTheScreen();
-  readSetting.mockResolvedValue(false);
+    expect(screen.getByRole('button', { name: 'Play radar' })).toBeOnTheScreen();
+  });
+
+  it('loads only the newest frame at first', async () => {
+    await renderToday();
+
+    const tileTemplates = listNativeProps('MLRNRasterSource').flatMap(({ tiles }) => tiles);
+    expect(tileTemplates).toEqual([NEWEST_FRAME.coverageTileTemplate, NEWEST_FRAME.tileTemplate]);
+  });
+
+  it('plays from the oldest frame on request', async () => {
+    await renderToday();
+
+    pressButton('Play radar');
+
+    expect(listVisibleSourceIds()).toEqual([getSourceId(OLDEST_FRAME)]);
+  });
 });
 
 it('lets a screen reader step to an estimated frame', async () => {

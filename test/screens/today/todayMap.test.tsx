@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { CANADA_BOUNDS, LOCAL_ZOOM } from '../../../ui/map/cameras';
 import { buildEnvelope } from '../../builders/envelope';
-import { BAKER_LAKE, MONTREAL, OTTAWA } from '../../builders/points';
+import { BAKER_LAKE, MONTREAL, OTTAWA, SEATTLE } from '../../builders/points';
 import { mapModuleMocks } from '../support/mapModuleMocks';
 import {
   installTodayApi,
@@ -10,6 +10,7 @@ import {
   pressButton,
   pressMap,
   renderToday,
+  reportHeight,
 } from './renderToday';
 
 function getLastCameraStop() {
@@ -30,6 +31,14 @@ describe('map', () => {
       glyphs: 'file:///map-glyphs/{fontstack}-{range}.pbf',
       sources: { basemap: { url: 'pmtiles://file:///basemap.pmtiles' } },
     });
+  });
+
+  it('offers a retry when the style fails to load', async () => {
+    await renderToday();
+
+    fireEvent(screen.getByTestId('map'), 'didFailLoadingMap');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   it('shows Canada without a place', async () => {
@@ -152,6 +161,18 @@ describe('layers', () => {
 
     expect(screen.getByRole('button', { name: 'Wildfires not updating' })).toBeOnTheScreen();
   });
+});
+
+it('points to the system settings when location is denied', async () => {
+  await renderToday({ locationPermission: 'denied' });
+
+  expect(screen.getByRole('button', { name: /^Open .*settings$/i })).toBeOnTheScreen();
+});
+
+it('says that the phone is outside Canada', async () => {
+  await renderToday({ position: SEATTLE });
+
+  expect(screen.getByText(/outside Canada/)).toBeOnTheScreen();
 });
 
 it('shows the official hours where there is no radar', async () => {
