@@ -7,6 +7,7 @@ export default defineConfig({
     projects: [
       { test: { name: 'unit', include: ['test/unit/**/*.test.ts'], ...timeouts } },
       { test: { name: 'server', include: ['test/server/**/*.test.ts'], ...timeouts } },
+      { test: { name: 'amqp', include: ['test/amqp/**/*.test.ts'], ...timeouts } },
       { test: { name: 'replay', include: ['test/replay/**/*.test.ts'], ...timeouts } },
     ],
   },

@@ -19,6 +19,12 @@ const configSchema = z.object({
   AUTH_SECRET: z.string().min(16),
   ECCC_API_URL: httpUrlSchema.default('https://api.weather.gc.ca'),
   ECCC_WMS_URL: httpUrlSchema.default('https://geo.weather.gc.ca/geomet'),
+  ECCC_DATAMART_URL: httpUrlSchema.default('https://dd.weather.gc.ca'),
+  ECCC_AMQP_URL: z
+    .url({ protocol: /^amqps?$/, error: 'expected an amqp:// or amqps:// URL' })
+    .default('amqps://anonymous:anonymous@dd.weather.gc.ca'),
+  /** Unique to a deployment, because the consumers of one queue divide its messages. */
+  ECCC_AMQP_QUEUE: z.string().min(1).max(255).optional(),
   CIFFC_WFS_URL: httpUrlSchema.default('https://geoserver.ciffc.net/geoserver/ows'),
   CWFIF_WFS_URL: httpUrlSchema.default('https://geoserver.cwfif.nrcan.gc.ca/geoserver/wfs'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),

@@ -2,6 +2,7 @@ import type { Config } from './config';
 
 /** The optional settings. Without all settings of a group, the group's operations fail. */
 export const CREDENTIAL_GROUPS: Record<string, (keyof Config)[]> = {
+  alertStream: ['ECCC_AMQP_QUEUE'],
   apns: ['APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_PRIVATE_KEY'],
   fcm: ['FCM_SERVICE_ACCOUNT'],
   'app-store': [

@@ -2,6 +2,7 @@ import type { Router } from 'express';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+import type { AlertStream } from './alertStream/alertStream';
 import type { Authenticate } from './auth/authentication';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
@@ -23,6 +24,7 @@ export interface FeatureContext {
   logger: Logger;
   database: Pool;
   provider: ProviderClient;
+  alertStream: AlertStream;
   workers: WorkerPool;
   feeds: FeedScheduler;
   tasks: PeriodicTasks;

@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 
+import { createAmqpSource } from './alertStream/amqpSource';
 import { createStoreVerifier } from './billing/stores/storeVerifier';
 import { systemClock } from './clock';
 import { parseConfig } from './config';
@@ -25,6 +26,7 @@ async function runServer(): Promise<void> {
     logger,
     workers,
     pushSender,
+    announcementSource: createAmqpSource(config, logger),
     receiptVerifier,
   });
   const listener = await startListener(server.app, config.PORT);

@@ -2,6 +2,8 @@ import { SECOND_MS } from '@nordet/core/time/durations';
 import { Router, type Express } from 'express';
 import type { Logger } from 'pino';
 
+import { createAlertStream } from './alertStream/alertStream';
+import type { AnnouncementSource } from './alertStream/announcementSource';
 import { createAuthenticator } from './auth/authentication';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
@@ -29,6 +31,8 @@ export interface ServerOptions {
   workers: WorkerPool;
   pushSender: PushSender;
   receiptVerifier: ReceiptVerifier;
+  /** Without one, alerts come only from the collection. */
+  announcementSource?: AnnouncementSource;
   providerRetryDelayMs?: number;
   /** The area of radar and lightning, widened to whole zoom-7 tiles. The default is national. */
   radarExtent?: Extent;
@@ -52,6 +56,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     publicUrl: config.PUBLIC_URL,
     retryDelayMs: providerRetryDelayMs,
   });
+  const alertStream = createAlertStream(options.announcementSource, { database, clock, logger });
   const feeds = createFeedScheduler({ database, clock, logger });
   const tasks = createPeriodicTasks(database, logger);
   const loops = createWorkLoops(logger);
@@ -63,6 +68,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     workers,
     database,
     provider,
+    alertStream,
     feeds,
     tasks,
     loops,
@@ -80,11 +86,13 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     app: createHttpApp(context),
     context,
     startBackgroundWork() {
+      alertStream.startConsumer();
       feeds.startTimer();
       tasks.startTimers();
       loops.startTimers();
     },
     async stopServer() {
+      await alertStream.stopConsumer();
       provider.abortRequests();
       await feeds.stopTimer();
       await tasks.stopTimers();

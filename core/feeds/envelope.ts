@@ -12,6 +12,8 @@ export interface FeedEnvelope<Data> {
   fetchedAt: Timestamp | null;
   /** Null is unknown; an empty list is confirmed empty. */
   data: Data | null;
+  /** Only in `GET /warnings`: the hazards whose alerts `data` may lack, such as "tsunami". */
+  unavailableHazards?: string[];
 }
 
 export function createEnvelopeSchema<Data>(
@@ -21,5 +23,6 @@ export function createEnvelopeSchema<Data>(
     status: feedStatusSchema,
     fetchedAt: timestampSchema.nullable(),
     data: dataSchema.nullable(),
+    unavailableHazards: z.array(z.string()).optional(),
   });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const feedNameSchema = z.enum([
   'warnings',
+  'alertStream',
   'weather',
   'aqhi',
   'radar',

@@ -5,6 +5,7 @@ import type { FeedName } from './feedName';
 /** The age of a feed's last complete fetch beyond which the feed is stale. */
 export const FEED_MAX_AGE_MS: Record<FeedName, number> = {
   warnings: 15 * MINUTE_MS,
+  alertStream: 15 * MINUTE_MS,
   weather: 45 * MINUTE_MS,
   aqhi: 45 * MINUTE_MS,
   radar: 20 * MINUTE_MS,

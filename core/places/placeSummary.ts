@@ -9,7 +9,7 @@ import type { Interest, InterestProfile } from '../interests/interest';
 import { findInterestMatches, listInterests, type InterestMatch } from '../interests/interestRules';
 import { getActiveInterestSettings } from '../interests/placeInterests';
 import { DAILY_PERIOD_MS, isSampleStale } from '../interests/samples';
-import { resolveWarningStatus, type WarningStatus } from '../warnings/warningStatus';
+import { resolveWarningStatus, type PlaceWarningStatus } from '../warnings/warningStatus';
 import type { Warning } from '../warnings/warning';
 import type { DailyPeriod, Observation, Weather } from '../weather/weather';
 import type { Wildfire } from '../wildfires/wildfire';
@@ -39,7 +39,7 @@ export interface PlaceSummary {
   currentPeriod: DailyPeriod | null;
   aqhiStatus: CheckStatus;
   aqhi: AqhiSummary | null;
-  warningStatus: WarningStatus;
+  warningStatus: PlaceWarningStatus;
   /** Out-of-control fires within 50 km, nearest first. */
   wildfires: Located<Wildfire>[];
   matches: (InterestMatch & { isStale: boolean })[];

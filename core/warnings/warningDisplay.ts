@@ -1,5 +1,6 @@
 import { getLocalized, type Locale } from '../locale/locale';
 import { capitalizeFirst } from '../locale/textFormat';
+import { isCriticalWarning } from './severity';
 import type { SeverityColour, Warning, WarningArea } from './warning';
 
 export type WarningTone = SeverityColour | 'statement';
@@ -12,8 +13,11 @@ export function getWarningTitle(
   return capitalizeFirst(locale === 'fr' ? eventFr : event);
 }
 
-export function getWarningTone({ severityColour }: Pick<Warning, 'severityColour'>): WarningTone {
-  return severityColour ?? 'statement';
+/** A tsunami warning may have no color, and must not look like a statement. */
+export function getWarningTone(
+  warning: Pick<Warning, 'type' | 'event' | 'severityColour'>,
+): WarningTone {
+  return warning.severityColour ?? (isCriticalWarning(warning) ? 'red' : 'statement');
 }
 
 /** Returns the active areas, or all areas once the whole alert has ended. */

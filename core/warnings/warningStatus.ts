@@ -16,6 +16,11 @@ export interface WarningStatus {
   checkedAt: Timestamp | null;
 }
 
+export interface PlaceWarningStatus extends WarningStatus {
+  /** True if `status` is "available" for every hazard except tsunamis. */
+  areTsunamiAlertsUnavailable: boolean;
+}
+
 export type WarningFeed<Data> = FeedView<Data> & { isRevalidating?: boolean };
 
 export function getWarningAvailability(
@@ -42,10 +47,16 @@ export function resolveWarningStatus(
   feed: WarningFeed<Warning[]>,
   point: Coordinates,
   nowMs: number,
-): WarningStatus {
+): PlaceWarningStatus {
   const status = getWarningAvailability(feed, nowMs);
   const warnings = selectWarningsAtPoint(feed.data ?? [], point).filter(
     (warning) => status === 'available' || !hasWarningLapsed(warning, nowMs),
   );
-  return { status, warnings, checkedAt: feed.fetchedAt };
+  const { unavailableHazards = [] } = feed;
+  return {
+    status,
+    warnings,
+    checkedAt: feed.fetchedAt,
+    areTsunamiAlertsUnavailable: status === 'available' && unavailableHazards.includes('tsunami'),
+  };
 }

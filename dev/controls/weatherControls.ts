@@ -41,6 +41,7 @@ export const alertKindSchema = z.enum([
   'freezing-rain-warning',
   'blizzard-warning',
   'winter-storm-watch',
+  'tsunami-warning',
 ]);
 export type AlertKind = z.infer<typeof alertKindSchema>;
 

@@ -4,6 +4,8 @@ import type { Feature } from 'geojson';
 import type { Clock } from '../../server/clock';
 import type { ProviderFeedName } from '../controls/weatherControls';
 import { createAlertFeatures } from './alerts/alertFeatures';
+import { formatCapPath } from './alerts/capXml';
+import { createCapDocument, isStreamAlert } from './alerts/streamAlerts';
 import { listAqhiForecasts, listAqhiObservations, listAqhiStations } from './aqhiFeatures';
 import { listCityPages } from './cityPages/cityPageFeatures';
 import { handleWmsRequest } from './radar/wmsService';
@@ -22,7 +24,9 @@ const COLLECTIONS: Record<string, Collection | undefined> = {
   'weather-alerts': {
     feedName: 'warnings',
     listFeatures: ({ timeMs }, { alerts }) =>
-      alerts.flatMap((alert) => createAlertFeatures(alert, timeMs)),
+      alerts
+        .filter((alert) => !isStreamAlert(alert))
+        .flatMap((alert) => createAlertFeatures(alert, timeMs)),
   },
   'citypageweather-realtime': { feedName: 'weather', listFeatures: listCityPages },
   'aqhi-stations': { feedName: 'aqhi', listFeatures: listAqhiStations },
@@ -43,6 +47,7 @@ function getQuery(request: Request): Record<string, string> {
 export function getProviderEnvironment(origin: string): Record<string, string> {
   return {
     ECCC_API_URL: origin,
+    ECCC_DATAMART_URL: `${origin}/datamart`,
     ECCC_WMS_URL: `${origin}/geomet`,
     CIFFC_WFS_URL: `${origin}/ciffc`,
     CWFIF_WFS_URL: `${origin}/cwfif`,
@@ -86,6 +91,14 @@ export function createProviderApp(getState: () => SampleState, clock: Clock): Ex
   app.get(['/ciffc', '/cwfif'], (request, response) => {
     const { typenames, startindex = 0, count = DEFAULT_WFS_LIMIT } = getQuery(request);
     sendPage(response, typenames, Number(startindex), Number(count));
+  });
+  app.get<{ id: string }>(`/datamart/${formatCapPath(':id')}`, (request, response) => {
+    const alert = getState().alerts.find(({ id }) => id === request.params.id);
+    if (alert === undefined) {
+      response.sendStatus(404);
+      return;
+    }
+    response.type('xml').send(createCapDocument(alert));
   });
   app.get('/geomet', async (request, response) => {
     const { status, contentType, body } = await handleWmsRequest(getQuery(request), getContext);

@@ -27,15 +27,21 @@ export function createSampleState(scenarioName: ScenarioName, startedAtMs: numbe
   return { scenarioName, startedAtMs, feedConditions: {}, alerts };
 }
 
+export function isProviderUp({ feedConditions }: SampleState, feedName: ProviderFeedName): boolean {
+  const { mode } = feedConditions[feedName] ?? HEALTHY_CONDITION;
+  return mode === 'healthy' || mode === 'delayed';
+}
+
 /** Returns the context in which to generate `feedName`, or null if its provider is down. */
 export function getFeedContext(
-  { scenarioName, startedAtMs, feedConditions }: SampleState,
+  state: SampleState,
   feedName: ProviderFeedName,
   nowMs: number,
 ): SampleContext | null {
-  const { mode, ageMs } = feedConditions[feedName] ?? HEALTHY_CONDITION;
-  if (mode !== 'healthy' && mode !== 'delayed') {
+  if (!isProviderUp(state, feedName)) {
     return null;
   }
+  const { scenarioName, startedAtMs, feedConditions } = state;
+  const { mode, ageMs } = feedConditions[feedName] ?? HEALTHY_CONDITION;
   return { scenarioName, startedAtMs, timeMs: mode === 'delayed' ? nowMs - ageMs : nowMs };
 }

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import onHeaders from 'on-headers';
 import { createStore } from 'zustand/vanilla';
 
+import { createAmqpSource } from '../../server/alertStream/amqpSource';
 import { parseConfig } from '../../server/config';
 import type { FeatureContext } from '../../server/feature';
 import { createErrorHandler } from '../../server/http/httpError';
@@ -53,7 +54,15 @@ export async function createDevServer({
   const pushSender = createFakePushSender();
   const testStore = createStore(() => INITIAL_STORE_STATE);
   const receiptVerifier = createFakeReceiptVerifier(testStore.getState);
-  const serverOptions = { ...options, config, workers, pushSender, receiptVerifier };
+  const { announcementSource = createAmqpSource(config, options.logger) } = options;
+  const serverOptions = {
+    ...options,
+    announcementSource,
+    config,
+    workers,
+    pushSender,
+    receiptVerifier,
+  };
   let server = await createServer(serverOptions);
   testStore.setState({ purchases: await loadTestPurchases(server.context.database) });
 

@@ -6,6 +6,7 @@ import type { ProviderFeedName } from '../controls/weatherControls';
 /** Each feed's tables, in deletion order. Rows that reference them are deleted by cascade. */
 const FEED_TABLES: Record<ProviderFeedName, string[]> = {
   warnings: ['warning_areas', 'unreadable_alerts'],
+  alertStream: ['cap_downloads', 'unlisted_alerts'],
   weather: ['community_weather'],
   aqhi: ['aqhi_locations'],
   radar: ['radar_frames', 'radar_rasters', 'storm_frames'],

@@ -18,6 +18,7 @@ import type { DevServer } from './devServer';
 import { deleteFeedData, pollProviderFeed } from './feedData';
 import { seedHistory } from './historySeed';
 import { seedRewindFrames } from './rewindSeed';
+import type { SampleStream } from './sampleStream';
 
 const FEED_NAMES = providerFeedNameSchema.options;
 
@@ -40,6 +41,7 @@ export interface SampleControls {
 interface SampleControlOptions {
   server: DevServer;
   store: StoreApi<SampleState>;
+  stream: SampleStream;
   clock: BackdatingClock;
   radarExtent: Extent;
   onScenarioLoaded?(server: DevServer): Promise<void>;
@@ -58,13 +60,16 @@ function describeState({ scenarioName, feedConditions, alerts }: SampleState): S
 }
 
 export function createSampleControls(options: SampleControlOptions): SampleControls {
-  const { server, store, clock, radarExtent, onScenarioLoaded } = options;
+  const { server, store, stream, clock, radarExtent, onScenarioLoaded } = options;
   const queue = pLimit(1);
   /** The feeds whose stored data differs from that at the start of the scenario. */
   const modifiedFeeds = new Set(FEED_NAMES);
 
   async function pollFeed(name: ProviderFeedName): Promise<void> {
     modifiedFeeds.add(name);
+    if (name === 'alertStream') {
+      await stream.announceAlerts(server.getContext());
+    }
     await pollProviderFeed(server.getContext(), name);
   }
 
@@ -76,6 +81,7 @@ export function createSampleControls(options: SampleControlOptions): SampleContr
   async function publishAlerts(alerts: SampleAlert[]): Promise<void> {
     store.setState({ alerts });
     await pollFeed('warnings');
+    await pollFeed('alertStream');
   }
 
   async function startScenario(scenarioName: ScenarioName): Promise<void> {

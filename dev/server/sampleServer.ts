@@ -9,6 +9,7 @@ import { createBackdatingClock } from './backdatingClock';
 import { createDevServer, type DevServer } from './devServer';
 import { startLoopbackListener } from './loopback';
 import { createSampleControls, type SampleControls } from './sampleControls';
+import { createSampleStream } from './sampleStream';
 
 interface SampleServerOptions {
   /** Server settings. The providers' URLs are replaced. */
@@ -32,17 +33,19 @@ export async function createSampleServer(options: SampleServerOptions): Promise<
   const provider = await startLoopbackListener(providerApp, providerPort);
 
   const clock = createBackdatingClock(options.clock);
+  const stream = createSampleStream(store.getState);
   const server = await createDevServer({
     environment: { ...environment, ...getProviderEnvironment(provider.url) },
     clock,
     logger,
     radarExtent,
+    announcementSource: stream.source,
     providerRetryDelayMs: 0,
   });
 
   return {
     ...server,
-    controls: createSampleControls({ server, store, clock, radarExtent, onScenarioLoaded }),
+    controls: createSampleControls({ server, store, stream, clock, radarExtent, onScenarioLoaded }),
     async stopServer() {
       await server.stopServer();
       await provider.closeListener();

@@ -21,6 +21,7 @@ export const places = {
   alertCount_one: '{{count}} alert',
   alertCount_other: '{{count}} alerts',
   noWarnings: 'No warnings',
+  noWeatherWarnings: 'No weather warnings',
   warningsUnavailable: 'Warnings unavailable',
   aqhi: {
     observation: 'AQHI {{value}}',

@@ -23,6 +23,7 @@ export const settings = {
     neverUpdated: 'No data received',
     feeds: {
       warnings: 'Warnings',
+      alertStream: 'Urgent and tsunami alerts',
       weather: 'Forecasts',
       aqhi: 'Air quality',
       radar: 'Radar',

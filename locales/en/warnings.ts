@@ -1,10 +1,13 @@
 export const warnings = {
   unavailable: 'Warnings unavailable — check official sources.',
+  tsunamiUnavailable: 'Tsunami alerts are unavailable',
+  tsunamiCaption: 'Near the coast? Check official sources.',
   lastChecked: 'Last checked {{time}}',
   openOfficialSite: 'Open weather.gc.ca',
   officialUrl: 'https://weather.gc.ca/index_e.html',
   checking: 'Checking for warnings…',
   none: 'No alerts in effect',
+  noWeatherAlerts: 'No weather alerts in effect',
   noneCaption: 'Official · Checked {{time}}',
   caption: '{{level}} · Official · Issued {{time}}',
   otherCount_one: '{{count}} more alert',

@@ -24,6 +24,7 @@ export const places: typeof english = {
   alertCount_one: '{{count}} alerte',
   alertCount_other: '{{count}} alertes',
   noWarnings: 'Aucune alerte',
+  noWeatherWarnings: 'Aucune alerte météo',
   warningsUnavailable: 'Alertes indisponibles',
   aqhi: {
     observation: 'CAS {{value}}',

@@ -25,6 +25,7 @@ export const settings: typeof english = {
     neverUpdated: 'Aucune donnée reçue',
     feeds: {
       warnings: 'Alertes',
+      alertStream: 'Alertes urgentes et de tsunami',
       weather: 'Prévisions',
       aqhi: 'Qualité de l’air',
       radar: 'Radar',

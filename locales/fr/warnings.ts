@@ -2,11 +2,14 @@ import type { warnings as english } from '../en/warnings';
 
 export const warnings: typeof english = {
   unavailable: 'Alertes indisponibles — consultez les sources officielles.',
+  tsunamiUnavailable: 'Alertes de tsunami indisponibles',
+  tsunamiCaption: 'Près de la côte? Consultez les sources officielles.',
   lastChecked: 'Dernière vérification {{time}}',
   openOfficialSite: 'Ouvrir meteo.gc.ca',
   officialUrl: 'https://meteo.gc.ca/index_f.html',
   checking: 'Vérification des alertes…',
   none: 'Aucune alerte en vigueur',
+  noWeatherAlerts: 'Aucune alerte météo en vigueur',
   noneCaption: 'Officiel · Vérifié {{time}}',
   caption: '{{level}} · Officiel · Émis {{time}}',
   otherCount_one: '{{count}} autre alerte',

@@ -17,6 +17,12 @@ import {
 
 const MAX_RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 
+export interface PollResult {
+  hasChanged: boolean;
+  /** True if the poll ran to its end but found that the provider's data is incomplete. */
+  hasFailed?: boolean;
+}
+
 export interface Feed {
   name: FeedName;
   pollIntervalMs: number;
@@ -24,7 +30,7 @@ export interface Feed {
    * Fetches, parses and stores, in one process at a time. Throws if the fetch is incomplete.
    * A long poll calls `publishProgress` to serve what it has stored so far as a complete fetch.
    */
-  pollProvider(publishProgress: () => Promise<void>): Promise<{ hasChanged: boolean }>;
+  pollProvider(publishProgress: () => Promise<void>): Promise<PollResult>;
   /** Rebuilds this process's in-memory snapshot from PostgreSQL. */
   loadSnapshot(): Promise<void>;
 }
@@ -72,8 +78,8 @@ export function createFeedRunner(
       await reloadSnapshot();
     }
     try {
-      const { hasChanged } = await feed.pollProvider(publishProgress);
-      return { attemptedAt, hasFailed: false, hasChanged };
+      const { hasChanged, hasFailed = false } = await feed.pollProvider(publishProgress);
+      return { attemptedAt, hasFailed, hasChanged };
     } catch (error) {
       logger.warn({ feed: feed.name, reason: String(error) }, 'Feed poll failed');
       // A poll can store complete items, such as radar frames, before it fails.

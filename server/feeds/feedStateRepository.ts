@@ -45,3 +45,8 @@ export async function recordPollOutcome(
     [name, attemptedAt, hasFailed ? null : attemptedAt, hasFailed, Number(hasChanged)],
   );
 }
+
+/** Makes every process reload its snapshot of `name`, after a change made outside a poll. */
+export async function incrementFeedRevision(database: Queryable, name: FeedName): Promise<void> {
+  await database.query('UPDATE feed_states SET revision = revision + 1 WHERE name = $1', [name]);
+}

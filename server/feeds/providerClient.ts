@@ -4,7 +4,7 @@ import pRetry from 'p-retry';
 import packageJson from '../package.json';
 import { FeedError } from './feedError';
 
-const RETRY_COUNT = 2;
+const DEFAULT_RETRY_COUNT = 2;
 
 export interface ProviderRequest<Result> {
   url: string;
@@ -13,6 +13,9 @@ export interface ProviderRequest<Result> {
   timeoutMs: number;
   /** The limit for the decompressed body. */
   maxBytes: number;
+  maxRedirects?: number;
+  /** The number of attempts after the first. */
+  retryCount?: number;
   /** Throws if the body is truncated or malformed, which is retried like a network error. */
   parseBody(body: Buffer): Result | Promise<Result>;
 }
@@ -45,6 +48,7 @@ export function createProviderClient({
         headers: { 'User-Agent': userAgent },
         responseType: 'arraybuffer',
         maxContentLength: request.maxBytes,
+        maxRedirects: request.maxRedirects,
         signal: AbortSignal.any([timeout, shutdown.signal]),
       });
       return await request.parseBody(response.data);
@@ -58,7 +62,7 @@ export function createProviderClient({
   return {
     fetchDocument: (request) =>
       pRetry(() => fetchOnce(request), {
-        retries: RETRY_COUNT,
+        retries: request.retryCount ?? DEFAULT_RETRY_COUNT,
         minTimeout: retryDelayMs,
         signal: AbortSignal.any([shutdown.signal]),
       }),

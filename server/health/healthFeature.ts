@@ -29,9 +29,13 @@ export function registerHealth({ router, database, feeds, clock, config }: Featu
         .listFeedNames()
         .map((name) => [name, describeFeed(feeds.getFreshness(name), clock.getTimeMs())]),
     );
+    // A missing credential group does not affect the status.
+    const requiredFeedNames = feeds
+      .listFeedNames()
+      .filter((name) => name !== 'alertStream' || config.ECCC_AMQP_QUEUE !== undefined);
     const isHealthy =
       databaseStatus === 'ok' &&
-      Object.values(healthByFeed).every(({ status }) => status === 'fresh');
+      requiredFeedNames.every((name) => healthByFeed[name].status === 'fresh');
     const health: Health = {
       status: isHealthy ? 'ok' : 'degraded',
       database: databaseStatus,

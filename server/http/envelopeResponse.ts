@@ -11,9 +11,9 @@ const ENVELOPE_SUFFIX = Buffer.from('}');
 /** Sends a feed envelope whose `data` is already serialized, so that a read serializes nothing. */
 export function sendEnvelope(
   response: Response,
-  { status, fetchedAt, data }: FeedEnvelope<Buffer>,
+  { data, ...metadata }: FeedEnvelope<Buffer>,
 ): void {
-  const prefix = `{"status":"${status}","fetchedAt":${JSON.stringify(fetchedAt)},"data":`;
+  const prefix = `${JSON.stringify(metadata).slice(0, -1)},"data":`;
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
   response.end(Buffer.concat([Buffer.from(prefix), data ?? NULL_JSON, ENVELOPE_SUFFIX]));
 }

@@ -1,7 +1,7 @@
 import type { Warning } from '@nordet/core/warnings/warning';
 
 import type { Queryable } from '../database/connection';
-import type { AreaKey } from '../warnings/alertChanges';
+import type { AreaKey } from '../warnings/areaRows';
 import type { PlacePosition } from './recipientRepository';
 
 const MIN_UUID = '00000000-0000-0000-0000-000000000000';

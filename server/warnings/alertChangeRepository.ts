@@ -1,32 +1,33 @@
 import type { Queryable } from '../database/connection';
 import type { AreaPresence, AreaState } from './alertChanges';
 import type { UnreadableAlert } from './alertParser';
+import type { AreaRow } from './areaRows';
 
-/** Returns the areas that are active or that ended after `endedAfter`. */
+/** Returns the collection's areas that are active or that ended after `endedAfter`. */
 export async function listAreaStates(database: Queryable, endedAfter: Date): Promise<AreaState[]> {
   const { rows } = await database.query<AreaState>(
     `SELECT warning_id AS "warningId", area_key AS "areaKey", content_hash AS "contentHash",
             ended_at IS NULL AS "isActive", zone_id IS NULL AS "isForecasterPolygon",
             issued_at AS "issuedAt", missed_poll_count AS "missedPollCount"
      FROM warning_areas
-     WHERE ended_at IS NULL OR ended_at > $1`,
+     WHERE channel = 'collection' AND (ended_at IS NULL OR ended_at > $1)`,
     [endedAfter],
   );
   return rows;
 }
 
 /** Stores serialized rows. An area keeps its `first_seen_at`, and its `ended_at` while ended. */
-export async function upsertAreas(database: Queryable, rows: string[], now: Date): Promise<void> {
+export async function upsertAreas(database: Queryable, rows: AreaRow[], now: Date): Promise<void> {
   await database.query(
     `INSERT INTO warning_areas AS stored (
        warning_id, area_key, code, type, event_en, event_fr, zone_id, name_en, name_fr,
        severity_colour, text_en, text_fr, issued_at, expires_at, hazard_starts_at, hazard_ends_at,
-       polygon, simplified_polygon, bounding_box, content_hash, first_seen_at, ended_at
+       polygon, simplified_polygon, bounding_box, content_hash, channel, first_seen_at, ended_at
      )
      SELECT
        warning_id, area_key, code, type, event_en, event_fr, zone_id, name_en, name_fr,
        severity_colour, text_en, text_fr, issued_at, expires_at, hazard_starts_at, hazard_ends_at,
-       polygon, simplified_polygon, bounding_box, content_hash, $2::timestamptz,
+       polygon, simplified_polygon, bounding_box, content_hash, channel, $2::timestamptz,
        CASE WHEN item ->> 'status' = 'ended' THEN least(issued_at, $2) END
      FROM json_array_elements($1) AS item, json_populate_record(NULL::warning_areas, item)
      ON CONFLICT (warning_id, area_key) DO UPDATE
@@ -53,7 +54,7 @@ export async function upsertAreas(database: Queryable, rows: string[], now: Date
          ended_at = CASE
            WHEN excluded.ended_at IS NOT NULL THEN coalesce(stored.ended_at, excluded.ended_at)
          END`,
-    [`[${rows.join(',')}]`, now],
+    [`[${rows.map(({ json }) => json).join(',')}]`, now],
   );
 }
 

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { multiPolygonSchema, type MultiPolygon } from '@nordet/core/geo/geometry';
 import { bbox } from '@turf/bbox';
 import { simplify } from '@turf/simplify';
@@ -29,11 +31,17 @@ function isInDegrees(polygon: MultiPolygon): boolean {
   return west >= -180 && east <= 180 && south >= -90 && north <= 90;
 }
 
+/** A point-in-polygon test throws on a ring whose last position is not its first. */
+function hasClosedRings({ coordinates }: MultiPolygon): boolean {
+  return coordinates.flat().every((ring) => isDeepStrictEqual(ring[0], ring.at(-1)));
+}
+
 /** Reads a Polygon, a MultiPolygon or a GeometryCollection as one non-empty MultiPolygon. */
 export const alertGeometrySchema = z
   .union([polygonalSchema, collectionSchema])
   .transform((coordinates): MultiPolygon => ({ type: 'MultiPolygon', coordinates }))
-  .refine((polygon) => polygon.coordinates.length > 0 && isInDegrees(polygon));
+  .refine((polygon) => polygon.coordinates.length > 0 && isInDegrees(polygon))
+  .refine(hasClosedRings);
 
 function simplifyRing(ring: number[][]): number[][] {
   // As a line, because turf throws on a polygon whose ring is degenerate.

@@ -79,7 +79,7 @@ function getAlertId({ id, properties }: AlertFeature): string | null {
 }
 
 /** Reads the type from a name such as "frost advisory", and otherwise assumes the most severe. */
-function inferType(event: string): WarningType {
+export function inferType(event: string): WarningType {
   return warningTypeSchema.options.find((type) => event.toLowerCase().includes(type)) ?? 'warning';
 }
 

@@ -2,18 +2,14 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { DAY_MS, SECOND_MS } from '@nordet/core/time/durations';
 
-import { splitIntoBatches } from '../database/batches';
-import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import type { PollResult } from '../feeds/feedRunner';
 import { recordCompletePoll } from '../history/recordedPeriodRepository';
-import {
-  deleteEndedAreas,
-  listAreaStates,
-  replaceUnreadableAlerts,
-  updateAreaPresences,
-  upsertAreas,
-} from './alertChangeRepository';
+import { runWorkTransaction } from '../jobs/workTransaction';
+import { deleteEndedAreas, listAreaStates, replaceUnreadableAlerts } from './alertChangeRepository';
 import { ALERT_CHANGES_TASK, type AlertChanges } from './alertChanges';
+import { mergeCollectionChanges } from './channelMerge';
+import { detectStall } from './stallDetection';
 import { listUnreadableAlerts } from './warningRepository';
 
 const RETENTION_MS = 30 * DAY_MS;
@@ -32,9 +28,11 @@ async function fetchAlertChanges(context: FeatureContext): Promise<AlertChanges>
   });
 }
 
-export async function pollAlerts(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+export async function pollAlerts(context: FeatureContext): Promise<PollResult> {
   const { clock, database, logger } = context;
-  const { changedRows, presences, unreadableAlerts } = await fetchAlertChanges(context);
+  const changes = await fetchAlertChanges(context);
+  const isStalled = await detectStall(context, changes);
+  const { unreadableAlerts } = changes;
   for (const { warningId, province } of unreadableAlerts) {
     logger.error({ warningId, province }, 'Alert record is unreadable');
   }
@@ -44,20 +42,15 @@ export async function pollAlerts(context: FeatureContext): Promise<{ hasChanged:
   );
 
   const now = new Date(clock.getTimeMs());
-  await runInTransaction(database, async (client) => {
-    for (const batch of splitIntoBatches(changedRows)) {
-      await upsertAreas(client, batch, now);
-    }
-    await updateAreaPresences(client, presences, now);
+  return runWorkTransaction(database, async (client) => {
+    const hasAreaChanged = await mergeCollectionChanges(client, changes, now);
     if (hasUnreadableChanged) {
       await replaceUnreadableAlerts(client, unreadableAlerts);
     }
-    if (unreadableAlerts.length === 0) {
+    if (unreadableAlerts.length === 0 && !isStalled) {
       await recordCompletePoll(client, 'warnings', now);
     }
     await deleteEndedAreas(client, new Date(now.getTime() - RETENTION_MS));
+    return { hasChanged: hasAreaChanged || hasUnreadableChanged, hasFailed: isStalled };
   });
-
-  const hasEndedArea = presences.some(({ hasEnded }) => hasEnded);
-  return { hasChanged: changedRows.length > 0 || hasEndedArea || hasUnreadableChanged };
 }

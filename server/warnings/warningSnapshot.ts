@@ -19,6 +19,7 @@ export type RecordFilter = (record: StoredAlertRecord) => boolean;
 
 /** The active alerts, with responses serialized on first use. */
 export interface WarningSnapshot {
+  isEmpty: boolean;
   unreadableAlerts: UnreadableAlert[];
   isUnreadableAt(point: Coordinates): boolean;
   serializeWarningsAt(point: Coordinates, isIncluded: RecordFilter): Buffer;
@@ -62,6 +63,7 @@ export function createWarningSnapshot(
   });
 
   return {
+    isEmpty: records.length === 0,
     unreadableAlerts,
     isUnreadableAt: createUnreadablePredicate(unreadableAlerts),
     serializeWarningsAt: (point, isIncluded) =>

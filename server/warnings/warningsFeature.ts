@@ -3,8 +3,10 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
 import type { Warning } from '@nordet/core/warnings/warning';
 import { hasWarningLapsed } from '@nordet/core/warnings/warningStatus';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { registerAlertStream } from '../alertStream/alertStreamFeature';
 import type { FeatureContext } from '../feature';
 import { createCachingDeserializer, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
@@ -12,6 +14,7 @@ import { HttpError } from '../http/httpError';
 import { parsePointQuery } from '../http/pointQuery';
 import { parseInput } from '../http/requestInput';
 import { pollAlerts } from './alertPoller';
+import { areTsunamiAlertsUnavailable } from './tsunamiCoverage';
 import { listActiveRecords, listUnreadableAlerts } from './warningRepository';
 import { createWarningSnapshot, type RecordFilter } from './warningSnapshot';
 
@@ -24,16 +27,23 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
   let snapshot = createWarningSnapshot(database, [], []);
   const deserializeEnvelope = createCachingDeserializer<Warning[]>();
 
+  // Both channels reload the snapshot. One load at a time keeps an older read from finishing last.
+  const loadQueue = pLimit(1);
+  function loadSnapshot(): Promise<void> {
+    return loadQueue(async () => {
+      const unreadableAlerts = await listUnreadableAlerts(database);
+      const records = await listActiveRecords(database);
+      snapshot = createWarningSnapshot(database, records, unreadableAlerts);
+    });
+  }
+
   feeds.addFeed({
     name: 'warnings',
     pollIntervalMs: MINUTE_MS,
     pollProvider: () => pollAlerts(context),
-    async loadSnapshot() {
-      const unreadableAlerts = await listUnreadableAlerts(database);
-      const records = await listActiveRecords(database);
-      snapshot = createWarningSnapshot(database, records, unreadableAlerts);
-    },
+    loadSnapshot,
   });
+  registerAlertStream(context, loadSnapshot);
 
   /** Warnings are never "stale": anything short of a complete, current answer is "unavailable". */
   function createEnvelope(
@@ -48,16 +58,19 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
       fetchedAt,
       // While the feed is fresh, only the issuer ends an alert, whatever its expiry.
       data:
-        fetchedAt === null
+        fetchedAt === null && snapshot.isEmpty
           ? null
           : serializeData(({ area }) => isFresh || !hasWarningLapsed(area, nowMs)),
     };
   }
 
   function createPointEnvelope(point: Coordinates): FeedEnvelope<Buffer> {
-    return createEnvelope(snapshot.isUnreadableAt(point), (isIncluded) =>
+    const envelope = createEnvelope(snapshot.isUnreadableAt(point), (isIncluded) =>
       snapshot.serializeWarningsAt(point, isIncluded),
     );
+    return areTsunamiAlertsUnavailable(context, point)
+      ? { ...envelope, unavailableHazards: ['tsunami'] }
+      : envelope;
   }
 
   router.get('/warnings', (request, response) => {

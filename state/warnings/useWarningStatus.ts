@@ -2,6 +2,7 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import {
   getWarningAvailability,
   resolveWarningStatus,
+  type PlaceWarningStatus,
   type WarningStatus,
 } from '@nordet/core/warnings/warningStatus';
 
@@ -9,7 +10,7 @@ import { WARNING_SHAPES, WARNINGS } from '../feeds/resources';
 import { useFeed } from '../feeds/useFeed';
 import { useNowMs } from '../time/useNow';
 
-export function useWarningStatus(point: Coordinates): WarningStatus {
+export function useWarningStatus(point: Coordinates): PlaceWarningStatus {
   return resolveWarningStatus(useFeed(WARNINGS, point), point, useNowMs());
 }
 

@@ -25,6 +25,7 @@ export async function startStubProvider() {
     requests,
     environment: {
       ECCC_API_URL: origin,
+      ECCC_DATAMART_URL: `${origin}/datamart`,
       ECCC_WMS_URL: `${origin}/geomet`,
       CIFFC_WFS_URL: `${origin}/ciffc`,
       CWFIF_WFS_URL: `${origin}/cwfif`,

@@ -16,7 +16,7 @@ import { TEST_DATABASE_URL } from './testDatabase';
 const workers = createWorkerPool();
 afterAll(workers.destroyWorkers);
 
-interface TestServerOptions extends Partial<ServerOptions> {
+export interface TestServerOptions extends Partial<ServerOptions> {
   clock?: FakeClock;
   provider?: StubProvider;
   inbox?: MailInbox;

@@ -1,5 +1,6 @@
 import { compareSeverity } from '@nordet/core/warnings/severity';
 import type { WarningShape } from '@nordet/core/warnings/warning';
+import { getWarningTone } from '@nordet/core/warnings/warningDisplay';
 import type { Feature } from 'geojson';
 
 import type { MapOverlay, OverlayLayer } from '../../services/map/mapRenderer';
@@ -53,9 +54,9 @@ const LAYERS: OverlayLayer[] = [
   },
 ];
 
-function buildShapeFeature({ severityColour, polygon }: WarningShape): Feature {
-  const color = ALERT_COLORS[severityColour ?? 'statement'].fill;
-  return { type: 'Feature', properties: { color }, geometry: polygon };
+function buildShapeFeature(shape: WarningShape): Feature {
+  const color = ALERT_COLORS[getWarningTone(shape)].fill;
+  return { type: 'Feature', properties: { color }, geometry: shape.polygon };
 }
 
 /** Draws the most severe shape last, so that it is on top. */

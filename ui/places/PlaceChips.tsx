@@ -3,7 +3,7 @@ import { formatInterestMatch } from '@nordet/core/interests/interestText';
 import { formatRecentTime } from '@nordet/core/locale/timeFormat';
 import type { PlaceSummary } from '@nordet/core/places/placeSummary';
 import { getWarningTone } from '@nordet/core/warnings/warningDisplay';
-import type { WarningStatus } from '@nordet/core/warnings/warningStatus';
+import type { PlaceWarningStatus } from '@nordet/core/warnings/warningStatus';
 import type { ReactNode } from 'react';
 
 import { useIsPlaceReadOnly } from '../../state/places/useSavedPlaces';
@@ -14,7 +14,11 @@ import { Skeleton } from '../components/Skeleton';
 import { INTEREST_ICONS } from '../interests/interestIcons';
 import { joinDetails } from './joinDetails';
 
-function WarningChips({ status, warnings }: WarningStatus): ReactNode {
+function WarningChips({
+  status,
+  warnings,
+  areTsunamiAlertsUnavailable,
+}: PlaceWarningStatus): ReactNode {
   const t = useTranslator();
   const [mostSevere] = warnings;
   const countKey = warnings.every(({ type }) => type === 'warning')
@@ -37,7 +41,13 @@ function WarningChips({ status, warnings }: WarningStatus): ReactNode {
       )}
       {!mostSevere && status === 'loading' && <Chip icon="sync" label={t('warnings.checking')} />}
       {!mostSevere && status === 'available' && (
-        <Chip icon="shield-checkmark" label={t('places.noWarnings')} />
+        <Chip
+          icon="shield-checkmark"
+          label={t(areTsunamiAlertsUnavailable ? 'places.noWeatherWarnings' : 'places.noWarnings')}
+        />
+      )}
+      {areTsunamiAlertsUnavailable && (
+        <Chip tone="stale" icon="alert-circle" label={t('warnings.tsunamiUnavailable')} />
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { Skeleton } from '../components/Skeleton';
 
 const FEED_ICONS: Record<FeedName, IconName> = {
   warnings: 'warning',
+  alertStream: 'pulse',
   weather: 'partly-sunny',
   aqhi: 'leaf',
   radar: 'radio',

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText, useToneColors, type AlertTone } from '../../theme/theme';
+import { useIsLargeText, useToneColors, type Tone } from '../../theme/theme';
 import { RADIUS, SHADOWS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -12,7 +12,7 @@ const OUTLINE_INSET = 4;
 const MAX_TEXT_SCALE = 1.7;
 
 interface AlertBannerProps extends PropsWithChildren {
-  tone: AlertTone;
+  tone: Tone;
   icon: IconName;
   title: string;
   caption: string;

@@ -10,6 +10,7 @@ import { AppText } from '../components/AppText';
 import { FloatingSurface } from '../components/FloatingSurface';
 import { Sheet } from '../components/Sheet';
 import { openWarning } from './openWarning';
+import { TsunamiNotice } from './TsunamiNotice';
 import { UnavailableBanner } from './UnavailableBanner';
 import { WarningRow } from './WarningRow';
 
@@ -32,7 +33,9 @@ function NationalBanner(): ReactNode {
 
 function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
   const t = useTranslator();
-  const { status, warnings, checkedAt } = useWarningStatus(place.point);
+  const { status, warnings, checkedAt, areTsunamiAlertsUnavailable } = useWarningStatus(
+    place.point,
+  );
   const [isListOpen, setIsListOpen] = useState(false);
   const [leadingWarning, ...otherWarnings] = warnings;
 
@@ -41,7 +44,7 @@ function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
     openWarning(warningId);
   }
 
-  if (status === 'available' && leadingWarning === undefined) {
+  if (status === 'available' && leadingWarning === undefined && !areTsunamiAlertsUnavailable) {
     return null;
   }
   return (
@@ -59,6 +62,7 @@ function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
           }
         />
       )}
+      {areTsunamiAlertsUnavailable && <TsunamiNotice />}
       {status === 'loading' && <CheckingIndicator />}
       {isListOpen && (
         <Sheet

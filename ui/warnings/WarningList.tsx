@@ -10,6 +10,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { openWarning } from './openWarning';
+import { TsunamiNotice } from './TsunamiNotice';
 import { UnavailableBanner } from './UnavailableBanner';
 import { WarningRow } from './WarningRow';
 
@@ -17,7 +18,9 @@ import { WarningRow } from './WarningRow';
 export function WarningList({ place }: { place: SelectablePlace }): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat(place.timeZone);
-  const { status, warnings, checkedAt } = useWarningStatus(place.point);
+  const { status, warnings, checkedAt, areTsunamiAlertsUnavailable } = useWarningStatus(
+    place.point,
+  );
   const isAllClear = status === 'available' && warnings.length === 0;
   return (
     <View style={styles.list}>
@@ -32,6 +35,7 @@ export function WarningList({ place }: { place: SelectablePlace }): ReactNode {
           onPress={() => openWarning(warning.id)}
         />
       ))}
+      {areTsunamiAlertsUnavailable && <TsunamiNotice />}
       {status === 'loading' && (
         <Card aria-busy style={styles.notice}>
           <Notice icon="sync-outline" tone="neutral" title={t('warnings.checking')} />
@@ -41,7 +45,7 @@ export function WarningList({ place }: { place: SelectablePlace }): ReactNode {
         <Card style={styles.notice}>
           <Notice
             icon="checkmark"
-            title={t('warnings.none')}
+            title={t(areTsunamiAlertsUnavailable ? 'warnings.noWeatherAlerts' : 'warnings.none')}
             message={t('warnings.noneCaption', {
               time: formatTimePhrase(Date.parse(checkedAt), timeFormat),
             })}

@@ -25,7 +25,10 @@ export function AlertsSection(): ReactNode {
 
   return (
     <Section title="Alerts" mutation={mutation}>
-      <Row label="New alert" detail="Around the phone">
+      <Row
+        label="New alert"
+        detail={newKind === 'tsunami-warning' ? 'On the stream only' : 'Around the phone'}
+      >
         <MenuPicker
           label="New alert"
           options={KIND_OPTIONS}

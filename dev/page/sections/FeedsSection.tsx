@@ -16,6 +16,7 @@ import { useControlMutation, useSampleStatus } from '../controlRequests';
 
 const FEEDS: { name: ProviderFeedName; label: string }[] = [
   { name: 'warnings', label: 'Warnings' },
+  { name: 'alertStream', label: 'Alert stream' },
   { name: 'weather', label: 'Forecasts' },
   { name: 'aqhi', label: 'Air quality' },
   { name: 'radar', label: 'Radar' },
@@ -34,6 +35,8 @@ const CONDITION_OPTIONS: Option<FeedCondition>[] = [
   { label: 'Data 8 hours late', value: { mode: 'delayed', ageMs: 8 * HOUR_MS } },
   { label: 'Never fetched', value: { mode: 'unavailable', ageMs: 0 } },
 ];
+
+const STREAM_OPTIONS = CONDITION_OPTIONS.filter(({ value }) => value.mode !== 'delayed');
 
 const STATUS_TONES: Record<FeedHealth['status'], string> = {
   fresh: 'accent',
@@ -64,7 +67,7 @@ export function FeedsSection({ apiUrl }: { apiUrl: string }): ReactNode {
             {status && <span className={`badge ${STATUS_TONES[status]}`}>{status}</span>}
             <MenuPicker
               label={label}
-              options={CONDITION_OPTIONS}
+              options={name === 'alertStream' ? STREAM_OPTIONS : CONDITION_OPTIONS}
               value={sampleStatus?.feedConditions[name] ?? HEALTHY_CONDITION}
               onChange={(data) =>
                 mutation.mutate({ method: 'PUT', url: `/sample/feeds/${name}`, data })

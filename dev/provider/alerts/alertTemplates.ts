@@ -103,4 +103,12 @@ export const ALERT_TEMPLATES: Record<AlertKind, AlertTemplate> = {
     leadHours: 9,
     durationHours: 16,
   },
+  'tsunami-warning': {
+    code: 'TSW',
+    type: 'warning',
+    color: null,
+    name: { en: 'tsunami warning', fr: 'alerte de tsunami' },
+    shortName: { en: 'Tsunami', fr: 'Tsunami' },
+    durationHours: 12,
+  },
 };

@@ -117,4 +117,14 @@ export const ALERT_TEXTS: Record<AlertKind, Bilingual<string[]>> = {
       'Prévoyez des déplacements difficiles et des fermetures possibles.',
     ],
   },
+  'tsunami-warning': {
+    en: [
+      'A strong offshore earthquake has produced a tsunami. Dangerous waves and currents may continue for many hours.',
+      'Move to high ground or inland now. Stay away from beaches and harbours until officials say that it is safe.',
+    ],
+    fr: [
+      'Un fort séisme au large a produit un tsunami. Des vagues et des courants dangereux pourraient persister pendant plusieurs heures.',
+      "Gagnez immédiatement un terrain élevé ou l'intérieur des terres. Évitez les plages et les ports jusqu'à nouvel ordre.",
+    ],
+  },
 };

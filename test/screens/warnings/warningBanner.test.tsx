@@ -35,3 +35,11 @@ it('opens a less severe alert from the banner’s list', async () => {
 
   expect(getPathname()).toBe('/warning/2002');
 });
+
+it('says that tsunami alerts are unavailable when there is no alert', async () => {
+  const envelope = buildEnvelope([], { unavailableHazards: ['tsunami'] });
+
+  await renderApp('/', { api: installStubApi({ '/warnings': envelope }) });
+
+  expect(await screen.findByText('Tsunami alerts are unavailable')).toBeOnTheScreen();
+});

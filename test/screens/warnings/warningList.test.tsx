@@ -81,3 +81,12 @@ it('links the unavailable banner to the official site', async () => {
 
   expect(services.system.openUrl).toHaveBeenCalledWith('https://weather.gc.ca/index_e.html');
 });
+
+it('limits the all-clear to weather while tsunami alerts are unavailable', async () => {
+  const envelope = buildEnvelope([], { unavailableHazards: ['tsunami'] });
+
+  await renderApp('/forecast', { api: installStubApi({ '/warnings': envelope }) });
+
+  expect(await screen.findByText('Tsunami alerts are unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('No weather alerts in effect')).toBeOnTheScreen();
+});

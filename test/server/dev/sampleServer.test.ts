@@ -28,6 +28,32 @@ describe('summer scenario', () => {
     expect(await fetchAlertCodes(OTTAWA)).toEqual(['STW', 'STV']);
   });
 
+  it('has a healthy alert stream', async () => {
+    expect((await fetchBody('/health')).feeds.alertStream.status).toBe('fresh');
+  });
+
+  it('issues a tsunami warning on the stream', async () => {
+    await controls.setFeedCondition('warnings', { mode: 'failing', ageMs: 0 });
+
+    await controls.issueAlert({ kind: 'tsunami-warning', position: VANCOUVER });
+
+    expect(await fetchAlertCodes(VANCOUVER)).toContain('TSW');
+  });
+
+  it('ends a tsunami warning on the stream', async () => {
+    const id = await controls.issueAlert({ kind: 'tsunami-warning', position: VANCOUVER });
+
+    await controls.endAlert(id);
+
+    expect(await fetchAlertCodes(VANCOUVER)).not.toContain('TSW');
+  });
+
+  it('takes the alert stream down', async () => {
+    await controls.setFeedCondition('alertStream', { mode: 'aged', ageMs: HOUR_MS });
+
+    expect((await fetchBody('/warnings', VANCOUVER)).unavailableHazards).toEqual(['tsunami']);
+  });
+
   it('brings rain to Ottawa in about 20 minutes', async () => {
     const { data } = await fetchBody('/nowcast', OTTAWA);
 

@@ -11,8 +11,8 @@ async function getHealth({ api }: TestServer) {
 }
 
 /** Replaces every feed with one whose poll succeeds, and polls it. */
-async function createHealthyServer() {
-  const server = await createTestServer();
+async function createHealthyServer(environment = {}) {
+  const server = await createTestServer({ environment });
   for (const name of server.feeds.listFeedNames()) {
     server.feeds.addFeed({
       name,
@@ -80,3 +80,18 @@ it('lists missing credential groups and stays healthy', async () => {
     missingCredentials: expect.arrayContaining(['apns', 'fcm']),
   });
 });
+
+it.each([
+  { environment: {}, expectedStatusCode: 200 },
+  { environment: { ECCC_AMQP_QUEUE: 'q_anonymous.test' }, expectedStatusCode: 503 },
+])(
+  'answers $expectedStatusCode for a stale alert stream with $environment',
+  async ({ environment, expectedStatusCode }) => {
+    const server = await createHealthyServer(environment);
+
+    server.clock.advanceTime(16 * MINUTE_MS);
+    await server.feeds.pollFeed('warnings');
+
+    expect((await getHealth(server)).statusCode).toBe(expectedStatusCode);
+  },
+);

@@ -7,6 +7,7 @@ import { buildAlertFeature } from '../../builders/provider/alertFeature';
 import { HOME } from '../../builders/savedPlace';
 import { signInDevice } from '../../support/signInDevice';
 import type { SignedInUser } from '../../support/signInUser';
+import type { TestServerOptions } from '../../support/testServer';
 import { createWarningServer } from '../warnings/warningServer';
 
 export const OVERNIGHT_QUIET_HOURS = {
@@ -45,8 +46,8 @@ export async function savePlaces({ api }: Pick<SignedInUser, 'api'>, places: Sav
   await api.put('/places', { revision, places });
 }
 
-export async function createNotificationServer() {
-  const server = await createWarningServer();
+export async function createNotificationServer(options?: TestServerOptions) {
+  const server = await createWarningServer(options);
   const { drainLoops, runStep } = server.context.loops;
 
   return {

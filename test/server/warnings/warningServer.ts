@@ -1,8 +1,8 @@
 import { OTTAWA } from '../../builders/points';
-import { createTestServer } from '../../support/testServer';
+import { createTestServer, type TestServerOptions } from '../../support/testServer';
 
-export async function createWarningServer() {
-  const server = await createTestServer();
+export async function createWarningServer(options?: TestServerOptions) {
+  const server = await createTestServer(options);
 
   async function pollAlerts(features: unknown[], pollCount = 1) {
     server.provider.setCollection('weather-alerts', features);
