@@ -23,6 +23,7 @@ import {
   type MapOverlay,
   type MapRendererProps,
 } from './mapRenderer';
+import { addTileAuthorization } from './nativeTileAuthorization';
 import { subscribeToTileErrors } from './nativeTileErrors';
 
 const ICON_IMAGES = Object.fromEntries(
@@ -134,10 +135,14 @@ function NativeMap({
 }
 
 export function NativeMapRenderer(props: MapRendererProps): ReactNode {
-  const { onLoadError } = props;
+  const { onLoadError, tileAuthorization } = props;
   const [assetUrls, setAssetUrls] = useState<MapAssetUrls | null>(null);
   useEffect(() => {
     loadMapAssetUrls().then(setAssetUrls, onLoadError);
   }, [onLoadError]);
+  useEffect(
+    () => tileAuthorization && addTileAuthorization(tileAuthorization),
+    [tileAuthorization],
+  );
   return assetUrls && <NativeMap {...props} assetUrls={assetUrls} />;
 }

@@ -79,6 +79,12 @@ export interface MapEventHandlers {
   onTileError?(overlayId: string): void;
 }
 
+/** Sends `token` as the bearer token of each request whose URL contains `path`. */
+export interface TileAuthorization {
+  path: string;
+  token: string;
+}
+
 export interface MapRendererProps extends MapEventHandlers {
   /** The style reloads when this function's identity changes. */
   buildStyle(assetUrls: MapAssetUrls): StyleSpecification;
@@ -88,6 +94,7 @@ export interface MapRendererProps extends MapEventHandlers {
   camera: MapCamera;
   cameraDurationMs: number;
   isInteractive: boolean;
+  tileAuthorization?: TileAuthorization;
   onLoadError(): void;
 }
 

@@ -47,7 +47,7 @@ export function BearingList({ cells, place }: BearingListProps): ReactNode {
             trailingIcon={null}
             onPress={() => setSelection({ kind: 'storm', item: cell.item })}
           >
-            <AppText variant="label">{normalizeAngle(Math.round(cell.bearingDeg))}°</AppText>
+            <AppText variant="label">{`${normalizeAngle(Math.round(cell.bearingDeg))}°`}</AppText>
           </ListRow>
         ))}
       </ListGroup>

@@ -3,13 +3,12 @@ import type { Weather } from '@nordet/core/weather/weather';
 import type { ReactNode } from 'react';
 
 import type { FeedResult } from '../../state/feeds/useFeed';
-import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
 import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
+import { RetryButton } from '../components/RetryButton';
 
 interface WeatherFailureCardProps {
   feed: FeedResult<Weather>;
@@ -21,7 +20,6 @@ export function WeatherFailureCard({ feed, timeZone }: WeatherFailureCardProps):
   const t = useTranslator();
   const isOnline = useIsOnline();
   const timeFormat = useTimeFormat(timeZone);
-  const { isRefreshing, refreshFeeds } = useFeedRefresh();
 
   if (feed.status === 'not-covered') {
     return (
@@ -51,7 +49,7 @@ export function WeatherFailureCard({ feed, timeZone }: WeatherFailureCardProps):
         title={t(isOnline ? 'forecast.failed' : 'common.offline')}
         message={t(isOnline ? 'forecast.failedMessage' : 'forecast.offlineMessage')}
       />
-      <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
+      <RetryButton />
     </Card>
   );
 }

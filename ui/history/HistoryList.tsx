@@ -124,6 +124,7 @@ export function HistoryList({ place, days, fetchedAt, isStale }: HistoryListProp
         <WildfireSheet
           wildfire={selectedFire}
           point={place.point}
+          timeZone={place.timeZone}
           onClose={() => setSelectedFire(null)}
         >
           {!selectedFire.isActive && (

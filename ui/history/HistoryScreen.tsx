@@ -1,10 +1,12 @@
+import { findDuplicatePlace } from '@nordet/core/places/placeLimits';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { usePlaceHistory } from '../../state/history/usePlaceHistory';
-import { usePlaceSelection, type SelectablePlace } from '../../state/places/usePlaceSelection';
+import { describeSavedPlace, type SelectablePlace } from '../../state/places/usePlaceSelection';
+import { useSavedPlaces } from '../../state/places/useSavedPlaces';
 import { useIsOnline } from '../../state/runtime/lifecycle';
-import { useTranslator } from '../../state/settings/preferences';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { RetryButton } from '../components/RetryButton';
@@ -65,10 +67,15 @@ function PlaceHistory({ place }: { place: SelectablePlace }): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   const { id } = useLocalSearchParams();
-  const place = usePlaceSelection().places.find(
-    (candidate) => candidate.id === id && !candidate.isCurrentLocation,
-  );
+  const locale = useLocale();
+  const { places } = useSavedPlaces();
+  const routePlace = places.find((candidate) => candidate.id === id);
+  // A sign-in from the locked screen gives every place a new id.
+  const [openedPlace] = useState(routePlace);
+  const place = routePlace ?? (openedPlace && findDuplicatePlace(places, openedPlace));
   return (
-    <ProGate feature="history">{place ? <PlaceHistory place={place} /> : <MissingPlace />}</ProGate>
+    <ProGate feature="history">
+      {place ? <PlaceHistory place={describeSavedPlace(place, locale)} /> : <MissingPlace />}
+    </ProGate>
   );
 }

@@ -6,6 +6,7 @@ import type {
   MapCamera,
   MapEventHandlers,
   MapOverlay,
+  TileAuthorization,
   MapRendererProps,
 } from '../../services/map/mapRenderer';
 import { useIsMotionReduced } from '../../state/radar/useIsMotionReduced';
@@ -28,6 +29,7 @@ export interface BaseMapProps extends MapEventHandlers, Pick<MapRendererProps, '
   accessibilityLabel: string;
   /** Memoize each overlay: a new object sends its data to the renderer again. */
   overlays?: MapOverlay[];
+  tileAuthorization?: TileAuthorization;
   /** A static map lets touches through, so that it can sit in a scroll view. */
   isInteractive?: boolean;
   /** Pass false only if controls cover the corner, and show a MapAttribution beside them. */

@@ -13,6 +13,7 @@ import { createStylesHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
+import { RewindButton } from '../rewind/RewindButton';
 import { Scrubber, TRACK_HEIGHT } from './Scrubber';
 
 const MAX_TEXT_SCALE = 1.6;
@@ -128,7 +129,7 @@ export function RadarControls({
             {caption}
           </AppText>
         </View>
-        {isInline && <View style={styles.inlineScrubber}>{scrubber}</View>}
+        {isInline ? <View style={styles.inlineScrubber}>{scrubber}</View> : <RewindButton />}
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import type { RadarPlayback } from '../../state/radar/useRadarPlayback';
 import type { TileFailures } from '../../state/radar/useTileFailures';
 import { BaseMap, type BaseMapProps } from './BaseMap';
 import { RadarLayers } from './RadarLayers';
-import { getTileOverlayId } from './radarOverlays';
+import { reportOverlayFailure } from './radarOverlays';
 
 interface RadarMapProps extends Omit<BaseMapProps, 'renderOverlays' | 'onRender' | 'onTileError'> {
   playback: RadarPlayback;
@@ -13,18 +13,6 @@ interface RadarMapProps extends Omit<BaseMapProps, 'renderOverlays' | 'onRender'
 
 /** A BaseMap that shows the current frame of `playback`. A step renders only RadarLayers. */
 export function RadarMap({ playback, tileFailures, ...mapProps }: RadarMapProps): ReactNode {
-  function handleTileError(overlayId: string): void {
-    const failedTemplate = playback.frames
-      .flatMap((frame) => [frame.tileTemplate, frame.coverageTileTemplate])
-      .find(
-        (template) =>
-          getTileOverlayId(template, tileFailures.getRetryCount(template)) === overlayId,
-      );
-    if (failedTemplate !== undefined) {
-      tileFailures.reportFailure(failedTemplate);
-    }
-  }
-
   return (
     <BaseMap
       {...mapProps}
@@ -32,7 +20,7 @@ export function RadarMap({ playback, tileFailures, ...mapProps }: RadarMapProps)
         <RadarLayers Overlay={Overlay} playback={playback} tileFailures={tileFailures} />
       )}
       onRender={(areTilesLoading) => playback.store.setState({ areTilesLoading })}
-      onTileError={handleTileError}
+      onTileError={(overlayId) => reportOverlayFailure(overlayId, playback.frames, tileFailures)}
     />
   );
 }

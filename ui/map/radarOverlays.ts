@@ -1,6 +1,7 @@
 import { RADAR_MAX_ZOOM, RADAR_TILE_SIZE_PX, type RadarFrame } from '@nordet/core/radar/radarFrame';
 
 import type { MapOverlay } from '../../services/map/mapRenderer';
+import type { TileFailures } from '../../state/radar/useTileFailures';
 import { ANCHOR_IDS } from './mapStyle';
 
 const RADAR_OPACITY = 0.85;
@@ -42,4 +43,18 @@ export function buildFrameOverlay(
 
 export function buildCoverageOverlay(frame: RadarFrame, retryCount = 0): MapOverlay {
   return buildTileOverlay(frame.coverageTileTemplate, retryCount, ANCHOR_IDS.coverage, 1);
+}
+
+/** Reports the tile template of `frames` that `overlayId` currently draws, if there is one. */
+export function reportOverlayFailure(
+  overlayId: string,
+  frames: RadarFrame[],
+  { getRetryCount, reportFailure }: TileFailures,
+): void {
+  const failedTemplate = frames
+    .flatMap((frame) => [frame.tileTemplate, frame.coverageTileTemplate])
+    .find((template) => getTileOverlayId(template, getRetryCount(template)) === overlayId);
+  if (failedTemplate !== undefined) {
+    reportFailure(failedTemplate);
+  }
 }

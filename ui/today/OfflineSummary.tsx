@@ -4,15 +4,14 @@ import type { Observation } from '@nordet/core/weather/weather';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { BadgeRow } from '../components/BadgeRow';
 import { OfficialBadge, StaleBadge } from '../components/Badges';
-import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
+import { RetryButton } from '../components/RetryButton';
 
 interface OfflineSummaryProps {
   observation: Observation | null;
@@ -41,7 +40,6 @@ function CachedObservation({ observation, timeZone }: OfflineSummaryProps): Reac
 
 export function OfflineSummary(props: OfflineSummaryProps): ReactNode {
   const t = useTranslator();
-  const { isRefreshing, refreshFeeds } = useFeedRefresh();
   return (
     <View style={styles.summary}>
       <Notice
@@ -51,7 +49,7 @@ export function OfflineSummary(props: OfflineSummaryProps): ReactNode {
         titleVariant="headline"
       />
       <CachedObservation {...props} />
-      <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
+      <RetryButton />
     </View>
   );
 }

@@ -21,6 +21,7 @@ interface TodayLayoutProps {
   banner: ReactNode;
   layersButton: ReactNode;
   recenterButton: ReactNode;
+  mapButtons: ReactNode;
   layerFailure: ReactNode;
   card: ReactNode;
   measuredPadding: MeasuredPadding;
@@ -35,6 +36,7 @@ export function TodayLayout({
   banner,
   layersButton,
   recenterButton,
+  mapButtons,
   layerFailure,
   card,
   measuredPadding: { padding, measureEdge },
@@ -78,7 +80,7 @@ export function TodayLayout({
               {!isCompact && <LegendButton />}
               <MapAttribution />
             </View>
-            {!isCompact && recenterButton}
+            {mapButtons}
           </View>
         </View>
         <View

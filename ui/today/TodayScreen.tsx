@@ -12,9 +12,11 @@ import { IconButton } from '../components/IconButton';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { LayerFailureChip } from './LayerFailureChip';
 import { LayersSheet } from './LayersSheet';
+import { MapButtonGroup } from './MapButtonGroup';
 import { TodayCard } from './TodayCard';
 import { TodayLayout } from './TodayLayout';
 import { TodayMap } from './TodayMap';
+import { useIsCompactLayout } from './useIsCompactLayout';
 import { useMeasuredPadding } from './useMeasuredPadding';
 import { useTodayCamera } from './useTodayCamera';
 
@@ -28,6 +30,8 @@ export function TodayScreen(): ReactNode {
   const measuredPadding = useMeasuredPadding();
   const todayCamera = useTodayCamera(place, measuredPadding.padding);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const isCompact = useIsCompactLayout();
+  const isRewindOnCard = !isCompact && nowcastView.status === 'ready' && radar.newestFrame !== null;
 
   function openLayersSheet(): void {
     setIsLayersSheetOpen(true);
@@ -55,6 +59,9 @@ export function TodayScreen(): ReactNode {
             label={t('today.recenter')}
             onPress={todayCamera.recenterMap}
           />
+        }
+        mapButtons={
+          <MapButtonGroup hasRewind={!isRewindOnCard} onRecenter={todayCamera.recenterMap} />
         }
         layerFailure={
           radar.status !== 'offline' && (

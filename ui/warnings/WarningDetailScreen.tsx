@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
@@ -10,6 +9,7 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Disclaimer } from '../components/Disclaimer';
 import { Notice } from '../components/Notice';
+import { RetryButton } from '../components/RetryButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Skeleton } from '../components/Skeleton';
@@ -50,7 +50,6 @@ function NotFoundCard(): ReactNode {
 
 function FailureCard(): ReactNode {
   const t = useTranslator();
-  const { isRefreshing, refreshFeeds } = useFeedRefresh();
   return (
     <Card>
       <Notice
@@ -59,7 +58,7 @@ function FailureCard(): ReactNode {
         title={t('warnings.detail.failed')}
         message={t('warnings.detail.failedMessage')}
       />
-      <Button label={t('common.retry')} isBusy={isRefreshing} onPress={refreshFeeds} />
+      <RetryButton />
     </Card>
   );
 }

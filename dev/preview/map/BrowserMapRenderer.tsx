@@ -82,6 +82,13 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
 
   const handleLoadError = useEffectEvent(() => props.onLoadError());
 
+  const authorizeRequest = useEffectEvent((url: string) => {
+    const { tileAuthorization } = props;
+    return tileAuthorization && url.includes(tileAuthorization.path)
+      ? { url, headers: { Authorization: `Bearer ${tileAuthorization.token}` } }
+      : { url };
+  });
+
   const createMap = useEffectEvent((container: HTMLElement) => {
     const map = new BrowserMap({
       container,
@@ -92,6 +99,7 @@ export function BrowserMapRenderer(props: MapRendererProps): ReactNode {
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
+      transformRequest: (url) => authorizeRequest(url),
     });
     map.touchZoomRotate.disableRotation();
     map.on('click', (event) => handleClick(event));

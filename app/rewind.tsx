@@ -1,0 +1,1 @@
+export { RewindScreen as default } from '../ui/rewind/RewindScreen';

@@ -1,0 +1,37 @@
+import { signInFromSettings } from './support/accountActions';
+import { expect, test } from './support/fixtures';
+import { scrubRewind } from './support/proActions';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test('locks radar rewind for a free user (acceptance check 8)', async ({ app, page }) => {
+  await app.open('/');
+
+  await page.getByRole('button', { name: 'Rewind 48 h' }).click();
+
+  await expect(page.getByText('Part of Nordet Pro')).toBeVisible();
+});
+
+test('shows 48 hours of radar after a purchase in the test store (acceptance check 8)', async ({
+  app,
+  weather,
+  page,
+}) => {
+  await weather.seedRewind();
+  await app.open('/settings');
+  await signInFromSettings(page);
+  await app.open('/rewind');
+  await page.getByRole('button', { name: 'Unlock with Nordet Pro' }).click();
+  const framesResponse = page.waitForResponse(
+    (response) => response.url().endsWith('/radar/rewind') && response.status() === 200,
+  );
+
+  await page.getByRole('button', { name: /^Subscribe for/ }).click();
+  const [oldestFrame] = (await (await framesResponse).json()).data;
+  const [tileUrlPrefix] = oldestFrame.tileTemplate.split('{z}');
+  const tileResponse = page.waitForResponse((response) => response.url().startsWith(tileUrlPrefix));
+  await scrubRewind(page, 48);
+
+  await expect(page.getByText(/^Observed radar · 47\sh ago/)).toBeVisible();
+  expect((await tileResponse).status()).toBe(200);
+});
