@@ -62,6 +62,7 @@ export const account = {
     confirm: 'Delete my account',
     cancel: 'Keep my account',
     failed: 'Your account wasn’t deleted. {{reason}}',
+    signedOut: 'You were already signed out. Sign in again to delete your account.',
     done: 'Account deleted. Your places are still on this phone.',
   },
   readOnly: {

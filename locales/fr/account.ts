@@ -66,6 +66,7 @@ export const account: typeof english = {
     confirm: 'Supprimer mon compte',
     cancel: 'Garder mon compte',
     failed: 'Votre compte n’a pas été supprimé. {{reason}}',
+    signedOut: 'Votre session avait déjà pris fin. Reconnectez-vous pour supprimer votre compte.',
     done: 'Compte supprimé. Vos lieux restent sur ce téléphone.',
   },
   readOnly: {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { hasStatusCode } from '../../services/api/apiError';
 import { deleteAccount } from '../../state/account/sessionActions';
 import { useTier } from '../../state/account/useAccount';
 import { useRuntime } from '../../state/runtime/runtimeContext';
@@ -10,6 +11,7 @@ import { Card } from '../components/Card';
 import { ErrorText } from '../components/ErrorText';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { useToast } from '../components/Toast';
 import { useFailureMessage } from './useFailureMessage';
 
 interface DeleteAccountSheetProps {
@@ -21,7 +23,17 @@ export function DeleteAccountSheet({ onDeleted, onClose }: DeleteAccountSheetPro
   const t = useTranslator();
   const tier = useTier();
   const runtime = useRuntime();
-  const deletion = useMutation({ mutationFn: () => deleteAccount(runtime), onSuccess: onDeleted });
+  const showToast = useToast();
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(runtime),
+    onSuccess: onDeleted,
+    onError(error) {
+      // A 401 signs out and unmounts the sheet, which would look like a successful deletion.
+      if (hasStatusCode(error, 401)) {
+        showToast({ message: t('account.deletion.signedOut') });
+      }
+    },
+  });
   const reason = useFailureMessage(deletion.error);
 
   // Closing the sheet during the request would hide its failure.
