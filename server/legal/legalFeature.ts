@@ -21,6 +21,9 @@ import {
 import { LEGAL_TEXT, renderPage, renderSection, STYLE_SHEET_PATH } from './pageLayout';
 
 const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url));
+/** Replaces the API's policy, which blocks every style sheet. */
+const PAGE_SECURITY_POLICY =
+  "default-src 'none'; style-src 'self'; form-action 'self'; frame-ancestors 'none'";
 
 const parseFormBody = express.urlencoded({ limit: 2048 });
 const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
@@ -44,6 +47,7 @@ export function registerLegal(context: FeatureContext): void {
 
   function sendPage(response: Response, page: LegalPage, formHtml = ''): void {
     const locale = getPageLocale(response.req);
+    response.set('Content-Security-Policy', PAGE_SECURITY_POLICY);
     response.send(renderPage({ page, locale, contactEmail, formHtml }));
   }
 

@@ -39,6 +39,14 @@ it('serves the style sheet that a page links to', async () => {
   expect((await api.get(path)).headers['content-type']).toContain('text/css');
 });
 
+it('allows the style sheet in the security policy of a page', async () => {
+  const { api } = await createTestServer();
+
+  const { headers } = await api.get('/terms');
+
+  expect(headers['content-security-policy']).toContain("style-src 'self'");
+});
+
 it('follows the language of the browser', async () => {
   const { api } = await createTestServer();
 
