@@ -72,7 +72,7 @@ export const account = {
     message:
       'This place is past your limit of {{limit}}, so it can’t be edited and sends no notifications.',
     advice: {
-      free: 'Only your first {{limit}} send notifications. Reorder or trim your list, or get Nordet Pro.',
+      free: 'Only your first {{limit}} send notifications. Reorder or trim your list, or get Nordet\u00a0Pro.',
       pro: 'Only your first {{limit}} send notifications. Reorder or trim your list.',
     },
   },

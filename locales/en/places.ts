@@ -2,6 +2,7 @@ export const places = {
   add: 'Add a place',
   savedCount_one: '{{count}} of {{limit}} saved',
   savedCount_other: '{{count}} of {{limit}} saved',
+  savedPastLimit: '{{total}} saved, with a limit of {{limit}}',
   empty: {
     title: 'No saved places yet',
     message: 'Save home, work or the cottage to see their weather and warnings in one look.',

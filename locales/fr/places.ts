@@ -4,6 +4,7 @@ export const places: typeof english = {
   add: 'Ajouter un lieu',
   savedCount_one: '{{count}} lieu sur {{limit}}',
   savedCount_other: '{{count}} lieux sur {{limit}}',
+  savedPastLimit: '{{total}} lieux, pour une limite de {{limit}}',
   empty: {
     title: 'Aucun lieu enregistré',
     message:

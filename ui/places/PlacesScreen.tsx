@@ -42,7 +42,9 @@ export function PlacesScreen(): ReactNode {
           </AppText>
           <View style={styles.status}>
             <AppText variant="caption">
-              {t('places.savedCount', { count: summaries.length, limit: placeLimit })}
+              {summaries.length > placeLimit
+                ? t('places.savedPastLimit', { total: summaries.length, limit: placeLimit })
+                : t('places.savedCount', { count: summaries.length, limit: placeLimit })}
             </AppText>
             {!isOnline && (
               <Chip size="small" tone="stale" icon="cloud-offline" label={t('common.offline')} />
