@@ -8,7 +8,8 @@ import { splitWords } from './searchText';
 
 export const MAX_QUERY_LENGTH = 80;
 const MAX_RESULT_COUNT = 12;
-const MAX_SUGGESTION_COUNT = 3;
+/** Few enough that the Canada-only message below them stays above the keyboard. */
+const MAX_SUGGESTION_COUNT = 2;
 const LETTERS_PER_TYPO = 3;
 const MAX_TYPO_COUNT = 2;
 const DEFAULT_RESULT_COUNT = 4;

@@ -9,6 +9,7 @@ export const search = {
     none: 'Did you mean',
   },
   notFound: 'We couldn’t find “{{query}}”',
+  noExactMatch: 'No exact match for “{{query}}”',
   distance: '{{distance}}\u00a0km',
   saved: 'Saved',
   dropPin: 'Drop a pin on the map',

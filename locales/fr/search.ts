@@ -11,6 +11,7 @@ export const search: typeof english = {
     none: 'Vouliez-vous dire',
   },
   notFound: '«\u00a0{{query}}\u00a0» est introuvable',
+  noExactMatch: 'Aucun résultat exact pour «\u00a0{{query}}\u00a0»',
   distance: '{{distance}}\u00a0km',
   saved: 'Enregistré',
   dropPin: 'Placer un repère sur la carte',

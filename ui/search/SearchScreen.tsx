@@ -32,6 +32,7 @@ export function SearchScreen(): ReactNode {
         : searchPlaces(trimmedQuery),
     [trimmedQuery, origin],
   );
+  const hasResults = results.length > 0;
 
   return (
     <ScrollScreen header={<SearchBar query={query} onChange={setQuery} />}>
@@ -40,17 +41,7 @@ export function SearchScreen(): ReactNode {
           <Notice icon="alert-circle" tone="danger" title={errorMessage} />
         </Card>
       )}
-      {match === 'none' && (
-        <Card role="alert" aria-live="polite">
-          <Notice
-            icon="search"
-            tone="stale"
-            title={t('search.notFound', { query: trimmedQuery })}
-            message={t('common.canadaOnly')}
-          />
-        </Card>
-      )}
-      {results.length > 0 && (
+      {hasResults && (
         <ListGroup title={t(`search.headings.${match ?? 'default'}`)}>
           {results.map((result) => (
             <SearchResultRow
@@ -61,6 +52,18 @@ export function SearchScreen(): ReactNode {
             />
           ))}
         </ListGroup>
+      )}
+      {match === 'none' && (
+        <Card role="alert" aria-live="polite">
+          <Notice
+            icon="search"
+            tone={hasResults ? 'neutral' : 'stale'}
+            title={t(hasResults ? 'search.noExactMatch' : 'search.notFound', {
+              query: trimmedQuery,
+            })}
+            message={t('common.canadaOnly')}
+          />
+        </Card>
       )}
       {match === 'partial' && (
         <AppText variant="caption" style={styles.footnote}>

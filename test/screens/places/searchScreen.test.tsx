@@ -36,6 +36,14 @@ it('does not offer a saved place again', async () => {
   expect(screen.queryByRole('button', { name: /Surrey/ })).toBeNull();
 });
 
+it('leads with the suggestion for a typo', async () => {
+  await renderSearch('Ottowa');
+
+  const [firstMatch] = await screen.findAllByText(/^Ottawa$|Ottowa|^Only Canadian/);
+
+  expect(firstMatch).toHaveTextContent('Ottawa');
+});
+
 it('shows the Canada-only message beside a spelling suggestion', async () => {
   await renderSearch('Boston');
 
