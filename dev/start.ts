@@ -7,6 +7,7 @@ import { startListener } from '../server/http/httpListener';
 import { exitOnStartupError } from '../server/startupError';
 import { runMetro } from './metro';
 import { parseDevPorts, type DevPorts } from './ports';
+import { createBriefRoutes } from './server/briefRoutes';
 import { createControlApp } from './server/controlApp';
 import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
@@ -81,6 +82,7 @@ async function runDevStack(): Promise<void> {
     }),
     createInboxRoutes(server.inbox),
     createSyncedPlaceRoutes(server),
+    createBriefRoutes(server),
   ];
   if (sampleServer) {
     routers.push(createSampleRoutes(sampleServer.controls));

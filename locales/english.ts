@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { brief } from './en/brief';
 import { common } from './en/common';
 import { compass } from './en/compass';
 import { forecast } from './en/forecast';
@@ -20,6 +21,7 @@ import { warnings } from './en/warnings';
 
 export const ENGLISH_STRINGS = {
   account,
+  brief,
   common,
   compass,
   forecast,

@@ -1,4 +1,5 @@
 import { account } from './fr/account';
+import { brief } from './fr/brief';
 import { common } from './fr/common';
 import { compass } from './fr/compass';
 import { forecast } from './fr/forecast';
@@ -20,6 +21,7 @@ import { warnings } from './fr/warnings';
 
 export const FRENCH_STRINGS = {
   account,
+  brief,
   common,
   compass,
   forecast,

@@ -24,7 +24,14 @@ export const interestSchema = z.enum([
 export type Interest = z.infer<typeof interestSchema>;
 
 /** The interests that a place can add to those of the profile. */
-export const placeInterestSchema = interestSchema.exclude(['cold', 'slippery-roads']);
+export const placeInterestSchema = interestSchema.extract([
+  'frost',
+  'heat',
+  'air-quality',
+  'wind',
+  'precipitation',
+  'school-drop-off',
+]);
 export type PlaceInterest = z.infer<typeof placeInterestSchema>;
 
 export const DEFAULT_DROP_OFF_TIME = '08:00';

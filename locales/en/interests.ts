@@ -5,7 +5,20 @@ export const interests = {
   introduction:
     'Pick one, and Places points out what matters to you in the next 24\u00a0hours. These tips aren’t official alerts, which always show.',
   rulesTitle: 'When you’ll see a tip',
-  clear: 'Turn off tips',
+  clear: 'Turn off this profile',
+  locked: 'Watch for frost at the cottage, or for rain at school drop-off.',
+  place: {
+    groupTitle: 'For each place',
+    none: 'Add frost, wind and more',
+    paused: 'Paused · {{names}}',
+    noPlaces: 'With Pro, each place has its own interests',
+    introduction: 'Choose what to watch for here. Tips appear in Places and in your morning brief.',
+    introductionWithProfile:
+      'Add to your {{profile}} profile, for this place only. Tips appear in Places and in your morning brief.',
+    fromProfile: 'Profile',
+    dropOffTime: 'Drop-off time',
+    dropOffHint: 'In this place’s time zone',
+  },
   profiles: {
     parents: 'Parent',
     drivers: 'Driver',

@@ -7,7 +7,21 @@ export const interests: typeof english = {
   introduction:
     'Choisissez un profil et l’onglet Lieux signalera ce qui compte pour vous d’ici 24\u00a0heures. Ces conseils ne sont pas des alertes officielles, qui s’affichent toujours.',
   rulesTitle: 'Quand un conseil s’affiche',
-  clear: 'Désactiver les conseils',
+  clear: 'Désactiver ce profil',
+  locked: 'Surveillez le gel au chalet ou la pluie au départ pour l’école.',
+  place: {
+    groupTitle: 'Pour chaque lieu',
+    none: 'Ajoutez le gel, le vent et plus',
+    paused: 'En pause · {{names}}',
+    noPlaces: 'Avec Pro, chaque lieu a ses propres intérêts',
+    introduction:
+      'Choisissez quoi surveiller ici. Les conseils s’affichent dans Lieux et dans votre résumé du matin.',
+    introductionWithProfile:
+      'Complétez votre profil {{profile}}, pour ce lieu seulement. Les conseils s’affichent dans Lieux et dans votre résumé du matin.',
+    fromProfile: 'Profil',
+    dropOffTime: 'Heure du départ',
+    dropOffHint: 'Dans le fuseau horaire du lieu',
+  },
   profiles: {
     parents: 'Parent',
     drivers: 'Automobiliste',

@@ -8,6 +8,7 @@ import {
   type SignInResult,
 } from '@nordet/core/account/signIn';
 import type { UserChanges } from '@nordet/core/account/user';
+import { briefSettingsSchema, type BriefSettings } from '@nordet/core/brief/briefSettings';
 import { savedPlaceSchema } from '@nordet/core/places/savedPlace';
 import { z } from 'zod';
 
@@ -70,6 +71,18 @@ export function putQuietHours(sessionApi: ApiClient, body: QuietHours): Promise<
     path: '/quiet-hours',
     body,
     responseSchema: quietHoursSchema,
+  });
+}
+
+export function putBriefSettings(
+  sessionApi: ApiClient,
+  body: BriefSettings,
+): Promise<BriefSettings> {
+  return sessionApi.sendRequest({
+    method: 'PUT',
+    path: '/morning-brief',
+    body,
+    responseSchema: briefSettingsSchema,
   });
 }
 

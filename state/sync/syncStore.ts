@@ -1,11 +1,13 @@
 import type { Account, AccountChanges } from '@nordet/core/account/account';
 import { applyQuietHoursChanges } from '@nordet/core/account/quietHours';
+import { applyBriefChanges } from '@nordet/core/brief/briefSettings';
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
   fetchAccount,
   patchAccount,
+  putBriefSettings,
   putQuietHours,
   revokeSession,
 } from '../../services/account/accountRequests';
@@ -46,17 +48,27 @@ async function revokeSignedOutSessions({ api, accountStore }: SyncOptions): Prom
 
 async function exchangeAccount(
   sessionApi: ApiClient,
-  { quietHours, ...userChanges }: AccountChanges,
+  { quietHours: quietHoursChanges, morningBrief: briefChanges, ...userChanges }: AccountChanges,
 ): Promise<Account> {
   const hasUserChanges = Object.keys(userChanges).length > 0;
   const account = hasUserChanges
     ? await patchAccount(sessionApi, userChanges)
     : await fetchAccount(sessionApi);
-  if (quietHours === undefined) {
-    return account;
+  let { quietHours, morningBrief } = account;
+  if (quietHoursChanges !== undefined) {
+    quietHours = await putQuietHours(
+      sessionApi,
+      applyQuietHoursChanges(quietHours, quietHoursChanges),
+    );
   }
-  const newQuietHours = applyQuietHoursChanges(account.quietHours, quietHours);
-  return { ...account, quietHours: await putQuietHours(sessionApi, newQuietHours) };
+  // After a lapse the server refuses this change, so it is dropped.
+  if (briefChanges !== undefined && account.user.tier === 'pro') {
+    morningBrief = await putBriefSettings(
+      sessionApi,
+      applyBriefChanges(morningBrief, briefChanges),
+    );
+  }
+  return { ...account, quietHours, morningBrief };
 }
 
 async function syncSession({ api, accountStore, placesStore }: SyncOptions): Promise<void> {

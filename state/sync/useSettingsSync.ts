@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useAccount, useAccountChange } from '../account/useAccount';
+import { useAccount, useAccountChange, useTier } from '../account/useAccount';
 import { useQuietHours } from '../account/useQuietHours';
+import { useBriefSettings } from '../brief/useBriefSettings';
 import { useDeviceTimeZone, useLocale } from '../settings/preferences';
 import { useSetting } from '../settings/useSetting';
 
@@ -50,6 +51,20 @@ function useQuietHoursTimeZone(): void {
   useEffect(() => updateTimeZone(), [enabled, deviceTimeZone]);
 }
 
+/** As `useQuietHoursTimeZone`. The first write also starts a new subscriber's default brief. */
+function useBriefTimeZone(): void {
+  const deviceTimeZone = useDeviceTimeZone();
+  const isPro = useTier() === 'pro';
+  const storedTimeZone = useAccount()?.morningBrief?.timezone;
+  const [, changeBriefSettings] = useBriefSettings();
+  const updateTimeZone = useEffectEvent(() => {
+    if (isPro && storedTimeZone !== deviceTimeZone) {
+      changeBriefSettings({}).catch(logWriteFailure);
+    }
+  });
+  useEffect(() => updateTimeZone(), [isPro, deviceTimeZone]);
+}
+
 export function useSettingsSync(): void {
   const user = useAccount()?.user;
   const changeAccount = useAccountChange();
@@ -68,4 +83,5 @@ export function useSettingsSync(): void {
     setAccountValue: (interestProfile) => changeAccount({ interestProfile }),
   });
   useQuietHoursTimeZone();
+  useBriefTimeZone();
 }

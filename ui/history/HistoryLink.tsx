@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useTier } from '../../state/account/useAccount';
 import { useTranslator } from '../../state/settings/preferences';
-import { Chip } from '../components/Chip';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { ProBadge } from '../pro/ProBadge';
 
 interface HistoryLinkProps {
   placeId: string;
@@ -30,7 +30,7 @@ export function HistoryLink({ placeId, onNavigate }: HistoryLinkProps): ReactNod
         subtitle={t('history.entry')}
         onPress={openHistory}
       >
-        {isLocked && <Chip size="small" tone="accent" icon="lock-closed" label={t('pro.badge')} />}
+        {isLocked && <ProBadge />}
       </ListRow>
     </ListGroup>
   );

@@ -1,12 +1,9 @@
 import { interestProfileSchema, type InterestProfile } from '@nordet/core/interests/interest';
 import { listInterests } from '@nordet/core/interests/interestRules';
-import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTranslator } from '../../state/settings/preferences';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../components/AppText';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { Button } from '../components/Button';
 import { ListGroup } from '../components/ListGroup';
 import { RadioRow } from '../components/RadioRow';
@@ -14,23 +11,19 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { useSettingField } from '../settings/useSettingField';
 import { PROFILE_ICONS } from './interestIcons';
+import { Introduction } from './Introduction';
+import { PlaceInterestsGroup } from './PlaceInterestsGroup';
 import { ProfileRules } from './ProfileRules';
+import { formatInterestNames } from './ruleText';
 
 export function InterestsScreen(): ReactNode {
   const t = useTranslator();
+  const locale = useLocale();
   const [selectedProfile, setSelectedProfile] = useSettingField('interestProfile');
-
-  function formatInterests(profile: InterestProfile): string {
-    const names = listInterests(profile).map((interest) => t(`interests.rules.${interest}.name`));
-    return capitalizeFirst(names.join(', ').toLowerCase());
-  }
 
   return (
     <ScrollScreen header={<ScreenHeader title={t('interests.title')} />}>
-      <View style={styles.introduction}>
-        <AppText variant="headline">{t('interests.heading')}</AppText>
-        <AppText>{t('interests.introduction')}</AppText>
-      </View>
+      <Introduction heading={t('interests.heading')} message={t('interests.introduction')} />
       <View role="radiogroup" aria-label={t('interests.title')}>
         <ListGroup>
           {interestProfileSchema.options.map((profile) => (
@@ -38,13 +31,14 @@ export function InterestsScreen(): ReactNode {
               key={profile}
               icon={PROFILE_ICONS[profile]}
               title={t(`interests.profiles.${profile}`)}
-              subtitle={formatInterests(profile)}
+              subtitle={formatInterestNames(listInterests(profile), locale)}
               isSelected={profile === selectedProfile}
               onSelect={() => setSelectedProfile(profile)}
             />
           ))}
         </ListGroup>
       </View>
+      <PlaceInterestsGroup />
       {selectedProfile && (
         <>
           <ProfileRules profile={selectedProfile} />
@@ -58,5 +52,3 @@ export function InterestsScreen(): ReactNode {
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { gap: SPACING.tiny, margin: 6 } });

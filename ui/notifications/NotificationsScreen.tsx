@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useAccount } from '../../state/account/useAccount';
+import { useAccount, useTier } from '../../state/account/useAccount';
 import { useTranslator } from '../../state/settings/preferences';
 import { SyncFailureCard } from '../account/SyncFailureCard';
+import { BriefGroup } from '../brief/BriefGroup';
+import { LockedBriefRow } from '../brief/LockedBriefRow';
 import { Disclaimer } from '../components/Disclaimer';
 import { ListGroup } from '../components/ListGroup';
 import { ScreenHeader } from '../components/ScreenHeader';
@@ -16,6 +18,7 @@ import { TestPushRow } from './TestPushRow';
 export function NotificationsScreen(): ReactNode {
   const t = useTranslator();
   const isSignedIn = useAccount() !== null;
+  const isPro = useTier() === 'pro';
   return (
     <ScrollScreen header={<ScreenHeader title={t('notifications.title')} />}>
       {isSignedIn ? (
@@ -24,7 +27,9 @@ export function NotificationsScreen(): ReactNode {
           <SyncFailureCard />
           <PlaceToggles />
           <QuietHoursGroup />
+          {isPro && <BriefGroup />}
           <ListGroup title={t('notifications.more')}>
+            {!isPro && <LockedBriefRow />}
             <TestPushRow />
           </ListGroup>
         </>

@@ -13,6 +13,7 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { HistoryLink } from '../history/HistoryLink';
+import { PlaceInterestsRow } from '../interests/PlaceInterestsRow';
 import { PlaceNameField, usePlaceNameInput } from './PlaceNameField';
 import { usePlaceActions } from './usePlaceActions';
 
@@ -75,6 +76,14 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
         <PlaceNameField input={nameInput} onSubmit={handleSave} />
       )}
       <ErrorText message={errorMessage} />
+      <ListGroup>
+        <PlaceInterestsRow
+          place={place}
+          icon="heart"
+          title={t('interests.title')}
+          onNavigate={handleDismiss}
+        />
+      </ListGroup>
       <HistoryLink placeId={id} onNavigate={handleDismiss} />
       {places.length > 1 && (
         <ListGroup title={t('places.position', { position: index + 1, total: places.length })}>

@@ -1,5 +1,5 @@
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
-import type { PlaceEdit } from '@nordet/core/places/placeEdit';
+import type { PlaceChanges, PlaceEdit } from '@nordet/core/places/placeEdit';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -15,6 +15,7 @@ interface PlaceActions {
   openForecast(place: SavedPlace): void;
   movePlace(id: string, index: number): Promise<boolean>;
   renamePlace(id: string, name: string): Promise<boolean>;
+  updatePlace(id: string, changes: PlaceChanges): Promise<boolean>;
   deletePlace(place: SavedPlace): Promise<boolean>;
 }
 
@@ -57,6 +58,7 @@ export function usePlaceActions(): PlaceActions {
       return isSaved;
     },
     renamePlace: (id, name) => submitEdit({ type: 'update', id, changes: { name } }),
+    updatePlace: (id, changes) => submitEdit({ type: 'update', id, changes }),
     async deletePlace(place) {
       const index = places.findIndex(({ id }) => id === place.id);
       const isSaved = await submitEdit({ type: 'remove', id: place.id });

@@ -14,7 +14,7 @@ import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { PRO_FEATURE_ICONS } from '../upgrade/proFeatures';
 
-type ProGateProps = PropsWithChildren<{ feature: 'rewind' | 'history' | 'compass' }>;
+type ProGateProps = PropsWithChildren<{ feature: 'rewind' | 'history' | 'compass' | 'interests' }>;
 
 /** Renders `children` for a Pro account, and otherwise a locked screen that opens Upgrade. */
 export function ProGate({ feature, children }: ProGateProps): ReactNode {

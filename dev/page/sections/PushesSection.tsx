@@ -47,6 +47,11 @@ export function PushesSection({ apiUrl, isLive }: { apiUrl: string; isLive: bool
             ))}
           </Row>
         ))}
+      <Row label="Morning brief" detail="For Pro accounts">
+        <button onClick={() => mutation.mutate({ method: 'POST', url: '/due-briefs' })}>
+          Send now
+        </button>
+      </Row>
       {pushes.length === 0 && (
         <Row label="No pushes yet" detail="Save a place, sign in and turn on notifications." />
       )}

@@ -27,6 +27,10 @@ export function installAccountRoutes(
     server.account = { ...server.account, quietHours: JSON.parse(data) };
     return { body: server.account.quietHours };
   });
+  api.setHandler('/morning-brief', ({ data }) => {
+    server.account = { ...server.account, morningBrief: JSON.parse(data) };
+    return { body: server.account.morningBrief };
+  });
   api.setHandler('/places', ({ data }) => {
     server.places = data ? JSON.parse(data).places : server.places;
     return { body: { revision: 0, places: server.places } };

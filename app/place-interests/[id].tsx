@@ -1,0 +1,1 @@
+export { PlaceInterestsScreen as default } from '../../ui/interests/PlaceInterestsScreen';

@@ -1,0 +1,15 @@
+export const brief = {
+  title: 'Morning brief',
+  groupTitle: 'Every day',
+  description: 'One summary of all your places',
+  locked: 'One summary at {{time}}',
+  paused: 'Paused until you renew',
+  noPlaces: 'Starts once you save a place',
+  time: 'Time',
+  timeHint: 'Even during quiet hours',
+  timeLabel: 'Time of the morning brief',
+  onlyWhenNeeded: 'Only when needed',
+  onlyWhenNeededHint: 'Skip the days when nothing needs attention',
+  preview: 'If it were sent now',
+  notNeeded: 'Nothing needs attention, so you wouldn’t get one.',
+};
