@@ -22,6 +22,19 @@ export const accountChangesSchema = userChangesSchema.extend({
 });
 export type AccountChanges = z.infer<typeof accountChangesSchema>;
 
+/** Returns `earlier` and `later` as one change, merged field by field. */
+export function mergeAccountChanges(
+  earlier: AccountChanges,
+  later: AccountChanges,
+): AccountChanges {
+  return {
+    ...earlier,
+    ...later,
+    ...(later.quietHours && { quietHours: { ...earlier.quietHours, ...later.quietHours } }),
+    ...(later.morningBrief && { morningBrief: { ...earlier.morningBrief, ...later.morningBrief } }),
+  };
+}
+
 export function applyAccountChanges(account: Account, changes: AccountChanges): Account {
   const { quietHours: quietHoursChanges, morningBrief: briefChanges, ...userChanges } = changes;
   const quietHours = quietHoursChanges

@@ -1,5 +1,6 @@
 import {
   applyAccountChanges,
+  mergeAccountChanges,
   type Account,
   type AccountChanges,
 } from '@nordet/core/account/account';
@@ -123,7 +124,7 @@ export async function loadAccountStore(tokenStore: TokenStore): Promise<StoreApi
         if (session !== null) {
           await updateSession({
             ...session,
-            pendingChanges: { ...session.pendingChanges, ...changes },
+            pendingChanges: mergeAccountChanges(session.pendingChanges, changes),
           });
         }
       },

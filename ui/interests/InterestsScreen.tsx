@@ -1,4 +1,4 @@
-import { interestProfileSchema, type InterestProfile } from '@nordet/core/interests/interest';
+import { interestProfileSchema } from '@nordet/core/interests/interest';
 import { listInterests } from '@nordet/core/interests/interestRules';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
