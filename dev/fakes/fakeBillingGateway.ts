@@ -9,7 +9,7 @@ import {
   type StoreState,
 } from '../controls/storeControls';
 
-const APPROVAL_POLL_INTERVAL_MS = 2 * SECOND_MS;
+const APPROVAL_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function listEntitlements({ purchases }: StoreState): Entitlement[] {
   return purchases

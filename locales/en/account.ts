@@ -22,8 +22,8 @@ export const account = {
     },
     manage: 'Manage subscription',
     stores: {
-      'app-store': 'Change or cancel in the App Store',
-      'google-play': 'Change or cancel on Google Play',
+      'app-store': 'Change or cancel in the App\u00a0Store',
+      'google-play': 'Change or cancel on Google\u00a0Play',
     },
     phases: {
       none: 'See what Nordet Pro adds',

@@ -34,7 +34,10 @@ export const upgrade = {
     message: 'Radar rewind, Storm Compass and storms on your watch won’t show anything there.',
   },
   outcomes: {
-    subscribed: { title: 'Nordet Pro is active', message: 'Your subscription is up to date.' },
+    subscribed: {
+      title: 'Nordet Pro is active',
+      message: 'Your purchase is linked to this account.',
+    },
     pending: {
       title: 'Your purchase is pending',
       message:
@@ -48,8 +51,7 @@ export const upgrade = {
     cancelled: { title: 'Purchase cancelled', message: 'You weren’t charged.' },
     failed: {
       title: 'The purchase didn’t go through',
-      message:
-        'You’re still on the free plan. Check your connection and payment method, then try again.',
+      message: 'You’re still on the free plan. Check your connection and payment method.',
     },
     refused: {
       title: 'We couldn’t verify this purchase',

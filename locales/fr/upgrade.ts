@@ -36,7 +36,7 @@ export const upgrade: typeof english = {
     message: 'Le radar à revoir, la boussole et les orages sur la montre n’y afficheront rien.',
   },
   outcomes: {
-    subscribed: { title: 'Nordet Pro est activé', message: 'Votre abonnement est à jour.' },
+    subscribed: { title: 'Nordet Pro est activé', message: 'Votre achat est lié à ce compte.' },
     pending: {
       title: 'Votre achat est en attente',
       message:

@@ -18,7 +18,7 @@ import { useToast } from '../components/Toast';
 import { Toggle } from '../components/Toggle';
 import { navigateBack } from '../navigation/navigateBack';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SubscriptionGroup } from './SubscriptionGroup';
+import { SubscriptionRows } from './SubscriptionRows';
 import { SyncFailureCard } from './SyncFailureCard';
 
 export function AccountDetails({ account }: { account: Account }): ReactNode {
@@ -61,7 +61,9 @@ export function AccountDetails({ account }: { account: Account }): ReactNode {
         )}
       </NavyPanel>
       <SyncFailureCard />
-      <SubscriptionGroup account={account} />
+      <ListGroup title={t('account.subscription.title')}>
+        <SubscriptionRows account={account} />
+      </ListGroup>
       <ListGroup title={t('settings.privacy.title')}>
         <ListRow
           icon="stats-chart"

@@ -1,11 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 
 import { createStylesHook } from '../../theme/theme';
 import { Card } from '../components/Card';
 
 /** A card on the navy background, where its shadow is invisible. */
-export function OutlinedCard({ children }: PropsWithChildren): ReactNode {
-  return <Card style={useStyles().card}>{children}</Card>;
+export function OutlinedCard({ style, ...viewProps }: ViewProps): ReactNode {
+  return <Card style={[useStyles().card, style]} {...viewProps} />;
 }
 
 const useStyles = createStylesHook((palette) => ({

@@ -7,14 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount, useTier } from '../../state/account/useAccount';
 import { useStoreFlow } from '../../state/billing/useStoreFlow';
 import { useTranslator } from '../../state/settings/preferences';
+import { PALETTES } from '../../theme/palettes';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { SubscriptionGroup } from '../account/SubscriptionGroup';
+import { SubscriptionRows } from '../account/SubscriptionRows';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { NavyPanel } from '../components/NavyPanel';
 import { Notice } from '../components/Notice';
 import { navigateBack } from '../navigation/navigateBack';
 import { Checkout } from './Checkout';
+import { OutlinedCard } from './OutlinedCard';
 import { listProBenefits, PRO_FEATURE_ICONS, proFeatureSchema } from './proFeatures';
 import { RadarCoverageCard } from './RadarCoverageCard';
 import { useReturnAfterUpgrade } from './useReturnAfterUpgrade';
@@ -33,6 +36,8 @@ export function UpgradeScreen(): ReactNode {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isLargeText = useIsLargeText();
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const feature = proFeatureSchema.safeParse(useLocalSearchParams().feature).data;
   const flow = useStoreFlow(feature ?? 'upgrade');
@@ -51,11 +56,13 @@ export function UpgradeScreen(): ReactNode {
   return (
     <NavyPanel style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <View style={styles.header}>
+      <View style={[styles.header, isScrolled && styles.scrolledHeader]}>
         <IconButton icon="close" label={t('common.close')} onPress={navigateBack} />
       </View>
       <ScrollView
         ref={scrollRef}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
         onContentSizeChange={revealResult}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.small }]}
       >
@@ -67,7 +74,7 @@ export function UpgradeScreen(): ReactNode {
             {hasBeenFree ? offerHeadline : t('upgrade.subscriberHeadline')}
           </AppText>
         </View>
-        <View style={styles.benefits}>
+        <View style={[styles.benefits, isLargeText && styles.largeTextBenefits]}>
           {listProBenefits(feature).map((benefit) => (
             <Notice
               key={benefit}
@@ -82,7 +89,9 @@ export function UpgradeScreen(): ReactNode {
             <Checkout flow={flow} />
           </>
         ) : (
-          <SubscriptionGroup account={account} />
+          <OutlinedCard style={styles.subscription}>
+            <SubscriptionRows account={account} />
+          </OutlinedCard>
         )}
       </ScrollView>
     </NavyPanel>
@@ -92,7 +101,10 @@ export function UpgradeScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, padding: 0, borderRadius: 0, outlineWidth: 0 },
   header: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.small },
+  scrolledHeader: { boxShadow: `0 1px 0 ${PALETTES.dark.divider}` },
   content: { flexGrow: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
   heading: { gap: 6, marginTop: SPACING.tiny },
   benefits: { flexGrow: 1, gap: 10 },
+  largeTextBenefits: { gap: SPACING.large },
+  subscription: { paddingVertical: 2 },
 });

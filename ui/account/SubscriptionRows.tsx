@@ -13,7 +13,7 @@ import { useDeviceTimeZone, useLocale, useTranslator } from '../../state/setting
 import { useNowMs } from '../../state/time/useNow';
 import { usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { ListGroup } from '../components/ListGroup';
+import { DividedList } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { useToast } from '../components/Toast';
 import { OutcomeNotice } from '../upgrade/OutcomeNotice';
@@ -70,13 +70,14 @@ function ManagementRow({ store }: { store: Store }): ReactNode {
   );
 }
 
-export function SubscriptionGroup({ account }: { account: Account }): ReactNode {
+/** The plan with its renewal date, the link to manage it, and Restore. */
+export function SubscriptionRows({ account }: { account: Account }): ReactNode {
   const t = useTranslator();
   const palette = usePalette();
   const { result, runningType, runRequest } = useStoreFlow('account');
   const { store } = account.subscription;
   return (
-    <ListGroup title={t('account.subscription.title')}>
+    <DividedList>
       <PlanRow account={account} />
       {store !== null && <ManagementRow store={store} />}
       {runningType === null ? (
@@ -92,7 +93,7 @@ export function SubscriptionGroup({ account }: { account: Account }): ReactNode 
         </ListRow>
       )}
       {result && <OutcomeNotice result={result} style={styles.notice} />}
-    </ListGroup>
+    </DividedList>
   );
 }
 
