@@ -65,13 +65,7 @@ export const TONES = {
   neutral: { content: 'textPrimary', fill: 'surfaceInset' },
 } satisfies Record<string, { content: ColorName; fill: ColorName }>;
 
-/** Reserved for official alerts and the "warnings unavailable" state, in both appearances. */
-export const ALERT_COLORS = {
-  yellow: { fill: '#FFD93B', content: '#241C00' },
-  orange: { fill: '#FF9A2E', content: '#2A1400' },
-  red: { fill: '#C5221F', content: '#FFFFFF' },
-  statement: { fill: '#59677B', content: '#FFFFFF' },
-};
+export { ALERT_COLORS } from '@nordet/core/colors/readingColors';
 
 export const NAVY_GRADIENT: Gradient = ['#0A1936', '#0E2A52'];
 export const NAVY_SHEEN = 'rgba(255, 255, 255, 0.06)';

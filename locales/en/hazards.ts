@@ -28,12 +28,6 @@ export const hazards = {
     nearby: 'Lightning detected {{position}}',
   },
   storm: {
-    titles: {
-      weak: 'Weak storm cell',
-      moderate: 'Moderate storm cell',
-      strong: 'Strong storm cell',
-      veryStrong: 'Very strong storm cell',
-    },
     time: 'From radar, {{time}}',
     arrival: {
       approaching: 'Could arrive in ~{{minutes}}\u00a0min',

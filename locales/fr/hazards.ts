@@ -30,12 +30,6 @@ export const hazards: typeof english = {
     nearby: 'Foudre détectée à {{position}}',
   },
   storm: {
-    titles: {
-      weak: 'Cellule orageuse faible',
-      moderate: 'Cellule orageuse modérée',
-      strong: 'Cellule orageuse forte',
-      veryStrong: 'Cellule orageuse très forte',
-    },
     time: 'Selon le radar, {{time}}',
     arrival: {
       approaching: 'Pourrait arriver dans ~{{minutes}}\u00a0min',

@@ -3,6 +3,7 @@ import type { Located } from '@nordet/core/geo/bearing';
 import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
 import type { StormCell } from '@nordet/core/storms/stormCell';
+import { getIntensityName } from '@nordet/core/storms/stormTitle';
 import { useState, type ReactNode } from 'react';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
@@ -14,7 +15,7 @@ import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import type { HazardSelection } from '../hazards/hazardSelection';
 import { HazardSheet } from '../hazards/HazardSheet';
-import { formatPosition, formatStormArrival, getIntensityName } from '../hazards/hazardText';
+import { formatPosition, formatStormArrival } from '../hazards/hazardText';
 import { joinDetails } from '../places/joinDetails';
 
 interface BearingListProps {

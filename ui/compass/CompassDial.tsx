@@ -2,6 +2,7 @@ import { POINTING_TOLERANCE_DEG } from '@nordet/core/compass/pointing';
 import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
 import { getStormMotion } from '@nordet/core/storms/stormArrival';
 import { NEARBY_STORM_RADIUS_KM, type StormCell } from '@nordet/core/storms/stormCell';
+import { getIntensityName } from '@nordet/core/storms/stormTitle';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -12,7 +13,6 @@ import { STORM_INTENSITY_COLORS } from '../../theme/compassColors';
 import { usePalette } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
-import { getIntensityName } from '../hazards/hazardText';
 
 // Lengths are in the units of VIEW_BOX, whose origin is the center of the dial.
 const VIEW_SIZE = 352;

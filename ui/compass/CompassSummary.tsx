@@ -4,6 +4,7 @@ import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
 import type { StormCell } from '@nordet/core/storms/stormCell';
+import { getIntensityName } from '@nordet/core/storms/stormTitle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,6 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { EstimateBadge, StaleBadge } from '../components/Badges';
 import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
-import { getIntensityName } from '../hazards/hazardText';
 import { joinDetails } from '../places/joinDetails';
 
 interface CompassSummaryProps {

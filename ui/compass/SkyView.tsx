@@ -4,6 +4,7 @@ import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
 import { NEARBY_STORM_RADIUS_KM, type StormCell } from '@nordet/core/storms/stormCell';
+import { getIntensityName } from '@nordet/core/storms/stormTitle';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,7 +17,7 @@ import { createStylesHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Chip } from '../components/Chip';
-import { formatPosition, formatStormArrival, getIntensityName } from '../hazards/hazardText';
+import { formatPosition, formatStormArrival } from '../hazards/hazardText';
 import { joinDetails } from '../places/joinDetails';
 import { StormCloud } from './StormCloud';
 

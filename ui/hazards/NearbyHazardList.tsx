@@ -1,4 +1,5 @@
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
+import { formatStormTitle } from '@nordet/core/storms/stormTitle';
 import { useState, type ReactNode } from 'react';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
@@ -9,7 +10,7 @@ import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import type { HazardSelection } from './hazardSelection';
 import { HazardSheet } from './HazardSheet';
-import { formatPosition, formatStormArrival, formatStormTitle } from './hazardText';
+import { formatPosition, formatStormArrival } from './hazardText';
 
 interface NearbyHazardListProps {
   layers: HazardLayers;

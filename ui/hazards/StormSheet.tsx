@@ -5,6 +5,7 @@ import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';
 import type { StormCell } from '@nordet/core/storms/stormCell';
+import { formatStormTitle } from '@nordet/core/storms/stormTitle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +25,6 @@ import {
   formatPosition,
   formatStormArrival,
   formatStormMotion,
-  formatStormTitle,
 } from './hazardText';
 
 interface StormSheetProps {

@@ -6,7 +6,6 @@ import type { StormCell } from '@nordet/core/storms/stormCell';
 
 import { TRANSLATORS } from '../../locales/translator';
 
-const INTENSITY_NAMES = ['weak', 'moderate', 'strong', 'veryStrong'] as const;
 // Hail inflates a radar's rate, so a higher figure is not rainfall.
 const MAX_SHOWN_RATE_MM_PER_HOUR = 100;
 const MIN_SHOWN_HECTARES = 0.1;
@@ -25,14 +24,6 @@ export function formatPosition(
     distance: formatNumber(distanceKm, locale),
     direction: t(`hazards.directions.${getCompassPoint(bearingDeg)}`),
   });
-}
-
-export function getIntensityName({ intensity }: StormCell): (typeof INTENSITY_NAMES)[number] {
-  return INTENSITY_NAMES[intensity - 1] ?? 'veryStrong';
-}
-
-export function formatStormTitle(cell: StormCell, locale: Locale): string {
-  return TRANSLATORS[locale](`hazards.storm.titles.${getIntensityName(cell)}`);
 }
 
 export function formatStormMotion(cell: StormCell, locale: Locale): string {

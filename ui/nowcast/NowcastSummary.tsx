@@ -1,10 +1,11 @@
 import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
+import { formatOutlook } from '@nordet/core/nowcast/nowcastSentence';
 import type { NowcastView } from '@nordet/core/nowcast/nowcastView';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
-import { useTranslator } from '../../state/settings/preferences';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { AppText } from '../components/AppText';
 import { BadgeRow } from '../components/BadgeRow';
@@ -12,7 +13,6 @@ import { EstimateBadge, StaleBadge } from '../components/Badges';
 import { Notice } from '../components/Notice';
 import { RetryNotice } from '../components/RetryNotice';
 import { Skeleton } from '../components/Skeleton';
-import { formatOutlook } from './nowcastSentence';
 import { OfficialHours } from './OfficialHours';
 
 interface NowcastSummaryProps {
@@ -22,6 +22,7 @@ interface NowcastSummaryProps {
 
 export function NowcastSummary({ view, place }: NowcastSummaryProps): ReactNode {
   const t = useTranslator();
+  const locale = useLocale();
   const timeFormat = useTimeFormat(place.timeZone);
   switch (view.status) {
     case 'loading':
@@ -46,14 +47,17 @@ export function NowcastSummary({ view, place }: NowcastSummaryProps): ReactNode 
       return <RetryNotice title={t('nowcast.unavailable')} message={t('nowcast.uncertain')} />;
     case 'outdated':
       return (
-        <RetryNotice title={t('nowcast.sentences.outdated')} message={t('nowcast.uncertain')} />
+        <RetryNotice
+          title={formatOutlook({ trend: 'outdated' }, locale)}
+          message={t('nowcast.uncertain')}
+        />
       );
     case 'ready': {
       const { generatedAt } = view.nowcast;
       const time = formatTimePhrase(Date.parse(generatedAt), timeFormat);
       return (
         <View accessible style={styles.summary}>
-          <AppText variant="headline">{formatOutlook(view.outlook, t)}</AppText>
+          <AppText variant="headline">{formatOutlook(view.outlook, locale)}</AppText>
           <BadgeRow caption={t('nowcast.generated', { time })}>
             <EstimateBadge />
             {view.isStale && <StaleBadge time={generatedAt} />}

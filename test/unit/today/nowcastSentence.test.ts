@@ -1,15 +1,14 @@
 import { classifyNowcast } from '@nordet/core/nowcast/nowcastOutlook';
+import { formatOutlook } from '@nordet/core/nowcast/nowcastSentence';
 import { MINUTE_MS } from '@nordet/core/time/durations';
 import { expect, it } from 'vitest';
 
-import { TRANSLATORS } from '../../../locales/translator';
-import { formatOutlook } from '../../../ui/nowcast/nowcastSentence';
 import { buildNowcast } from '../../builders/nowcast';
 import { TEST_NOW_MS } from '../../support/fakeClock';
 
 function formatSentence(nowcast, { locale = 'en', elapsedMin = 0 } = {}) {
   const outlook = classifyNowcast(nowcast, TEST_NOW_MS + elapsedMin * MINUTE_MS);
-  return formatOutlook(outlook, TRANSLATORS[locale]).replaceAll('\u00a0', ' ');
+  return formatOutlook(outlook, locale).replaceAll('\u00a0', ' ');
 }
 
 const SENTENCES = [
