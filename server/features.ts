@@ -17,6 +17,7 @@ import { registerRadar } from './radar/radarFeature';
 import { registerRewind } from './rewind/rewindFeature';
 import { registerStorms } from './storms/stormsFeature';
 import { registerWarnings } from './warnings/warningsFeature';
+import { registerWatch } from './watch/watchFeature';
 import { registerWeather } from './weather/weatherFeature';
 import { registerWildfires } from './wildfires/wildfiresFeature';
 
@@ -25,10 +26,17 @@ export function registerFeatures(context: FeatureContext): void {
   const readWeather = registerWeather(context);
   const readAqhi = registerAqhi(context);
   registerRadar(context);
-  registerNowcast(context);
-  registerStorms(context);
+  const readNowcast = registerNowcast(context);
+  const readStorms = registerStorms(context);
   registerLightning(context);
   const readWildfires = registerWildfires(context);
+  registerWatch(context, (point) => ({
+    warnings: readWarnings(point),
+    weather: readWeather(point),
+    aqhi: readAqhi(point),
+    nowcast: readNowcast(point),
+    storms: readStorms(point),
+  }));
   registerAuth(context);
   registerAccount(context);
   registerBilling(context);

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { getAgeMs, type Timestamp } from '../time/timestamp';
+import type { Timestamp } from '../time/timestamp';
 import type { FeedName } from './feedName';
 
 /** The age of a feed's last complete fetch beyond which the feed is stale. */
@@ -26,10 +26,18 @@ export const READING_MAX_AGE_MS = {
 };
 export type ReadingKind = keyof typeof READING_MAX_AGE_MS;
 
+export function getFeedExpiryMs(feedName: FeedName, fetchedAt: Timestamp): number {
+  return Date.parse(fetchedAt) + FEED_MAX_AGE_MS[feedName];
+}
+
+export function getReadingExpiryMs(kind: ReadingKind, time: Timestamp): number {
+  return Date.parse(time) + READING_MAX_AGE_MS[kind];
+}
+
 export function isFeedStale(feedName: FeedName, fetchedAt: Timestamp, nowMs: number): boolean {
-  return getAgeMs(fetchedAt, nowMs) > FEED_MAX_AGE_MS[feedName];
+  return nowMs > getFeedExpiryMs(feedName, fetchedAt);
 }
 
 export function isReadingStale(kind: ReadingKind, time: Timestamp, nowMs: number): boolean {
-  return getAgeMs(time, nowMs) > READING_MAX_AGE_MS[kind];
+  return nowMs > getReadingExpiryMs(kind, time);
 }
