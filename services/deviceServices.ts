@@ -10,6 +10,7 @@ import type { Services } from './services';
 import { openDeviceDatabase } from './storage/deviceDatabase';
 import { deviceSystemService } from './system/deviceSystemService';
 import { deviceTimePicker } from './timePicker/deviceTimePicker';
+import { deviceWatchGateway } from './watch/deviceWatchGateway';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -23,6 +24,7 @@ export function createDeviceServices(apiUrl: string): Services {
     system: deviceSystemService,
     timePicker: deviceTimePicker,
     tokenStore: secureTokenStore,
+    watch: deviceWatchGateway,
     MapRenderer: NativeMapRenderer,
     openDatabase: openDeviceDatabase,
   };

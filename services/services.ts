@@ -6,6 +6,7 @@ import type { PushGateway } from './push/pushGateway';
 import type { SqlDatabase } from './storage/sqlDatabase';
 import type { SystemService } from './system/systemService';
 import type { TimePicker } from './timePicker/timePicker';
+import type { WatchGateway } from './watch/watchGateway';
 
 /** Everything that exists only on a phone. Each entry point hands in its own implementations. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   system: SystemService;
   timePicker: TimePicker;
   tokenStore: TokenStore;
+  watch: WatchGateway;
   MapRenderer: MapRenderer;
   openDatabase(): Promise<SqlDatabase>;
 }

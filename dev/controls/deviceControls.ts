@@ -1,5 +1,6 @@
 import { coordinatesSchema } from '@nordet/core/geo/coordinates';
 import { pushDataSchema } from '@nordet/core/notifications/pushPayload';
+import { watchConfigSchema } from '@nordet/core/watch/watchConfig';
 import { z } from 'zod';
 
 /** Keys in the preview's sessionStorage, which tests fill before the app starts. */
@@ -28,6 +29,8 @@ export const deviceStateSchema = z.object({
   fontScale: z.number().positive(),
   isOnline: z.boolean(),
   systemCalls: z.array(systemCallSchema),
+  /** What the app last sent to the watch. */
+  watchConfig: watchConfigSchema.nullable(),
 });
 export type DeviceState = z.infer<typeof deviceStateSchema>;
 
@@ -42,6 +45,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   fontScale: 1,
   isOnline: true,
   systemCalls: [],
+  watchConfig: null,
 };
 
 /** Posted to the preview's window by the dev page or a test. */

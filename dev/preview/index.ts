@@ -11,6 +11,7 @@ import { fakeLocationService } from './device/fakeLocationService';
 import { installFakeNetwork } from './device/fakeNetwork';
 import { fakeSystemService } from './device/fakeSystemService';
 import { fakeTimePicker } from './device/fakeTimePicker';
+import { fakeWatchGateway } from './device/fakeWatchGateway';
 import { SystemDialogHost } from './device/SystemDialogHost';
 import { BrowserMapRenderer } from './map/BrowserMapRenderer';
 import { createPreviewPushGateway } from './push/previewPushGateway';
@@ -31,6 +32,7 @@ registerApp(
     system: fakeSystemService,
     timePicker: fakeTimePicker,
     tokenStore: fakeTokenStore,
+    watch: fakeWatchGateway,
     MapRenderer: BrowserMapRenderer,
     openDatabase: openDeviceDatabase,
   },

@@ -41,7 +41,7 @@ function createCellDisplay(
   }
   return {
     style: 'normal',
-    value: arrival.status === 'overhead' ? wording.overhead : distance,
+    value: arrival.status === 'overhead' ? wording.overhead : `~${distance}`,
     label: wording.name,
     rowText: position,
     headline: position,

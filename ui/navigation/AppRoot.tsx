@@ -20,6 +20,7 @@ import { AccountEffects } from '../account/AccountEffects';
 import { ToastProvider } from '../components/Toast';
 import { NotificationEffects } from '../notifications/NotificationEffects';
 import { PurchaseEffects } from '../upgrade/PurchaseEffects';
+import { WatchSync } from './WatchSync';
 
 const FONTS = {
   Figtree_400Regular,
@@ -58,6 +59,7 @@ function ConfiguredApp(): ReactNode {
         <AccountEffects />
         <NotificationEffects />
         <PurchaseEffects />
+        <WatchSync />
       </ToastProvider>
     </PreferencesProvider>
   );

@@ -58,6 +58,7 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
     },
     timePicker: deviceTimePicker,
     tokenStore: fakeTokenStore,
+    watch: { sendConfig: jest.fn().mockResolvedValue(undefined) },
     MapRenderer: NativeMapRenderer,
     openDatabase: async () => database,
     ...options.services,
