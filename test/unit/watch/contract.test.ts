@@ -35,6 +35,20 @@ const SUMMARIES = {
   }),
 };
 
+const apiUrl = 'https://api.nordet.example';
+const CONFIGS = {
+  config: createWatchConfig({
+    apiUrl,
+    locale: 'en',
+    proExpiresAt: '2027-07-14T00:00:00Z',
+    places: [
+      { ...HOME, id: 'home' },
+      { ...COTTAGE, id: 'cottage' },
+    ],
+  }),
+  'config-empty-fr': createWatchConfig({ apiUrl, locale: 'fr', proExpiresAt: null, places: [] }),
+};
+
 function serializeFixture(value: unknown) {
   return `${JSON.stringify(value, null, 2)}\n`;
 }
@@ -45,18 +59,8 @@ it.each(Object.entries(SUMMARIES))('composes the fixture %s', async (name, summa
   await expect(json).toMatchFileSnapshot(`../../fixtures/watch/${name}.json`);
 });
 
-it('creates the fixture config', async () => {
-  const config = createWatchConfig({
-    apiUrl: 'https://api.nordet.example',
-    locale: 'en',
-    proExpiresAt: '2027-07-14T00:00:00Z',
-    places: [
-      { ...HOME, id: 'home' },
-      { ...COTTAGE, id: 'cottage' },
-    ],
-  });
-
+it.each(Object.entries(CONFIGS))('creates the fixture %s', async (name, config) => {
   const json = serializeFixture(watchConfigSchema.parse(config));
 
-  await expect(json).toMatchFileSnapshot('../../fixtures/watch/config.json');
+  await expect(json).toMatchFileSnapshot(`../../fixtures/watch/${name}.json`);
 });
