@@ -53,7 +53,10 @@ function formatBody(entries: BriefEntry[], locale: Locale): string {
 /** Returns null unless the warnings of every place are confirmed empty. */
 function createNoAlertsEntry(summaries: PlaceSummary[], context: BriefContext): BriefEntry | null {
   const statuses = summaries.map(({ warningStatus }) => warningStatus);
-  if (statuses.some(({ status, warnings }) => status !== 'available' || warnings.length > 0)) {
+  const isConfirmed = summaries.every(
+    ({ checks }) => checks.warnings === 'available' && checks.tsunamis === 'available',
+  );
+  if (!isConfirmed || statuses.some(({ warnings }) => warnings.length > 0)) {
     return null;
   }
   const checkTimes = statuses.flatMap(({ checkedAt }) => checkedAt ?? []);
@@ -72,6 +75,7 @@ export function composeBrief(summaries: PlaceSummary[], context: BriefContext): 
     ...warningFailures.filter(({ summary }) => summary === null),
     ...listHazardEntries(summaries, context),
     ...warningFailures.filter(({ summary }) => summary !== null),
+    ...listFailureEntries(summaries, 'tsunamis', context),
     ...listFailureEntries(summaries, 'wildfires', context),
     ...listFailureEntries(summaries, 'forecast', context),
     ...listFailureEntries(summaries, 'interests', context),

@@ -23,6 +23,7 @@ export const BRIEF_WORDING: Record<Locale, BriefWording> = {
     placeSeparator: ': ',
     failures: {
       warnings: 'Warnings unavailable',
+      tsunamis: 'Tsunami alerts unavailable',
       wildfires: 'Wildfire data unavailable',
       forecast: 'Forecast unavailable',
       interests: 'Couldn’t check your interests',
@@ -40,6 +41,7 @@ export const BRIEF_WORDING: Record<Locale, BriefWording> = {
     placeSeparator: '\u00a0: ',
     failures: {
       warnings: 'Alertes indisponibles',
+      tsunamis: 'Alertes de tsunami indisponibles',
       wildfires: 'Données sur les feux indisponibles',
       forecast: 'Prévisions indisponibles',
       interests: 'Impossible de vérifier vos intérêts',

@@ -57,6 +57,7 @@ export function listAttentionItems(summaries: PlaceSummary[]): AttentionItem[] {
       .flatMap(listWarningItems)
       .sort((left, right) => compareSeverity(left.warning, right.warning)),
     ...listFailureItems(summaries, 'warnings'),
+    ...listFailureItems(summaries, 'tsunamis'),
     ...listFailureItems(summaries, 'wildfires'),
     ...summaries
       .flatMap(listWildfireItems)

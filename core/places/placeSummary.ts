@@ -25,7 +25,7 @@ export interface PlaceFeeds {
   wildfires: FeedView<Wildfire[]> & FeedState;
 }
 
-export type CheckName = 'warnings' | 'wildfires' | 'interests';
+export type CheckName = 'warnings' | 'tsunamis' | 'wildfires' | 'interests';
 export type CheckStatus = 'loading' | 'unavailable' | 'available';
 
 /** What the Places tab knows about one place. */
@@ -114,6 +114,7 @@ export function summarizePlace(
     matches: matches.map((match) => ({ ...match, isStale: isMatchStale(match) })),
     checks: {
       warnings: warningStatus.status,
+      tsunamis: warningStatus.areTsunamiAlertsUnavailable ? 'unavailable' : 'available',
       wildfires: getCheckStatus([feeds.wildfires]),
       interests: getCheckStatus(listInterestFeeds(listInterests(profile, interests), feeds)),
     },

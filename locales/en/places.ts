@@ -42,6 +42,7 @@ export const places = {
     wildfire: 'Wildfire {{position}}',
     forecastIssued: 'Forecast issued {{time}}',
     failures: {
+      tsunamis: 'Tsunami alerts unavailable',
       wildfires: 'Wildfire data unavailable',
       interests: 'Couldn’t check your interests',
     },

@@ -45,6 +45,7 @@ export const places: typeof english = {
     wildfire: 'Feu de forêt à {{position}}',
     forecastIssued: 'Prévision émise {{time}}',
     failures: {
+      tsunamis: 'Alertes de tsunami indisponibles',
       wildfires: 'Données sur les feux indisponibles',
       interests: 'Impossible de vérifier vos intérêts',
     },

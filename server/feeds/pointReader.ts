@@ -14,5 +14,5 @@ export function createCachingDeserializer<Data>(): (
     dataByJson.set(json, data);
     return data;
   }
-  return ({ status, fetchedAt, data }) => ({ status, fetchedAt, data: data && parseOnce(data) });
+  return ({ data, ...metadata }) => ({ ...metadata, data: data && parseOnce(data) });
 }

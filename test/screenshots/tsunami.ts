@@ -18,7 +18,10 @@ captureState('tsunami-unavailable-places', async ({ app, weather, page }) => {
   await weather.ageFeed('alertStream', HOUR_MS);
   await app.open('/places');
   await addPlaces(page, ['Tofino']);
-  await page.getByText(/tsunami/i).waitFor();
+  await page
+    .getByText(/tsunami/i)
+    .first()
+    .waitFor();
 });
 
 captureState('tsunami-warning', async ({ app, weather, page }) => {

@@ -9,13 +9,13 @@ import {
 } from '../../builders/provider/aqhiFeature';
 import { buildCityPage } from '../../builders/provider/cityPage';
 import { buildCiffcFeature } from '../../builders/provider/fireFeature';
-import { createNotificationServer } from '../notifications/notificationServer';
+import { createStreamServer } from '../alertStream/streamServer';
 
 export const DEFAULT_SETTINGS = createDefaultBriefSettings('America/Toronto');
 
 /** Starts a server on calm weather, with one Pro phone whose first brief is due on 14 July. */
 export async function createBriefServer(settings: Partial<BriefSettings> = {}) {
-  const server = await createNotificationServer();
+  const server = await createStreamServer();
   const { provider, clock, feeds, drainLoops } = server;
   provider.setCollection('weather-alerts', []);
   provider.setCollection('citypageweather-realtime', [buildCityPage()]);
@@ -34,6 +34,7 @@ export async function createBriefServer(settings: Partial<BriefSettings> = {}) {
   async function setLocalTime(time: string, date = '2027-07-14') {
     clock.setTime(formatTimestamp(resolveLocalTime(date, time, DEFAULT_SETTINGS.timezone)));
     await Promise.all(BRIEF_FEED_NAMES.map((name) => feeds.pollFeed(name)));
+    await feeds.pollFeed('alertStream');
   }
 
   /** As `setLocalTime`, then returns the pushes that are sent. */

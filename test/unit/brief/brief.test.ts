@@ -69,6 +69,15 @@ it('names only the nearest fire of a place', () => {
 });
 
 describe('failed checks', () => {
+  it('gives no all-clear while tsunami alerts are unavailable', () => {
+    const warnings = buildEnvelope([], { unavailableHazards: ['tsunami'] });
+
+    expect(buildBrief([buildSummary({ warnings })]).lines).toEqual([
+      'Tsunami alerts unavailable',
+      'Home: Mostly cloudy, high 28°',
+    ]);
+  });
+
   it.each(['warnings', 'weather', 'aqhi', 'wildfires'])('is needed without the %s feed', (name) => {
     expect(buildBrief([buildSummary({ [name]: FAILED_FEED })]).isNeeded).toBe(true);
   });

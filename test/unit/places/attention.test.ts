@@ -32,6 +32,12 @@ it('lists nothing in calm weather', () => {
   expect(listAttentionItems([buildSummary()])).toEqual([]);
 });
 
+it('lists unavailable tsunami alerts', () => {
+  const warnings = buildEnvelope([], { unavailableHazards: ['tsunami'] });
+
+  expect(listAttentionItems([buildSummary({ warnings })])).toMatchObject([{ check: 'tsunamis' }]);
+});
+
 it('orders alerts, failures, fires, then interests', () => {
   const summaries = [
     buildSummary(
