@@ -37,6 +37,7 @@ export function WildfireAttentionRow({ item }: { item: AttentionItemOf<'wildfire
         <WildfireSheet
           wildfire={wildfire.item}
           point={summary.place}
+          timeZone={summary.community.timeZone}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
