@@ -1,4 +1,4 @@
-import { createWatchConfig } from '@nordet/core/watch/watchConfig';
+import { createWatchConfig } from '@nordet/core/watch/createWatchConfig';
 import { useEffect } from 'react';
 
 import { useAccount } from '../account/useAccount';

@@ -1,5 +1,6 @@
 // The Swift and Kotlin tests read these fixtures. `vitest --update` rewrites them.
-import { createWatchConfig, watchConfigSchema } from '@nordet/core/watch/watchConfig';
+import { createWatchConfig } from '@nordet/core/watch/createWatchConfig';
+import { watchConfigSchema } from '@nordet/core/watch/watchConfig';
 import { watchSummarySchema } from '@nordet/core/watch/watchSummary';
 import { expect, it } from 'vitest';
 
