@@ -35,7 +35,10 @@ function watchLoopPass(page: Page) {
   );
 }
 
-test('centers the map on the user once location is granted', async ({ app, page }) => {
+test('centers the map on the user once location is granted (acceptance check 1)', async ({
+  app,
+  page,
+}) => {
   await app.open('/', { locationPermission: 'undetermined' });
 
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -44,7 +47,10 @@ test('centers the map on the user once location is granted', async ({ app, page 
   await expect(page.getByTestId('map')).toHaveAttribute('data-center', '45.42,-75.70');
 });
 
-test('loops the last hour of radar, each frame with its time', async ({ app, page }) => {
+test('loops the last hour of radar, each frame with its time (acceptance check 1)', async ({
+  app,
+  page,
+}) => {
   await app.open('/');
 
   const times = await watchLoopPass(page);
@@ -70,7 +76,10 @@ test('requests no tile on the second pass of the loop', async ({ app, page }) =>
 test.describe('with Reduce Motion', () => {
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-  test('labels the nowcast as an estimate, with its generated time', async ({ app, page }) => {
+  test('labels the nowcast as an estimate, with its generated time (acceptance check 12)', async ({
+    app,
+    page,
+  }) => {
     await app.open('/');
 
     await expect(page.getByText('Estimate', { exact: true })).toBeVisible();
