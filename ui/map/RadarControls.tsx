@@ -13,7 +13,6 @@ import { createStylesHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
-import { RewindButton } from '../rewind/RewindButton';
 import { Scrubber, TRACK_HEIGHT } from './Scrubber';
 
 const MAX_TEXT_SCALE = 1.6;
@@ -36,6 +35,8 @@ interface RadarControlsProps {
   nextHourChart?: ReactNode;
   /** Puts the scrubber beside the time instead of above it. */
   isInline: boolean;
+  /** Shown beside the time, unless the scrubber is there. */
+  action?: ReactNode;
 }
 
 function HourAxis({ pastMinutes }: { pastMinutes: number }): ReactNode {
@@ -64,6 +65,7 @@ export function RadarControls({
   timeZone,
   nextHourChart,
   isInline,
+  action,
 }: RadarControlsProps): ReactNode {
   const t = useTranslator();
   const styles = useStyles();
@@ -129,7 +131,7 @@ export function RadarControls({
             {caption}
           </AppText>
         </View>
-        {isInline ? <View style={styles.inlineScrubber}>{scrubber}</View> : <RewindButton />}
+        {isInline ? <View style={styles.inlineScrubber}>{scrubber}</View> : action}
       </View>
     </View>
   );

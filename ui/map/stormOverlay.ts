@@ -57,8 +57,13 @@ function buildIconLayer(part: StormPart, layout: SymbolLayerSpecification['layou
 const { halo, storm } = MARKER_COLORS;
 
 const LAYERS: OverlayLayer[] = [
-  buildLineLayer('storm-track', 'track', {
+  buildLineLayer('storm-track-casing', 'track', {
     'line-color': halo,
+    'line-opacity': 0.7,
+    'line-width': 3.4,
+  }),
+  buildLineLayer('storm-track', 'track', {
+    'line-color': storm,
     'line-width': 2,
     'line-dasharray': [0.1, 2.2],
   }),

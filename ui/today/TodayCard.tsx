@@ -21,8 +21,9 @@ import { LocationPrompt } from '../location/LocationPrompt';
 import { RadarControls } from '../map/RadarControls';
 import { NowcastChart } from '../nowcast/NowcastChart';
 import { NowcastSummary } from '../nowcast/NowcastSummary';
+import { RewindButton } from '../rewind/RewindButton';
 import { OfflineSummary } from './OfflineSummary';
-import { useIsCompactLayout } from './useIsCompactLayout';
+import { useIsCompactLayout, useIsShortLayout } from './useIsCompactLayout';
 
 interface TodayCardProps {
   place: SelectablePlace | null;
@@ -40,6 +41,7 @@ interface RadarSectionProps {
 function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNode {
   const t = useTranslator();
   const isCompact = useIsCompactLayout();
+  const isShort = useIsShortLayout();
   const { status, newestFrame, playback, tileFailures, positions } = radar;
   if (status === 'loading') {
     return (
@@ -58,7 +60,8 @@ function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNod
           positions={positions}
           timeZone={timeZone}
           nextHourChart={nowcast && <NowcastChart nowcast={nowcast} />}
-          isInline={isCompact || nowcast === null}
+          isInline={isShort || nowcast === null}
+          action={!isCompact && <RewindButton />}
         />
         {status === 'stale' && (
           <BadgeRow caption={t('today.lastFrames')}>

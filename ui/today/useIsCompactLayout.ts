@@ -8,8 +8,13 @@ const MIN_REMAINING_HEIGHT = 380;
 // On a narrower screen, the legend would cover most of the map's width.
 const MIN_REGULAR_WIDTH = 360;
 
-/** Returns true if the screen is so small, or the text so large, that the map needs more room. */
+/** Returns true if the screen is so short, or the text so large, that the map needs more height. */
+export function useIsShortLayout(): boolean {
+  return useWindowDimensions().height - TEXT_HEIGHT * useFontScale() < MIN_REMAINING_HEIGHT;
+}
+
+/** Returns true if the map is too short or too narrow for controls along its lower edge. */
 export function useIsCompactLayout(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width < MIN_REGULAR_WIDTH || height - TEXT_HEIGHT * useFontScale() < MIN_REMAINING_HEIGHT;
+  const { width } = useWindowDimensions();
+  return useIsShortLayout() || width < MIN_REGULAR_WIDTH;
 }
