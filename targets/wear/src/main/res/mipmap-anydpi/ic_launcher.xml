@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- plugins/withWearApp.cjs copies both images from assets/brand. -->
+<adaptive-icon xmlns:android="http://schemas.android.com/apk/res/android">
+    <background android:drawable="@drawable/launcher_background" />
+    <foreground android:drawable="@drawable/launcher_foreground" />
+</adaptive-icon>
