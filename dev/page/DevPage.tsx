@@ -10,6 +10,7 @@ import { PhoneSection } from './sections/PhoneSection';
 import { PushesSection } from './sections/PushesSection';
 import { ScenarioSection } from './sections/ScenarioSection';
 import { StoreSection } from './sections/StoreSection';
+import { WatchSection } from './sections/WatchSection';
 
 export function DevPage({ config }: { config: PageConfig }): ReactNode {
   const { isLive, apiUrl, previewUrl } = config;
@@ -38,6 +39,7 @@ export function DevPage({ config }: { config: PageConfig }): ReactNode {
           {!isLive && <FeedsSection apiUrl={apiUrl} />}
           {!isLive && <AlertsSection />}
           <StoreSection apiUrl={apiUrl} />
+          <WatchSection />
         </div>
       </main>
     </div>
