@@ -8,6 +8,7 @@ export default defineConfig({
       { test: { name: 'unit', include: ['test/unit/**/*.test.ts'], ...timeouts } },
       { test: { name: 'server', include: ['test/server/**/*.test.ts'], ...timeouts } },
       { test: { name: 'amqp', include: ['test/amqp/**/*.test.ts'], ...timeouts } },
+      { test: { name: 'prebuild', include: ['test/native/*.test.ts'], ...timeouts } },
       { test: { name: 'replay', include: ['test/replay/**/*.test.ts'], ...timeouts } },
     ],
   },
