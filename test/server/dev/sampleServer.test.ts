@@ -74,6 +74,16 @@ describe('summer scenario', () => {
     expect(Math.min(...data.map((cell) => getDistanceKm(cell, OTTAWA)))).toBeLessThan(30);
   });
 
+  it('gives the watch every reading for Ottawa', async () => {
+    expect(await fetchBody('/watch/summary', OTTAWA)).toMatchObject({
+      alerts: { current: { value: '2' } },
+      temperature: { current: { style: 'normal' } },
+      aqhi: { current: { style: 'normal' } },
+      rain: { current: { rowText: 'Rain in\u00a0~20\u00a0min' } },
+      storm: { current: { value: expect.stringMatching(/km$/) } },
+    });
+  });
+
   it('has no radar at Iqaluit', async () => {
     expect(await fetchBody('/nowcast', IQALUIT)).toMatchObject({ status: 'not-covered' });
   });
