@@ -2,6 +2,9 @@ import { signInFromSettings } from './support/accountActions';
 import { expect, test } from './support/fixtures';
 import { scrubRewind } from './support/proActions';
 
+/** 47.7 hours before TEST_NOW. Older frames expire while the phone's clock runs. */
+const OLD_FRAME_TIME = '2027-07-11T21:00:00Z';
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 test('locks radar rewind for a free user (acceptance check 8)', async ({ app, page }) => {
@@ -27,8 +30,9 @@ test('shows 48 hours of radar after a purchase in the test store (acceptance che
   );
 
   await page.getByRole('button', { name: /^Subscribe for/ }).click();
-  const [oldestFrame] = (await (await framesResponse).json()).data;
-  const [tileUrlPrefix] = oldestFrame.tileTemplate.split('{z}');
+  const { data: frames } = await (await framesResponse).json();
+  const oldFrame = frames.find(({ time }) => time === OLD_FRAME_TIME);
+  const [tileUrlPrefix] = oldFrame.tileTemplate.split('{z}');
   const tileResponse = page.waitForResponse((response) => response.url().startsWith(tileUrlPrefix));
   await scrubRewind(page, 48);
 

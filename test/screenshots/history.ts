@@ -2,13 +2,14 @@ import { KELOWNA, OTTAWA, VANCOUVER } from '../builders/points';
 import { signInAsPro } from '../e2e/support/proActions';
 import { captureState } from './support/captureState';
 
-const PLACE_ID = '0b0f4c1e-52d6-4a57-9a55-6f1d1c2f7a10';
-
 async function openHistory(context, place: object) {
-  await context.weather.seedHistory();
-  await signInAsPro(context, [{ ...place, id: PLACE_ID }]);
-  await context.app.open(`/history/${PLACE_ID}`);
-  await context.page.getByText(/^(Last 30 days|30 derniers jours)/).waitFor();
+  const { page, weather } = context;
+  await weather.seedHistory();
+  await signInAsPro(context, [place]);
+  await page.getByRole('tab', { name: /Places|Lieux/ }).click();
+  await page.getByRole('button', { name: /^(Edit|Modifier)/ }).click();
+  await page.getByRole('button', { name: /^Histor/ }).click();
+  await page.getByText(/^(Last 30 days|30 derniers jours)/).waitFor();
 }
 
 captureState('history-fires', (context) => openHistory(context, { ...KELOWNA, name: 'Kelowna' }));
@@ -26,6 +27,6 @@ captureState('history-failed', async (context) => {
 });
 
 captureState('history-locked', async ({ app, page }) => {
-  await app.open(`/history/${PLACE_ID}`);
+  await app.open('/history/home');
   await page.getByRole('button', { name: /Nordet Pro/ }).waitFor();
 });

@@ -12,6 +12,7 @@ import type { HeadingState } from '../../state/compass/useHeading';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { EstimateBadge, StaleBadge } from '../components/Badges';
@@ -34,6 +35,7 @@ export function CompassSummary({
   const t = useTranslator();
   const timeFormat = useTimeFormat(place.timeZone);
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
 
   function describeStorms(): string {
     const [nearestCell] = cells;
@@ -52,32 +54,34 @@ export function CompassSummary({
       : t('compass.stormCount', { count: cells.length });
   }
 
-  const caption = joinDetails(
-    heading.status === 'waiting' && t('compass.waiting'),
-    heading.headingDeg !== null &&
-      t('compass.facing', {
-        degrees: heading.headingDeg,
-        point: t(`compass.points.${getCompassPoint(heading.headingDeg)}`),
-      }),
-    t(cells.length > 0 ? 'compass.radarTime' : 'compass.checkTime', {
-      time: formatTimePhrase(Date.parse(time), timeFormat),
-    }),
-  );
+  const headingText =
+    heading.headingDeg === null
+      ? t('compass.waiting')
+      : t('compass.facing', {
+          degrees: heading.headingDeg,
+          point: t(`compass.points.${getCompassPoint(heading.headingDeg)}`),
+        });
+  const timeText = t(cells.length > 0 ? 'compass.radarTime' : 'compass.checkTime', {
+    time: formatTimePhrase(Date.parse(time), timeFormat),
+  });
+  const details = heading.status === 'unavailable' ? [timeText] : [headingText, timeText];
+  // The number of lines must not change as the phone turns, or the dial would move.
   return (
     <View style={styles.summary}>
       <AppText
         variant={isNarrowScreen ? 'headline' : 'title'}
+        maxScale={1.1}
         role="heading"
         aria-live="polite"
         style={styles.text}
       >
         {describeStorms()}
       </AppText>
-      <View style={styles.details}>
+      <View style={[styles.details, !isNarrowScreen && !isLargeText && styles.inlineDetails]}>
         <EstimateBadge />
         {status === 'stale' && <StaleBadge time={time} />}
         <AppText variant="caption" style={styles.text}>
-          {caption}
+          {isLargeText ? details.join('\n') : joinDetails(...details)}
         </AppText>
       </View>
     </View>
@@ -87,12 +91,11 @@ export function CompassSummary({
 const styles = StyleSheet.create({
   summary: { gap: SPACING.tiny },
   details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.small,
     rowGap: SPACING.tiny,
   },
+  inlineDetails: { flexDirection: 'row', flexWrap: 'wrap' },
   text: { flexShrink: 1, textAlign: 'center' },
 });

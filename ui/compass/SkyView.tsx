@@ -29,7 +29,7 @@ const MARK_BEARINGS_DEG = Array.from(
   (_, index) => index * MARK_STEP_DEG,
 );
 const CLOUD_DISTANCES_KM = [0, 50, NEARBY_STORM_RADIUS_KM];
-const CLOUD_SIZES = [230, 120, 56];
+const CLOUD_SIZES = [250, 175, 84];
 
 interface SkyViewProps {
   height: number;

@@ -12,10 +12,9 @@ import { View } from 'react-native';
 
 import type { RewindPlayback } from '../../state/rewind/useRewindPlayback';
 import { useLocale } from '../../state/settings/preferences';
-import { createStylesHook, useFontScale } from '../../theme/theme';
+import { createStylesHook } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
-import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
 import { Scrubber, TRACK_HEIGHT } from '../map/Scrubber';
 
 const LABEL_WIDTH = 64;
@@ -68,14 +67,12 @@ const Track = memo(function Track({ steps, timeZone }: AxisProps): ReactNode {
   );
 });
 
-/** Names each day at its midnight, and the hours between. */
+/** Names each day at its midnight, and each noon. */
 const AxisLabels = memo(function AxisLabels({ steps, timeZone }: AxisProps): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
-  const fontScale = useFontScale();
-  const intervalHours = useIsNarrowScreen() || fontScale > 1 ? 12 : 6;
   const timeline = getTimeSpan(steps);
-  const marks = listHourMarks(timeline, timeZone).filter(({ hour }) => hour % intervalHours === 0);
+  const marks = listHourMarks(timeline, timeZone).filter(({ hour }) => hour % 12 === 0);
   return (
     <View aria-hidden style={styles.axis}>
       {marks.map(({ timeMs, date, hour }) => (

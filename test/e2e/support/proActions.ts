@@ -6,11 +6,17 @@ import type { StoreDriver } from './storeDriver';
 
 /** Signs in to a Pro account that has `places`, and ends on Settings. */
 export async function signInAsPro(
-  { app, store, page }: { app: AppDriver; store: StoreDriver; page: Page },
+  {
+    app,
+    store,
+    page,
+    locale = 'en',
+  }: { app: AppDriver; store: StoreDriver; page: Page; locale?: string },
   places: object[] = [],
 ) {
   const otherPhone = await signInOtherPhone();
   await store.purchasePro(otherPhone);
+  await otherPhone.api.patch('/account', { locale });
   await otherPhone.savePlaces(places);
   await app.open('/settings');
   await signInFromSettings(page);

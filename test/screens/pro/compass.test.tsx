@@ -1,6 +1,6 @@
 import type { HeadingReading } from '@nordet/core/compass/orientation';
 import { impactAsync } from 'expo-haptics';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { buildAccount } from '../../builders/account';
@@ -11,6 +11,7 @@ import { buildWarning } from '../../builders/warning';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { installSession } from '../support/stubAccount';
 import { installStubApi } from '../support/stubApi';
+import { pressButton, renderToday } from '../today/renderToday';
 
 jest.mock('expo-haptics');
 
@@ -48,8 +49,10 @@ async function renderCompass({
 }
 
 describe('Storm Compass', () => {
-  it('is locked for a free user', async () => {
-    await renderApp('/compass');
+  it('opens from Today, locked for a free user', async () => {
+    await renderToday();
+
+    pressButton('Storm Compass');
 
     expect(await screen.findByText('Part of Nordet Pro')).toBeOnTheScreen();
   });
@@ -137,7 +140,7 @@ describe('Storm Compass', () => {
   it('stops the sensors when it closes', async () => {
     const { unsubscribe } = await renderCompass();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    pressButton('Back');
     await advanceTime(100);
 
     expect(unsubscribe).toHaveBeenCalledTimes(1);
