@@ -21,7 +21,7 @@ const PLURAL_RULES = { en: new Intl.PluralRules('en'), fr: new Intl.PluralRules(
 
 function createCountDisplay(
   warnings: Warning[],
-  checkedAt: Timestamp,
+  { checkedAt, unavailableHazards }: { checkedAt: Timestamp; unavailableHazards: string[] },
   context: TimeFormatContext,
 ): WatchDisplay {
   const { locale } = context;
@@ -30,14 +30,16 @@ function createCountDisplay(
   const label = isSingular ? wording.singularName : wording.name;
   const value = String(warnings.length);
   const caption = formatCaption('checked', checkedAt, context);
+  const notices = unavailableHazards.includes('tsunami') ? [wording.tsunamiUnavailable] : [];
   if (warnings.length === 0) {
+    const allClearText = notices.length === 0 ? wording.none : wording.noWeatherAlerts;
     return {
       style: 'normal',
       value,
       label,
-      rowText: wording.none,
-      headline: wording.none,
-      details: [],
+      rowText: allClearText,
+      headline: allClearText,
+      details: notices,
       caption,
       color: WATCH_COLORS.accent,
       textColor: WATCH_COLORS.text,
@@ -52,7 +54,7 @@ function createCountDisplay(
     label,
     rowText: `${value}\u00a0${label.toLowerCase()}`,
     headline,
-    details,
+    details: [...details, ...notices],
     caption,
     color: fill,
     textColor: content,
@@ -85,7 +87,7 @@ export function describeAlerts(
   feed: FeedEnvelope<Warning[]>,
   context: TimeFormatContext,
 ): TimedDisplays {
-  const { fetchedAt } = feed;
+  const { fetchedAt, unavailableHazards = [] } = feed;
   const warnings = feed.data ?? [];
   const failure = createFailureDisplay(warnings, fetchedAt, context);
   if (fetchedAt === null || getWarningAvailability(feed, context.nowMs) !== 'available') {
@@ -94,7 +96,7 @@ export function describeAlerts(
   return {
     time: fetchedAt,
     staleAtMs: getFeedExpiryMs('warnings', fetchedAt),
-    current: createCountDisplay(warnings, fetchedAt, context),
+    current: createCountDisplay(warnings, { checkedAt: fetchedAt, unavailableHazards }, context),
     stale: failure,
   };
 }
