@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { formatPosition } from './hazardText';
+
+const EN_SPACE = '\u2002';
 
 interface LightningLineProps {
   cells: LightningCell[];
@@ -29,17 +30,18 @@ export function LightningLine({ cells, place }: LightningLineProps): ReactNode {
   return (
     <View accessible style={styles.line}>
       <Icon name="flash" size={15} color="stale" />
-      <View style={styles.text}>
+      <AppText variant="caption" style={styles.text}>
         <AppText variant="caption" weight="semibold" color="stale">
           {t('hazards.lightning.nearby', { position })}
         </AppText>
-        <AppText variant="caption">{formatTime(Date.parse(nearest.item.time), timeFormat)}</AppText>
-      </View>
+        {EN_SPACE}
+        {formatTime(Date.parse(nearest.item.time), timeFormat)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+  text: { flex: 1 },
 });

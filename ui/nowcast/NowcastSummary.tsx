@@ -15,6 +15,9 @@ import { RetryNotice } from '../components/RetryNotice';
 import { Skeleton } from '../components/Skeleton';
 import { OfficialHours } from './OfficialHours';
 
+// The chart with its axis, so that the map does not move when the nowcast arrives.
+const CHART_SKELETON_HEIGHT = 66;
+
 interface NowcastSummaryProps {
   view: NowcastView;
   place: SelectablePlace;
@@ -30,6 +33,7 @@ export function NowcastSummary({ view, place }: NowcastSummaryProps): ReactNode 
         <View accessible aria-busy aria-label={t('nowcast.loading')} style={styles.summary}>
           <Skeleton height={26} width="80%" />
           <Skeleton height={22} width="55%" />
+          <Skeleton height={CHART_SKELETON_HEIGHT} />
         </View>
       );
     case 'not-covered':

@@ -11,7 +11,6 @@ import { AppText } from '../components/AppText';
 import { BadgeRow } from '../components/BadgeRow';
 import { OfficialBadge, StaleBadge } from '../components/Badges';
 import { Notice } from '../components/Notice';
-import { RetryButton } from '../components/RetryButton';
 
 interface OfflineSummaryProps {
   observation: Observation | null;
@@ -49,7 +48,6 @@ export function OfflineSummary(props: OfflineSummaryProps): ReactNode {
         titleVariant="headline"
       />
       <CachedObservation {...props} />
-      <RetryButton />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { AppText } from '../components/AppText';
 import { BadgeRow } from '../components/BadgeRow';
 import { StaleBadge } from '../components/Badges';
 import { Card } from '../components/Card';
+import { RetryButton } from '../components/RetryButton';
 import { RetryNotice } from '../components/RetryNotice';
 import { Skeleton } from '../components/Skeleton';
 import { LightningLine } from '../hazards/LightningLine';
@@ -43,6 +44,9 @@ function RadarSection({ radar, nowcast, timeZone }: RadarSectionProps): ReactNod
   const isCompact = useIsCompactLayout();
   const isShort = useIsShortLayout();
   const { status, newestFrame, playback, tileFailures, positions } = radar;
+  if (status === 'offline') {
+    return <RetryButton />;
+  }
   if (status === 'loading') {
     return (
       <View style={styles.loading}>

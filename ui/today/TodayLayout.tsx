@@ -24,6 +24,7 @@ interface TodayLayoutProps {
   mapButtons: ReactNode;
   layerFailure: ReactNode;
   card: ReactNode;
+  hasLegend: boolean;
   measuredPadding: MeasuredPadding;
 }
 
@@ -39,6 +40,7 @@ export function TodayLayout({
   mapButtons,
   layerFailure,
   card,
+  hasLegend,
   measuredPadding: { padding, measureEdge },
 }: TodayLayoutProps): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.small;
@@ -77,7 +79,7 @@ export function TodayLayout({
           {layerFailure}
           <View style={styles.mapFooter}>
             <View style={styles.legend}>
-              {!isCompact && <LegendButton />}
+              {hasLegend && !isCompact && <LegendButton />}
               <MapAttribution />
             </View>
             {mapButtons}

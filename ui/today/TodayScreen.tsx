@@ -30,6 +30,7 @@ export function TodayScreen(): ReactNode {
   const measuredPadding = useMeasuredPadding();
   const todayCamera = useTodayCamera(place, measuredPadding.padding);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const isOnline = radar.status !== 'offline';
   const isCompact = useIsCompactLayout();
   const isRewindOnCard = !isCompact && nowcastView.status === 'ready' && radar.newestFrame !== null;
 
@@ -61,13 +62,12 @@ export function TodayScreen(): ReactNode {
           />
         }
         mapButtons={
-          <MapButtonGroup hasRewind={!isRewindOnCard} onRecenter={todayCamera.recenterMap} />
+          <MapButtonGroup
+            hasRewind={isOnline && !isRewindOnCard}
+            onRecenter={todayCamera.recenterMap}
+          />
         }
-        layerFailure={
-          radar.status !== 'offline' && (
-            <LayerFailureChip layers={layers} onPress={openLayersSheet} />
-          )
-        }
+        layerFailure={isOnline && <LayerFailureChip layers={layers} onPress={openLayersSheet} />}
         card={
           <TodayCard
             place={place}
@@ -76,6 +76,7 @@ export function TodayScreen(): ReactNode {
             lightningCells={layers.lightning.items}
           />
         }
+        hasLegend={isOnline}
         measuredPadding={measuredPadding}
       />
       {isLayersSheetOpen && (

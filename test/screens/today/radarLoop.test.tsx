@@ -192,3 +192,9 @@ it('mounts no cached radar frame offline', async () => {
 
   expect(listNativeProps('MLRNRasterSource')).toEqual([]);
 });
+
+it('offers no radar legend or rewind offline', async () => {
+  await renderToday({ isOnline: false });
+
+  expect(screen.queryAllByRole('button', { name: /^(Legend|Rewind)/ })).toEqual([]);
+});
