@@ -19,8 +19,11 @@ export interface BriefEntry {
   text: string;
 }
 
-function getTimeFormat({ community }: PlaceSummary, context: BriefContext): TimeFormatContext {
-  return { ...context, timeZone: community.timeZone };
+function getTimeFormat(
+  { community }: PlaceSummary,
+  { locale, nowMs, deviceTimeZone }: BriefContext,
+): TimeFormatContext {
+  return { locale, nowMs, deviceTimeZone, timeZone: community.timeZone };
 }
 
 /** `staleTime` is when a stale value was observed or issued, and null for a current one. */

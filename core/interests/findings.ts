@@ -46,14 +46,16 @@ function findExtreme(
   threshold: number,
   sign: 1 | -1 = 1,
 ): Finding | null {
-  const [extreme] = samples
-    .flatMap((sample) => {
-      const reading = getReading(sample);
-      return typeof reading === 'number' ? { sample, measure, value: Math.round(reading) } : [];
-    })
-    .filter(({ value }) => sign * value >= sign * threshold)
-    .sort((left, right) => sign * (right.value - left.value));
-  return extreme ?? null;
+  let extreme: Finding | null = null;
+  let extremeValue = -sign * Infinity;
+  for (const sample of samples) {
+    const reading = getReading(sample);
+    if (typeof reading === 'number' && sign * Math.round(reading) > sign * extremeValue) {
+      extremeValue = Math.round(reading);
+      extreme = { sample, measure, value: extremeValue };
+    }
+  }
+  return sign * extremeValue >= sign * threshold ? extreme : null;
 }
 
 export function findFrostLow(samples: Sample[]): Finding | null {

@@ -40,8 +40,9 @@ interface RuleContext {
   next12Hours: Sample[];
   aqhiNext24Hours: Sample[];
   aqhiThreshold: number;
-  /** Null if the next drop-off time falls on a weekend. */
-  dropOffMs: number | null;
+  dropOffTime: string;
+  timeZone: string;
+  nowMs: number;
 }
 
 interface InterestRule {
@@ -68,12 +69,24 @@ function findFrost({ allSamples, recentTempsC, next24Hours }: RuleContext): Find
   );
 }
 
+/** Returns null if the next drop-off time falls on a weekend. */
+function getNextDropOffMs(dropOffTime: string, timeZone: string, nowMs: number): number | null {
+  const now = getLocalTime(nowMs, timeZone);
+  const date = now.time <= dropOffTime ? now.date : addDays(now.date, 1);
+  return WEEKEND_INDEXES.includes(getWeekdayIndex(date))
+    ? null
+    : resolveLocalTime(date, dropOffTime, timeZone);
+}
+
 function findDropOffHazard({
   next24Hours,
   aqhiNext24Hours,
   aqhiThreshold,
-  dropOffMs,
+  dropOffTime,
+  timeZone,
+  nowMs,
 }: RuleContext): Finding | null {
+  const dropOffMs = getNextDropOffMs(dropOffTime, timeZone, nowMs);
   if (dropOffMs === null) {
     return null;
   }
@@ -131,14 +144,6 @@ export function listInterests(
   );
 }
 
-function getNextDropOffMs(dropOffTime: string, timeZone: string, nowMs: number): number | null {
-  const now = getLocalTime(nowMs, timeZone);
-  const date = now.time <= dropOffTime ? now.date : addDays(now.date, 1);
-  return WEEKEND_INDEXES.includes(getWeekdayIndex(date))
-    ? null
-    : resolveLocalTime(date, dropOffTime, timeZone);
-}
-
 export interface InterestInput {
   weather: Weather | null;
   aqhi: AqhiReading | null;
@@ -173,7 +178,9 @@ export function findInterestMatches({
     next12Hours: selectUpcomingSamples(allSamples, nowMs, 12),
     aqhiNext24Hours: aqhi ? selectUpcomingSamples(listAqhiSamples(aqhi), nowMs, 24) : [],
     aqhiThreshold: getAqhiThreshold(profile),
-    dropOffMs: getNextDropOffMs(dropOffTime, timeZone, nowMs),
+    dropOffTime,
+    timeZone,
+    nowMs,
   };
   return listInterests(profile, placeInterests).flatMap((interest) => {
     const finding = INTEREST_RULES[interest].findMatch(context);

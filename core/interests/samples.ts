@@ -2,9 +2,12 @@ import type { AqhiReading } from '../aqhi/aqhiReading';
 import { isReadingStale } from '../feeds/staleness';
 import { HOUR_MS } from '../time/durations';
 import type { Timestamp } from '../time/timestamp';
-import type { Weather, Wind } from '../weather/weather';
+import type { DailyPeriod, HourlyPeriod, Observation, Weather, Wind } from '../weather/weather';
 
 export const DAILY_PERIOD_MS = 12 * HOUR_MS;
+
+const SAMPLE_KINDS = { hourly: 'hour', daily: 'period' } as const;
+const DURATIONS_MS = { observation: 0, hour: HOUR_MS, period: DAILY_PERIOD_MS };
 
 /** An observation, a forecast hour or a forecast day or night, in one shape for the rules. */
 export interface Sample {
@@ -23,30 +26,30 @@ export interface Sample {
   aqhi?: number | null;
 }
 
-function createSample(
-  kind: Sample['kind'],
-  start: Timestamp,
-  durationMs: number,
-  sourceTime = start,
-): Sample {
-  const startMs = Date.parse(start);
-  return { kind, startMs, endMs: startMs + durationMs, sourceTime };
+function createWeatherSample(source: Observation | HourlyPeriod | DailyPeriod): Sample {
+  const { tempC, humidex, windChill, wind, conditionCode, summaryEn } = source;
+  const isForecast = 'kind' in source;
+  const kind = isForecast ? SAMPLE_KINDS[source.kind] : 'observation';
+  const startMs = Date.parse(isForecast ? source.start : source.observedAt);
+  return {
+    kind,
+    startMs,
+    endMs: startMs + DURATIONS_MS[kind],
+    sourceTime: isForecast ? source.issuedAt : source.observedAt,
+    tempC,
+    humidex,
+    windChill,
+    wind,
+    popPct: isForecast ? source.popPct : null,
+    conditionCode,
+    summaryEn,
+  };
 }
 
 function createWeatherSamples({ observation, hourly, daily }: Weather): Sample[] {
-  return [
-    ...(observation
-      ? [{ ...observation, ...createSample('observation', observation.observedAt, 0) }]
-      : []),
-    ...hourly.map((hour) => ({
-      ...hour,
-      ...createSample('hour', hour.start, HOUR_MS, hour.issuedAt),
-    })),
-    ...daily.map((period) => ({
-      ...period,
-      ...createSample('period', period.start, DAILY_PERIOD_MS, period.issuedAt),
-    })),
-  ];
+  return [observation, ...hourly, ...daily]
+    .filter((source) => source !== null)
+    .map(createWeatherSample);
 }
 
 // The server applies the rules to one community's weather for thousands of users.
@@ -65,9 +68,17 @@ export function listAqhiSamples({
   forecast,
   forecastIssuedAt,
 }: AqhiReading): Sample[] {
-  const samples: Sample[] = observedAt
-    ? [{ ...createSample('observation', observedAt, 0), aqhi: value }]
-    : [];
+  const samples: Sample[] = [];
+  if (observedAt !== null) {
+    const startMs = Date.parse(observedAt);
+    samples.push({
+      kind: 'observation',
+      startMs,
+      endMs: startMs,
+      sourceTime: observedAt,
+      aqhi: value,
+    });
+  }
   if (forecastIssuedAt === null) {
     return samples;
   }

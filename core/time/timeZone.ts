@@ -50,7 +50,8 @@ export function getZoneAbbreviation(timeMs: number, timeZone: string): string {
  * by a clock change moves forward; a repeated time resolves to its first occurrence.
  */
 export function resolveLocalTime(date: string, time: string, timeZone: string): number {
-  return moment.tz(`${date}T${time}`, timeZone).valueOf();
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  return wallClockMs + getZoneRules(timeZone).parse(wallClockMs) * MINUTE_MS;
 }
 
 /** Adds `dayCount` calendar days to `date` ("YYYY-MM-DD"). */

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
+import type { Warning } from '@nordet/core/warnings/warning';
 import { LRUCache } from 'lru-cache';
 
 import type { Queryable } from '../database/connection';
@@ -22,6 +23,7 @@ export interface WarningSnapshot {
   isEmpty: boolean;
   unreadableAlerts: UnreadableAlert[];
   isUnreadableAt(point: Coordinates): boolean;
+  listWarningsAt(point: Coordinates, isIncluded: RecordFilter): Warning[];
   serializeWarningsAt(point: Coordinates, isIncluded: RecordFilter): Buffer;
   serializeShapes(isIncluded: RecordFilter): Buffer;
   /** Reads from PostgreSQL, which also has the ended areas. Undefined if the id is unknown. */
@@ -66,6 +68,10 @@ export function createWarningSnapshot(
     isEmpty: records.length === 0,
     unreadableAlerts,
     isUnreadableAt: createUnreadablePredicate(unreadableAlerts),
+    listWarningsAt(point, isIncluded) {
+      const cellRecords = areaIndex.searchCell(point).map((index) => records[index]);
+      return composeWarnings(cellRecords.filter(isIncluded));
+    },
     serializeWarningsAt: (point, isIncluded) =>
       serializeWarnings(areaIndex.searchCell(point), isIncluded),
     serializeShapes: (isIncluded) => serializeShapes([...records.keys()], isIncluded),

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { registerAlertStream } from '../alertStream/alertStreamFeature';
 import type { FeatureContext } from '../feature';
-import { createCachingDeserializer, type PointReader } from '../feeds/pointReader';
+import type { PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { parsePointQuery } from '../http/pointQuery';
@@ -25,7 +25,6 @@ const warningParamsSchema = z.object({
 export function registerWarnings(context: FeatureContext): PointReader<Warning[]> {
   const { clock, database, feeds, router } = context;
   let snapshot = createWarningSnapshot(database, [], []);
-  const deserializeEnvelope = createCachingDeserializer<Warning[]>();
 
   // Both channels reload the snapshot. One load at a time keeps an older read from finishing last.
   const loadQueue = pLimit(1);
@@ -46,10 +45,10 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
   registerAlertStream(context, loadSnapshot);
 
   /** Warnings are never "stale": anything short of a complete, current answer is "unavailable". */
-  function createEnvelope(
+  function createEnvelope<Data>(
     hasUnreadableAlert: boolean,
-    serializeData: (isIncluded: RecordFilter) => Buffer,
-  ): FeedEnvelope<Buffer> {
+    getData: (isIncluded: RecordFilter) => Data,
+  ): FeedEnvelope<Data> {
     const { status, fetchedAt } = feeds.getFreshness('warnings');
     const isFresh = status === 'fresh';
     const nowMs = clock.getTimeMs();
@@ -60,13 +59,16 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
       data:
         fetchedAt === null && snapshot.isEmpty
           ? null
-          : serializeData(({ area }) => isFresh || !hasWarningLapsed(area, nowMs)),
+          : getData(({ area }) => isFresh || !hasWarningLapsed(area, nowMs)),
     };
   }
 
-  function createPointEnvelope(point: Coordinates): FeedEnvelope<Buffer> {
+  function createPointEnvelope<Data>(
+    point: Coordinates,
+    getData: (point: Coordinates, isIncluded: RecordFilter) => Data,
+  ): FeedEnvelope<Data> {
     const envelope = createEnvelope(snapshot.isUnreadableAt(point), (isIncluded) =>
-      snapshot.serializeWarningsAt(point, isIncluded),
+      getData(point, isIncluded),
     );
     return areTsunamiAlertsUnavailable(context, point)
       ? { ...envelope, unavailableHazards: ['tsunami'] }
@@ -74,7 +76,8 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
   }
 
   router.get('/warnings', (request, response) => {
-    sendEnvelope(response, createPointEnvelope(parsePointQuery(request.query)));
+    const point = parsePointQuery(request.query);
+    sendEnvelope(response, createPointEnvelope(point, snapshot.serializeWarningsAt));
   });
 
   router.get('/warnings/map', (_request, response) => {
@@ -94,5 +97,5 @@ export function registerWarnings(context: FeatureContext): PointReader<Warning[]
       createEnvelope(hasUnreadableAlert, () => warningJson),
     );
   });
-  return (point) => deserializeEnvelope(createPointEnvelope(point));
+  return (point) => createPointEnvelope(point, snapshot.listWarningsAt);
 }

@@ -32,14 +32,14 @@ export function createWeatherSnapshot(records: StoredWeather[]): WeatherSnapshot
     );
   }
 
+  const currentIndex = createPointIndex(records.filter(isCurrent));
   const index = createPointIndex(
     records.filter(({ updatedAt }) => isWithinLag(updatedAt, ABANDONED_LAG_MS)),
   );
   return {
     findWeatherJson(point) {
       const record =
-        index.findNearest(point, FALLBACK_RADIUS_KM, isCurrent) ??
-        index.findNearest(point, Infinity);
+        currentIndex.findNearest(point, FALLBACK_RADIUS_KM) ?? index.findNearest(point, Infinity);
       return record?.json ?? null;
     },
   };

@@ -9,7 +9,9 @@ export async function openNotificationsAsPro(
   { app, page, store }: { app: AppDriver; page: Page; store: StoreDriver },
   places: object[],
 ) {
-  await store.purchasePro(await openNotificationsRegistered({ app, page }, places));
+  const otherPhone = await openNotificationsRegistered({ app, page }, []);
+  await store.purchasePro(otherPhone);
+  await otherPhone.savePlaces(places);
   await Promise.all([waitForBriefSync(page), app.returnToForeground()]);
 }
 
