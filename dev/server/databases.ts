@@ -46,7 +46,11 @@ export async function createDatabase(databaseName: string): Promise<string> {
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
+  // WITH (FORCE) fails while autovacuum runs, because only a superuser may terminate its worker.
   await runMaintenanceStatement(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid)
+     FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(databaseName)} AND usename = current_user`,
   );
+  await runMaintenanceStatement(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`);
 }
