@@ -42,7 +42,7 @@ export const notifications = {
   },
   quietHours: {
     title: 'Quiet hours',
-    message: 'Most alerts wait until they end',
+    message: 'Most alerts arrive afterwards',
     from: 'From',
     to: 'to',
     start: 'Start of quiet hours',

@@ -1,33 +1,22 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { usePushStatus } from '../../state/notifications/usePushStatus';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
-import { SPACING } from '../../theme/tokens';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { NavyPanel } from '../components/NavyPanel';
 import { Notice } from '../components/Notice';
+import { PermissionRequestCard } from './PermissionRequestCard';
 
 /** Says why a signed-in phone gets no notifications, and offers the next action. */
 export function PushStatusCard(): ReactNode {
   const t = useTranslator();
   const { system } = useServices();
-  const { status, isRegistering, requestPermission, retryRegistration } = usePushStatus();
+  const { status, isRegistering, retryRegistration } = usePushStatus();
 
   switch (status) {
     case 'undetermined':
-      return (
-        <NavyPanel style={styles.panel}>
-          <Notice
-            icon="notifications"
-            title={t('notifications.undetermined.title')}
-            message={t('notifications.undetermined.message')}
-          />
-          <Button label={t('notifications.undetermined.action')} onPress={requestPermission} />
-        </NavyPanel>
-      );
+      return <PermissionRequestCard />;
     case 'denied':
       return (
         <Card>
@@ -62,5 +51,3 @@ export function PushStatusCard(): ReactNode {
       return null;
   }
 }
-
-const styles = StyleSheet.create({ panel: { gap: SPACING.gap } });

@@ -12,6 +12,7 @@ import { ListRow } from '../components/ListRow';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { PROFILE_ICONS } from '../interests/interestIcons';
 import { NotificationsRow } from '../notifications/NotificationRows';
+import { PermissionRequestCard } from '../notifications/PermissionRequestCard';
 import { DisplaySettings } from './DisplaySettings';
 
 export function SettingsScreen(): ReactNode {
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
         {t('common.tabs.settings')}
       </AppText>
       <AccountPanel />
+      <PermissionRequestCard />
       <ListGroup title={t('settings.groups.personal')}>
         <NotificationsRow />
         <ListRow
