@@ -12,6 +12,9 @@ export async function openNotificationsSignedIn(
 ) {
   const otherPhone = await signInOtherPhone();
   await otherPhone.savePlaces(places);
+  // Signing in applies the account's language.
+  const locale = await page.evaluate(() => navigator.language.slice(0, 2));
+  await otherPhone.api.patch('/account', { locale });
   await app.open('/settings', { notificationPermission });
   await page.getByRole('button', { name: /^Notifications/ }).click();
   await page.getByRole('button', { name: /^(Sign in|Se connecter)$/ }).click();

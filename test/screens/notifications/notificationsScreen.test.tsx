@@ -1,4 +1,7 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
 import type { PermissionStatus } from '../../../services/system/permissionStatus';
@@ -28,6 +31,28 @@ async function renderSignedIn({
   }
   return { api, server, push, listRequests };
 }
+
+/** Confirms `date` in Android's open dialog, or in the open sheet of the iOS wheel. */
+function confirmNativeTime(date: Date) {
+  if (Platform.OS === 'android') {
+    const [{ onValueChange }] = (DateTimePickerAndroid.open as jest.Mock).mock.lastCall;
+    act(() => onValueChange({}, date));
+  } else {
+    fireEvent(screen.UNSAFE_getByProps({ display: 'spinner' }), 'valueChange', {}, date);
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  }
+}
+
+it('syncs the time chosen in the native picker', async () => {
+  const { server } = await renderSignedIn();
+  fireEvent.press(screen.getByRole('switch', { name: 'Quiet hours' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Start of quiet hours/ }));
+
+  confirmNativeTime(new Date('2000-01-01T21:30:00Z'));
+  await advanceTime(100);
+
+  expect(server.account.quietHours).toMatchObject({ start: '21:30', end: '07:00' });
+});
 
 it('registers at launch and again when the token rotates', async () => {
   const { push, listRequests } = await renderSignedIn();
@@ -85,4 +110,34 @@ it('says on the Places tab that notifications are denied', async () => {
   await renderSignedIn({ url: '/places', permission: 'denied' });
 
   expect(screen.getByText('Enable in system settings.')).toBeOnTheScreen();
+});
+
+it('registers once the user turns notifications on from Settings', async () => {
+  const { listRequests } = await renderSignedIn({ url: '/settings', permission: 'undetermined' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }));
+
+  expect(await screen.findByText('On for 1 place')).toBeOnTheScreen();
+  expect(listRequests('/devices')).toHaveLength(1);
+});
+
+it('says on the Places tab that notifications need an account after a sign-out', async () => {
+  await renderSignedIn({ url: '/account' });
+  fireEvent.press(screen.getByText('Sign out'));
+  await advanceTime(100);
+
+  act(() => router.navigate('/places'));
+
+  expect(await screen.findByText('They need a free account.')).toBeOnTheScreen();
+});
+
+it('opens Warning Detail above Today when a tap launches the app', async () => {
+  const push = createFakePushGateway({
+    launchTap: { kind: 'warning', warningId: '1001', placeId: HOME.id, upgradeCount: 0 },
+  });
+
+  const { getPathname } = await renderApp('/', { services: { push } });
+  await advanceTime(100);
+
+  expect([getPathname(), router.canGoBack()]).toEqual(['/warning/1001', true]);
 });

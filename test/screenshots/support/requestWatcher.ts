@@ -11,8 +11,9 @@ export function watchRequests(page: Page) {
   let lastResponseAtMs = Date.now();
 
   function removeRequest(request: Request) {
-    pendingRequests.delete(request);
-    lastResponseAtMs = Date.now();
+    if (pendingRequests.delete(request)) {
+      lastResponseAtMs = Date.now();
+    }
   }
 
   page.on('request', (request) => {
