@@ -74,15 +74,15 @@ export async function listCandidateFires(
             status = 'active' AS "isActive",
             ${formatTimestampSql('updated_at')} AS "updatedAt",
             ${formatTimestampSql('last_seen_at')} AS "lastSeenAt",
-            to_json(ARRAY(
-              SELECT json_build_object(
-                'kind', kind, 'hectares', change.hectares, 'stage', change.stage,
-                'changedAt', ${formatTimestampSql('changed_at')}
-              )
-              FROM wildfire_changes AS change
-              WHERE fire_id = wildfires.id AND changed_at >= $5
-              ORDER BY changed_at, change.id
-            )) AS changes
+            (
+              SELECT coalesce(json_agg(change), '[]')
+              FROM (
+                SELECT kind, hectares, stage, ${formatTimestampSql('changed_at')} AS "changedAt"
+                FROM wildfire_changes
+                WHERE fire_id = wildfires.id AND changed_at >= $5
+                ORDER BY changed_at, id
+              ) AS change
+            ) AS changes
      FROM wildfires
      WHERE lat BETWEEN $1 AND $2 AND lon BETWEEN $3 AND $4 AND last_seen_at >= $5
      ORDER BY id`,

@@ -35,8 +35,11 @@ async function listPastWarnings(
     .filter((polygon) => isPointInArea(point, polygon))
     .map(({ hash }) => hash);
   const areas = await listPastAreas(database, point, since, hashes);
-  const warningIds = new Set(areas.map(({ id }) => id));
-  return [...warningIds].map((id) => mergeAreas(areas.filter((area) => area.id === id)));
+  const areasById = new Map<string, PastArea[]>();
+  for (const area of areas) {
+    areasById.set(area.id, [...(areasById.get(area.id) ?? []), area]);
+  }
+  return [...areasById.values()].map(mergeAreas);
 }
 
 /** Reads the national records, so the result does not depend on when the place was saved. */
