@@ -4,7 +4,7 @@ import { HttpError } from '../../server/http/httpError';
 import type { DevServer } from './devServer';
 
 /** Makes today's brief of every Pro account due now, whether or not it was already sent. */
-export function createBriefRoutes(server: DevServer): Router {
+export function createBriefRoutes(server: Pick<DevServer, 'getContext'>): Router {
   return Router().post('/due-briefs', async (_request, response) => {
     const { database, clock } = server.getContext();
     const { rowCount } = await database.query(

@@ -30,7 +30,7 @@ export const interests = {
   rules: {
     frost: {
       name: 'Frost',
-      threshold: 'A low of {{frostLowC}}° or less after a day above {{frostPreviousHighC}}°',
+      threshold: 'A low of {{frostLowC}}° or less after a day above\u00a0{{frostPreviousHighC}}°',
     },
     heat: { name: 'Heat', threshold: '{{heatC}}° or more, or a humidex of {{humidex}}' },
     cold: { name: 'Cold', threshold: 'A temperature or wind chill of {{coldC}} or colder' },

@@ -1,6 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import axios from 'axios';
+import express from 'express';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { createBriefRoutes } from '../../../dev/server/briefRoutes';
 import { BRIEF_LOOP_NAME, FEED_RECOVERY_TIMEOUT_MS } from '../../../server/briefs/briefsFeature';
+import { startListener } from '../../../server/http/httpListener';
 import {
   buildCityPage,
   buildForecastHour,
@@ -44,7 +48,7 @@ describe('content', () => {
     expect(await server.sendPushesAt('07:00')).toMatchObject([
       {
         title: 'Morning brief',
-        body: expect.stringMatching(/^Home: Cloudy, high 29°.*\nWork: Cloudy, high 29°/),
+        body: expect.stringMatching(/^Home: Cloudy, high\s29°.*\nWork: Cloudy, high\s29°/),
         channel: 'brief',
         data: { kind: 'brief' },
       },
@@ -212,4 +216,16 @@ describe('sends once', () => {
 
     expect(server.listPayloads()).toHaveLength(1);
   });
+});
+
+it('sends today’s brief again at the dev page’s request', async () => {
+  const server = await createBriefServer();
+  const routes = createBriefRoutes({ getContext: () => server.context });
+  const { port, closeListener } = await startListener(express().use(routes), 0, '127.0.0.1');
+  onTestFinished(closeListener);
+  await server.sendPushesAt('07:00');
+
+  await axios.post(`http://127.0.0.1:${port}/due-briefs`);
+
+  expect(await server.sendPushesAt('07:00')).toHaveLength(1);
 });
