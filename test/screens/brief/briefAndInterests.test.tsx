@@ -68,6 +68,14 @@ describe('morning brief', () => {
     expect(screen.getByText('Morning brief · Warnings unavailable')).toBeOnTheScreen();
   });
 
+  it('opens Upgrade for a free user', async () => {
+    await renderSignedIn('/notifications', buildAccount());
+
+    fireEvent.press(screen.getByText('Morning brief'));
+
+    expect(await screen.findByText(/^Start the day with one/)).toBeOnTheScreen();
+  });
+
   it('says that it is paused after a lapse', async () => {
     await renderSignedIn('/notifications', buildAccount({}, { morningBrief: DEFAULT_BRIEF }));
 
