@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 const STEP_COUNT = 10;
+const STEP_DURATION_MS = 20;
+const LAYOUT_ANIMATION_MS = 500;
 /** `pauseAt` rejects a time that has passed when the page receives it. */
 const PAUSE_LEAD_MS = 30_000;
 
@@ -27,7 +29,10 @@ export function getPlaceOrder(page: Page) {
   );
 }
 
-/** Presses the card of `name` for `holdMs`, moves the pointer by `deltaX` and `deltaY`, and releases it. */
+/**
+ * Presses the card of `name` for `holdMs`, moves the pointer by `deltaX` and `deltaY`, and releases
+ * it. The page's clock advances only in steps, so the gesture is the same on a slow machine.
+ */
 export async function dragPlaceCard(
   page: Page,
   name: string,
@@ -35,16 +40,23 @@ export async function dragPlaceCard(
 ) {
   const card = getPlaceCards(page).filter({ hasText: name });
   await card.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+  await page.clock.runFor(LAYOUT_ANIMATION_MS);
   const { x, y, width, height } = await card.evaluate((element) =>
     element.getBoundingClientRect().toJSON(),
   );
-  const center = { x: x + width / 2, y: y + height / 2 };
-  // The clock is paused until the first move, so that a slow machine cannot lengthen the press.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_LEAD_MS);
+
+  function movePointer(progress: number) {
+    return page.mouse.move(x + width / 2 + deltaX * progress, y + height / 2 + deltaY * progress);
+  }
+
+  await movePointer(0);
   await page.mouse.down();
   await page.clock.runFor(holdMs);
-  await page.mouse.move(center.x + deltaX / STEP_COUNT, center.y + deltaY / STEP_COUNT);
-  await page.clock.resume();
-  await page.mouse.move(center.x + deltaX, center.y + deltaY, { steps: STEP_COUNT });
+  for (let stepNumber = 1; stepNumber <= STEP_COUNT; stepNumber++) {
+    await movePointer(stepNumber / STEP_COUNT);
+    await page.clock.runFor(STEP_DURATION_MS);
+  }
   await page.mouse.up();
+  await page.clock.resume();
 }
