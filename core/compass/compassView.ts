@@ -17,7 +17,7 @@ export type CompassView =
   NearbyStorms | { status: 'loading' | 'unavailable' | 'not-covered'; cells: null };
 
 export function resolveCompassView(
-  { status, fetchedAt, data, isRevalidating }: FeedView<StormCell[]> & { isRevalidating: boolean },
+  { status, fetchedAt, data, isRevalidating }: FeedView<StormCell[]>,
   point: Coordinates,
   nowMs: number,
 ): CompassView {

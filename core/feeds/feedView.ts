@@ -5,6 +5,8 @@ import { isFeedStale } from './staleness';
 /** A feed as a client must present it now, which can be worse than the server last reported. */
 export interface FeedView<Data> extends Omit<FeedEnvelope<Data>, 'status'> {
   status: FeedStatus | 'loading';
+  /** True if the data is stale only by age and a request is running, as on return to the app. */
+  isRevalidating?: boolean;
 }
 
 interface FeedViewInput<Data> {

@@ -5,7 +5,7 @@ import { isReadingStale, type ReadingKind } from './staleness';
 /** "latest" is stale by its own age, although the feed is current and holds nothing newer. */
 export type ReadingFreshness = 'current' | 'latest' | 'stale';
 
-export type FeedState = Pick<FeedView<unknown>, 'status'> & { isRevalidating?: boolean };
+export type FeedState = Pick<FeedView<unknown>, 'status' | 'isRevalidating'>;
 
 /** A reading from a failed feed is stale at any age, because it may have been superseded. */
 export function getReadingFreshness(

@@ -8,7 +8,7 @@ export type NowcastView =
 
 /** After a failed request, an estimate of precipitation stays, flagged; a dry one is withdrawn. */
 export function resolveNowcastView(
-  { status, data, isRevalidating }: FeedView<Nowcast> & { isRevalidating?: boolean },
+  { status, data, isRevalidating }: FeedView<Nowcast>,
   nowMs: number,
 ): NowcastView {
   if (status === 'loading' || status === 'not-covered') {

@@ -19,10 +19,10 @@ import type { SavedPlace } from './savedPlace';
 const WILDFIRE_RADIUS_KM = 50;
 
 export interface PlaceFeeds {
-  warnings: FeedView<Warning[]> & FeedState;
-  weather: FeedView<Weather> & FeedState;
-  aqhi: FeedView<AqhiReading> & FeedState;
-  wildfires: FeedView<Wildfire[]> & FeedState;
+  warnings: FeedView<Warning[]>;
+  weather: FeedView<Weather>;
+  aqhi: FeedView<AqhiReading>;
+  wildfires: FeedView<Wildfire[]>;
 }
 
 export type CheckName = 'warnings' | 'tsunamis' | 'wildfires' | 'interests';

@@ -1,7 +1,8 @@
+import type { FeedView } from '../feeds/feedView';
 import type { Coordinates } from '../geo/coordinates';
 import type { Warning } from './warning';
 import { narrowWarningToPoint } from './warningAreas';
-import { getWarningAvailability, type WarningFeed } from './warningStatus';
+import { getWarningAvailability } from './warningStatus';
 
 export interface BulletinSelection<Place> {
   /** The alert as it applies at `place`, or the whole alert if it is not active there. */
@@ -15,10 +16,10 @@ export interface BulletinSelection<Place> {
 /** Returns the feed of alert `id`. It falls back on `pointFeed` when that holds the newer copy. */
 export function selectWarningFeed(
   id: string,
-  detailFeed: WarningFeed<Warning>,
-  pointFeed: WarningFeed<Warning[]>,
+  detailFeed: FeedView<Warning>,
+  pointFeed: FeedView<Warning[]>,
   nowMs: number,
-): WarningFeed<Warning> {
+): FeedView<Warning> {
   const pointWarning = pointFeed.data?.find((warning) => warning.id === id);
   if (pointWarning === undefined || getWarningAvailability(detailFeed, nowMs) === 'available') {
     return detailFeed;

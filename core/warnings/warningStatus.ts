@@ -21,10 +21,8 @@ export interface PlaceWarningStatus extends WarningStatus {
   areTsunamiAlertsUnavailable: boolean;
 }
 
-export type WarningFeed<Data> = FeedView<Data> & { isRevalidating?: boolean };
-
 export function getWarningAvailability(
-  { status, fetchedAt, data, isRevalidating }: WarningFeed<unknown>,
+  { status, fetchedAt, data, isRevalidating }: FeedView<unknown>,
   nowMs: number,
 ): WarningAvailability {
   if (status === 'loading' || isRevalidating) {
@@ -44,7 +42,7 @@ export function hasWarningLapsed(
 
 /** Returns what is known about the alerts at the precise `point`. */
 export function resolveWarningStatus(
-  feed: WarningFeed<Warning[]>,
+  feed: FeedView<Warning[]>,
   point: Coordinates,
   nowMs: number,
 ): PlaceWarningStatus {

@@ -31,7 +31,6 @@ export interface FeedResource<Data> {
 }
 
 export interface FeedResult<Data> extends FeedView<Data> {
-  /** True if the data is stale only by age and a request is running, as on return to the app. */
   isRevalidating: boolean;
   /** True if the last request was answered with HTTP 404. */
   isNotFound: boolean;
