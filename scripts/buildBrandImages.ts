@@ -1,6 +1,7 @@
 // Draws the app icon and splash image into assets/brand. Run with `npx tsx scripts/buildBrandImages.ts`.
 import { fileURLToPath } from 'node:url';
 
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import sharp from 'sharp';
 
 import { NAVY_GRADIENT, PALETTES } from '../theme/palettes';
@@ -33,7 +34,7 @@ const BACKGROUND = `
 
 /** Draws a radar range ring with a gap of `2 * halfGapDeg` at the top. */
 function drawRing(radius: number, halfGapDeg: number, opacity: number): string {
-  const halfGapRad = (halfGapDeg * Math.PI) / 180;
+  const halfGapRad = halfGapDeg * RADIANS_PER_DEGREE;
   const x = radius * Math.sin(halfGapRad);
   const y = -radius * Math.cos(halfGapRad);
   return `<path d="M ${x} ${y} A ${radius} ${radius} 0 1 1 ${-x} ${y}" opacity="${opacity}"/>`;

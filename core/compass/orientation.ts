@@ -1,6 +1,5 @@
-import { getTurnDeg, normalizeAngle } from './angles';
+import { getTurnDeg, normalizeAngle, RADIANS_PER_DEGREE } from '../geo/angles';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 const UNKNOWN_HEADING = -1;
 // Beyond about 65° of roll, the phone's right edge is too near vertical to have a bearing.
 const MAX_ROLL_SINE = 0.9;
@@ -71,10 +70,10 @@ export function computeHeading(sensors: SensorValues): HeadingReading | null {
     return null;
   }
   const north = computeCrossProduct(up, east);
-  const rightEdgeDeg = Math.atan2(east.x, north.x) * DEGREES_PER_RADIAN;
+  const rightEdgeDeg = Math.atan2(east.x, north.x) / RADIANS_PER_DEGREE;
   return {
     headingDeg: normalizeAngle(rightEdgeDeg - 90 + sensors.declinationDeg),
-    tiltDeg: 90 - Math.atan2(up.z, up.y) * DEGREES_PER_RADIAN,
+    tiltDeg: 90 - Math.atan2(up.z, up.y) / RADIANS_PER_DEGREE,
     isAccurate: Math.abs(up.x) < MAX_ROLL_SINE,
   };
 }

@@ -1,6 +1,6 @@
+import { getTurnDeg } from '../geo/angles';
 import type { Located } from '../geo/bearing';
 import type { StormCell } from '../storms/stormCell';
-import { getTurnDeg } from './angles';
 
 /** A cell within this angle of the heading is pointed at. */
 export const POINTING_TOLERANCE_DEG = 15;

@@ -1,6 +1,7 @@
 import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 
+import { normalizeAngle } from './angles';
 import { getDistanceKm, type Coordinates } from './coordinates';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
@@ -15,7 +16,7 @@ export interface Located<Item> {
 
 /** Returns the initial bearing in [0, 360), clockwise from true north. */
 export function getBearingDeg(from: Coordinates, to: Coordinates): number {
-  return (bearing([from.lon, from.lat], [to.lon, to.lat]) + 360) % 360;
+  return normalizeAngle(bearing([from.lon, from.lat], [to.lon, to.lat]));
 }
 
 export function getDestination(

@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 
 import boundary from '../data/canada-boundary.json';
+import { RADIANS_PER_DEGREE } from './angles';
 import type { Coordinates } from './coordinates';
 
 /** Covers the error of rounding a position to 0.01°, which is at most 0.7 km in Canada. */
@@ -60,7 +61,7 @@ function isCrossedByEastwardRay({ start, end }: Segment, origin: Coordinates): b
 }
 
 function getKmPerDegreeLon(lat: number): number {
-  return KM_PER_DEGREE_LAT * Math.cos((lat * Math.PI) / 180);
+  return KM_PER_DEGREE_LAT * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Measures on a plane centered on `point`, which is accurate over a few kilometres. */

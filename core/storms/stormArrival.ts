@@ -1,4 +1,5 @@
 import { isReadingStale } from '../feeds/staleness';
+import { RADIANS_PER_DEGREE } from '../geo/angles';
 import { getBearingDeg, getDestination } from '../geo/bearing';
 import { getDistanceKm, type Coordinates } from '../geo/coordinates';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -8,7 +9,7 @@ import type { StormCell } from './stormCell';
 // Below this speed, a cell's direction is tracking noise.
 const MIN_SPEED_KMH = 5;
 // The path widens with distance, for an error of 10° in the direction.
-const PATH_SPREAD = Math.tan((10 * Math.PI) / 180);
+const PATH_SPREAD = Math.tan(10 * RADIANS_PER_DEGREE);
 // Few cells last longer.
 const MAX_LEAD_MIN = 90;
 const ROUNDING_STEP_MIN = 5;
@@ -62,7 +63,7 @@ export function estimateArrival(cell: StormCell, point: Coordinates, nowMs: numb
     return { status: isStationary ? 'stationary' : 'unknown' };
   }
 
-  const angleRad = ((getBearingDeg(center, point) - motion.directionDeg) * Math.PI) / 180;
+  const angleRad = (getBearingDeg(center, point) - motion.directionDeg) * RADIANS_PER_DEGREE;
   const alongTrackKm = distanceKm * Math.cos(angleRad);
   const crossTrackKm = Math.abs(distanceKm * Math.sin(angleRad));
   if (alongTrackKm <= 0) {

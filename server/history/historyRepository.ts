@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { MultiPolygon } from '@nordet/core/geo/geometry';
 import type { PastWarning, PastWildfire } from '@nordet/core/history/placeHistory';
@@ -68,7 +69,7 @@ export async function listCandidateFires(
   radiusKm: number,
 ): Promise<PastWildfire[]> {
   const latRadiusDeg = radiusKm / KM_PER_DEGREE;
-  const lonRadiusDeg = latRadiusDeg / Math.cos((lat * Math.PI) / 180);
+  const lonRadiusDeg = latRadiusDeg / Math.cos(lat * RADIANS_PER_DEGREE);
   const { rows } = await database.query<PastWildfire>(
     `SELECT id, lat, lon, hectares, stage, agency_code AS "agencyCode", source,
             status = 'active' AS "isActive",

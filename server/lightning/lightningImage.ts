@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 
 import { FeedError } from '../feeds/feedError';
@@ -18,7 +19,7 @@ function roundToStep(degrees: number, stepDeg: number): number {
 /** Pixels are smaller than the provider's cells so that none is lost, and are merged again here. */
 function getCellCenter({ lat, lon }: Coordinates): Coordinates {
   const centerLat = roundToStep(lat, CELL_HEIGHT_DEG);
-  const cellWidthDeg = CELL_HEIGHT_DEG / Math.cos((centerLat * Math.PI) / 180);
+  const cellWidthDeg = CELL_HEIGHT_DEG / Math.cos(centerLat * RADIANS_PER_DEGREE);
   return { lat: centerLat, lon: roundToStep(lon, cellWidthDeg) };
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { normalizeAngle, RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { StormCell } from '@nordet/core/storms/stormCell';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 
@@ -29,7 +30,7 @@ export function describeCell(
   const velocity = sampleVelocity(motion, position.x, position.y);
   const speedKmPerMinute = Math.hypot(velocity.x, velocity.y) * getPixelSizeKm(lat, GRID_ZOOM);
   // Web Mercator preserves angles, and its y axis points to true south.
-  const directionDeg = (Math.atan2(velocity.x, -velocity.y) * 180) / Math.PI;
+  const directionDeg = Math.atan2(velocity.x, -velocity.y) / RADIANS_PER_DEGREE;
   return {
     id: randomUUID(),
     lat: roundDecimals(lat, 3),
@@ -37,7 +38,7 @@ export function describeCell(
     intensity: INTENSITY_BOUNDS_MM_PER_HOUR.filter((bound) => peakRateMmPerHour >= bound).length,
     peakRateMmPerHour: Math.round(peakRateMmPerHour),
     radiusKm: roundDecimals(Math.sqrt(areaKm2 / Math.PI), 1),
-    motionDeg: Math.round(directionDeg + 360) % 360,
+    motionDeg: normalizeAngle(Math.round(directionDeg)),
     speedKmh: Math.round(speedKmPerMinute * 60),
     track: [],
     time,

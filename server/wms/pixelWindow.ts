@@ -1,10 +1,10 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { RADAR_TILE_SIZE_PX } from '@nordet/core/radar/radarFrame';
 
 import type { Extent } from './extent';
 
 const EQUATOR_LENGTH_M = 40_075_016.686;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A position in the Web Mercator (EPSG:3857) world image. Pixel (0, 0) has its center at 0.5. */
 export interface PixelPosition {

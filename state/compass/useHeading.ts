@@ -1,6 +1,6 @@
-import { getTurnDeg, normalizeAngle } from '@nordet/core/compass/angles';
 import type { HeadingReading } from '@nordet/core/compass/orientation';
 import { isPhoneRaised } from '@nordet/core/compass/pointing';
+import { getTurnDeg, normalizeAngle } from '@nordet/core/geo/angles';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';

@@ -1,4 +1,4 @@
-import { normalizeAngle } from '@nordet/core/compass/angles';
+import { normalizeAngle } from '@nordet/core/geo/angles';
 import type { Located } from '@nordet/core/geo/bearing';
 import { capitalizeFirst } from '@nordet/core/locale/textFormat';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';

@@ -1,4 +1,5 @@
 import { POINTING_TOLERANCE_DEG } from '@nordet/core/compass/pointing';
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
 import { getStormMotion } from '@nordet/core/storms/stormArrival';
 import { NEARBY_STORM_RADIUS_KM, type StormCell } from '@nordet/core/storms/stormCell';
@@ -35,7 +36,7 @@ interface CompassDialProps {
 }
 
 function getDialPoint(bearingDeg: number, radius: number): [x: number, y: number] {
-  const bearingRad = (bearingDeg * Math.PI) / 180;
+  const bearingRad = bearingDeg * RADIANS_PER_DEGREE;
   return [radius * Math.sin(bearingRad), -radius * Math.cos(bearingRad)];
 }
 

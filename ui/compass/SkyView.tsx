@@ -1,5 +1,5 @@
-import { getTurnDeg } from '@nordet/core/compass/angles';
 import { POINTING_TOLERANCE_DEG } from '@nordet/core/compass/pointing';
+import { getTurnDeg } from '@nordet/core/geo/angles';
 import { getCompassPoint, type Located } from '@nordet/core/geo/bearing';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { estimateArrival } from '@nordet/core/storms/stormArrival';

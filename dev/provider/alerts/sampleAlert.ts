@@ -1,5 +1,6 @@
 import type { Province } from '@nordet/core/communities/community';
 import { findNearestCommunity } from '@nordet/core/communities/communityList';
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { Position } from 'geojson';
 
@@ -35,7 +36,7 @@ export function createZoneArea(center: Coordinates): AlertArea {
     throw new Error('The community list is empty');
   }
   const { code, nameEn, nameFr, province } = nearest.community;
-  const longitudeScale = Math.cos((center.lat * Math.PI) / 180);
+  const longitudeScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
   const vertices = ZONE_RADII_DEG.map((radiusDeg, index) => {
     const angle = (2 * Math.PI * index) / ZONE_RADII_DEG.length;
     return [

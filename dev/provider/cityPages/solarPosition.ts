@@ -1,10 +1,9 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { DAY_MS } from '@nordet/core/time/durations';
 
 import type { ScenarioName } from '../../controls/weatherControls';
 import type { SampleContext } from '../sampleState';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The sun follows the scenario's season, whatever the date. */
 const DECLINATIONS: Record<ScenarioName, number> = {

@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 
 const EARTH_RADIUS_M = 6_378_137;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface MapView {
   /** West, south, east and north in EPSG:3857 metres. */

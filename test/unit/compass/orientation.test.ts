@@ -1,5 +1,5 @@
-import { getTurnDeg } from '@nordet/core/compass/angles';
 import { computeHeading, getDeclinationDeg, type Vector } from '@nordet/core/compass/orientation';
+import { getTurnDeg } from '@nordet/core/geo/angles';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 

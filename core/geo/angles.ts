@@ -1,3 +1,5 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 /** Returns the same direction in [0, 360). */
 export function normalizeAngle(angleDeg: number): number {
   'worklet';
