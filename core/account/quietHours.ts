@@ -1,13 +1,6 @@
 import { z } from 'zod';
 
-import { isKnownTimeZone } from '../time/timeZone';
-
-export const localTimeSchema = z.iso.time({ precision: -1, error: 'expected a time as HH:mm' });
-
-export const timeZoneSchema = z
-  .string()
-  .regex(/^[A-Z][\w+\-/]{0,63}$/, { error: 'expected an IANA time zone', abort: true })
-  .refine(isKnownTimeZone, 'expected an IANA time zone');
+import { localTimeSchema, timeZoneSchema } from '../time/localTimeSchemas';
 
 /** The range [start, end) in `timezone`. It may cross midnight. */
 export const quietHoursSchema = z.object({

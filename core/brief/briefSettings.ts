@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { localTimeSchema, timeZoneSchema } from '../account/quietHours';
+import { localTimeSchema, timeZoneSchema } from '../time/localTimeSchemas';
 
 /** The body of PUT /morning-brief. */
 export const briefSettingsSchema = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { coordinatesSchema } from '../geo/coordinates';
 import { DEFAULT_DROP_OFF_TIME, placeInterestSchema } from '../interests/interest';
+import { localTimeSchema } from '../time/localTimeSchemas';
 import { formatTimestamp, timestampSchema } from '../time/timestamp';
 
 export const MAX_PLACE_NAME_LENGTH = 60;
@@ -26,7 +27,7 @@ export const savedPlaceSchema = coordinatesSchema.extend({
   sortOrder: z.int().min(0).default(0),
   interests: z.array(placeInterestSchema).default([]),
   /** "HH:mm" in the place's time zone. */
-  dropOffTime: z.iso.time({ precision: -1 }).default(DEFAULT_DROP_OFF_TIME),
+  dropOffTime: localTimeSchema.default(DEFAULT_DROP_OFF_TIME),
   notify: z.boolean().default(true),
   createdAt: timestampSchema,
 });
