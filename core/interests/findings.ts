@@ -36,43 +36,64 @@ export interface Finding {
   value: number | null;
 }
 
-type Reading = number | null | undefined;
+type ValueGetter = (sample: Sample) => number | null | undefined;
 
-/** Returns the first sample with the highest (`sign` 1) or lowest (-1) value at or past `threshold`. */
-function findExtreme(
+function listMeasuredValues(
   samples: Sample[],
   measure: Measure,
-  getReading: (sample: Sample) => Reading,
-  threshold: number,
-  sign: 1 | -1 = 1,
-): Finding | null {
-  let extreme: Finding | null = null;
-  let extremeValue = -sign * Infinity;
+  getValue: ValueGetter,
+): (Finding & { value: number })[] {
+  const findings = [];
   for (const sample of samples) {
-    const reading = getReading(sample);
-    if (typeof reading === 'number' && sign * Math.round(reading) > sign * extremeValue) {
-      extremeValue = Math.round(reading);
-      extreme = { sample, measure, value: extremeValue };
+    const value = getValue(sample);
+    if (typeof value === 'number') {
+      findings.push({ sample, measure, value: Math.round(value) });
     }
   }
-  return sign * extremeValue >= sign * threshold ? extreme : null;
+  return findings;
+}
+
+/** Returns the first sample with the highest value, if that is at least `threshold`. */
+function findHighest(
+  samples: Sample[],
+  measure: Measure,
+  getValue: ValueGetter,
+  threshold: number,
+): Finding | null {
+  const [highest] = listMeasuredValues(samples, measure, getValue)
+    .filter(({ value }) => value >= threshold)
+    .sort((left, right) => right.value - left.value);
+  return highest ?? null;
+}
+
+/** Returns the first sample with the lowest value, if that is at most `threshold`. */
+function findLowest(
+  samples: Sample[],
+  measure: Measure,
+  getValue: ValueGetter,
+  threshold: number,
+): Finding | null {
+  const [lowest] = listMeasuredValues(samples, measure, getValue)
+    .filter(({ value }) => value <= threshold)
+    .sort((left, right) => left.value - right.value);
+  return lowest ?? null;
 }
 
 export function findFrostLow(samples: Sample[]): Finding | null {
-  return findExtreme(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.frostLowC, -1);
+  return findLowest(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.frostLowC);
 }
 
 export function findHeat(samples: Sample[]): Finding | null {
   return (
-    findExtreme(samples, 'humidex', ({ humidex }) => humidex, THRESHOLDS.humidex) ??
-    findExtreme(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.heatC)
+    findHighest(samples, 'humidex', ({ humidex }) => humidex, THRESHOLDS.humidex) ??
+    findHighest(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.heatC)
   );
 }
 
 export function findCold(samples: Sample[]): Finding | null {
   return (
-    findExtreme(samples, 'windChill', ({ windChill }) => windChill, THRESHOLDS.coldC, -1) ??
-    findExtreme(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.coldC, -1)
+    findLowest(samples, 'windChill', ({ windChill }) => windChill, THRESHOLDS.coldC) ??
+    findLowest(samples, 'temperature', ({ tempC }) => tempC, THRESHOLDS.coldC)
   );
 }
 
@@ -90,8 +111,8 @@ export function findPoorAir(samples: Sample[], aqhiThreshold: number): Finding |
 
 export function findWind(samples: Sample[]): Finding | null {
   return (
-    findExtreme(samples, 'gust', ({ wind }) => wind?.gustKmh, THRESHOLDS.gustKmh) ??
-    findExtreme(samples, 'wind', ({ wind }) => wind?.speedKmh, THRESHOLDS.windKmh)
+    findHighest(samples, 'gust', ({ wind }) => wind?.gustKmh, THRESHOLDS.gustKmh) ??
+    findHighest(samples, 'wind', ({ wind }) => wind?.speedKmh, THRESHOLDS.windKmh)
   );
 }
 
