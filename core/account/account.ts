@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { subscriptionSchema } from '../billing/subscription';
 import { applyBriefChanges, briefChangesSchema, briefSettingsSchema } from '../brief/briefSettings';
 import { applyQuietHoursChanges, quietHoursChangesSchema, quietHoursSchema } from './quietHours';
-import { subscriptionSchema } from './subscription';
 import { userChangesSchema, userSchema } from './user';
 
 /** The response of GET and PATCH /account. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { subscriptionSchema } from '../account/subscription';
 import { userSchema } from '../account/user';
 import { storeSchema } from './products';
+import { subscriptionSchema } from './subscription';
 
 const MAX_TOKEN_LENGTH = 16_384;
 

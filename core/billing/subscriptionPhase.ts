@@ -1,4 +1,4 @@
-import type { Subscription } from '../account/subscription';
+import type { Subscription } from './subscription';
 
 export type SubscriptionPhase = 'none' | 'renewing' | 'renewalDue' | 'ending' | 'grace' | 'expired';
 

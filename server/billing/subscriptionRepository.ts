@@ -1,6 +1,6 @@
-import { NO_SUBSCRIPTION, type Subscription } from '@nordet/core/account/subscription';
 import type { SubscriptionPeriod } from '@nordet/core/billing/accessPeriod';
 import type { Plan, Store } from '@nordet/core/billing/products';
+import { NO_SUBSCRIPTION, type Subscription } from '@nordet/core/billing/subscription';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import type { Queryable } from '../database/connection';

@@ -1,8 +1,8 @@
-import type { PlaceList, PlaceListInput } from '@nordet/core/account/placeList';
-import { isPlaceReadOnly, isReadOnlyChange } from '@nordet/core/account/readOnlyPlaces';
 import type { User } from '@nordet/core/account/user';
 import { hasInterestChange } from '@nordet/core/interests/placeInterests';
 import { PLACE_LIMITS } from '@nordet/core/places/placeLimits';
+import type { PlaceList, PlaceListInput } from '@nordet/core/places/placeList';
+import { isPlaceReadOnly, isReadOnlyChange } from '@nordet/core/places/readOnlyPlaces';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 

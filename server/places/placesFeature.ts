@@ -1,5 +1,5 @@
-import { placeListInputSchema, type PlaceListInput } from '@nordet/core/account/placeList';
 import { isNearCanada } from '@nordet/core/geo/canada';
+import { placeListInputSchema, type PlaceListInput } from '@nordet/core/places/placeList';
 import { DAY_MS } from '@nordet/core/time/durations';
 
 import { ACCOUNT_WRITE_LIMIT, enforceRateLimit } from '../auth/rateLimit';

@@ -1,5 +1,4 @@
 import { accountSchema, type Account } from '@nordet/core/account/account';
-import { placeListSchema, type PlaceListInput } from '@nordet/core/account/placeList';
 import { quietHoursSchema, type QuietHours } from '@nordet/core/account/quietHours';
 import {
   signInResultSchema,
@@ -9,6 +8,7 @@ import {
 } from '@nordet/core/account/signIn';
 import type { UserChanges } from '@nordet/core/account/user';
 import { briefSettingsSchema, type BriefSettings } from '@nordet/core/brief/briefSettings';
+import { placeListSchema, type PlaceListInput } from '@nordet/core/places/placeList';
 import { savedPlaceSchema } from '@nordet/core/places/savedPlace';
 import { z } from 'zod';
 

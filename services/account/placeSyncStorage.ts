@@ -1,5 +1,5 @@
-import type { LocalPlaceList } from '@nordet/core/account/placeSync';
 import { placeEditSchema } from '@nordet/core/places/placeEdit';
+import type { LocalPlaceList } from '@nordet/core/places/placeSync';
 import { z } from 'zod';
 
 import { loadPlaces, savePlaces } from '../storage/placeStorage';

@@ -1,5 +1,5 @@
 import type { CodeSubmission } from '@nordet/core/account/signIn';
-import { NO_SUBSCRIPTION } from '@nordet/core/account/subscription';
+import { NO_SUBSCRIPTION } from '@nordet/core/billing/subscription';
 
 import { requestAccountDeletion, verifyCode } from '../../services/account/accountRequests';
 import { createSessionApi } from '../../services/api/sessionApi';

@@ -1,11 +1,11 @@
-import { recordEdit, type LocalPlaceList } from '@nordet/core/account/placeSync';
-import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
 import type { PlaceEdit } from '@nordet/core/places/placeEdit';
 import {
   findPlaceRejection,
   PLACE_LIMITS,
   type PlaceRejection,
 } from '@nordet/core/places/placeLimits';
+import { recordEdit, type LocalPlaceList } from '@nordet/core/places/placeSync';
+import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
 import { createStore, type StoreApi } from 'zustand';
 
 import { loadLocalPlaceList, saveLocalPlaceList } from '../../services/account/placeSyncStorage';

@@ -1,4 +1,4 @@
-import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
+import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
 import { createSavedPlace, type PlaceDraft, type SavedPlace } from '@nordet/core/places/savedPlace';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';

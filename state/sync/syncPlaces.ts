@@ -1,10 +1,10 @@
+import type { User } from '@nordet/core/account/user';
 import {
   assignToUser,
   buildUpload,
   confirmUpload,
   isSamePlaceList,
-} from '@nordet/core/account/placeSync';
-import type { User } from '@nordet/core/account/user';
+} from '@nordet/core/places/placeSync';
 import type { StoreApi } from 'zustand';
 
 import { fetchPlaces, putPlaces } from '../../services/account/accountRequests';

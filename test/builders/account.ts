@@ -1,6 +1,6 @@
 import type { Account } from '@nordet/core/account/account';
-import { NO_SUBSCRIPTION } from '@nordet/core/account/subscription';
 import type { User } from '@nordet/core/account/user';
+import { NO_SUBSCRIPTION } from '@nordet/core/billing/subscription';
 
 import { TEST_NOW } from '../support/fakeClock';
 

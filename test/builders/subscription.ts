@@ -1,4 +1,4 @@
-import type { Subscription } from '@nordet/core/account/subscription';
+import type { Subscription } from '@nordet/core/billing/subscription';
 
 import type { Entitlement } from '../../services/billing/billingGateway';
 

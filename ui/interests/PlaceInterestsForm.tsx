@@ -1,7 +1,7 @@
-import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
 import { placeInterestSchema, type PlaceInterest } from '@nordet/core/interests/interest';
 import { listInterests } from '@nordet/core/interests/interestRules';
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
+import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import type { ReactNode } from 'react';
 

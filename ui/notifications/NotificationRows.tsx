@@ -1,4 +1,4 @@
-import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
+import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
-import { isPlaceReadOnly } from '@nordet/core/account/readOnlyPlaces';
 import { getPlaceName } from '@nordet/core/places/placeCommunity';
+import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import type { ReactNode } from 'react';
 

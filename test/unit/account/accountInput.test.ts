@@ -1,8 +1,8 @@
 import { analyticsBatchSchema } from '@nordet/core/account/analyticsEvent';
 import { applyCodeInput } from '@nordet/core/account/codeInput';
-import { placeListInputSchema } from '@nordet/core/account/placeList';
 import { quietHoursSchema } from '@nordet/core/account/quietHours';
 import { emailSchema } from '@nordet/core/account/signIn';
+import { placeListInputSchema } from '@nordet/core/places/placeList';
 import { placeNameSchema } from '@nordet/core/places/savedPlace';
 import { expect, it } from 'vitest';
 

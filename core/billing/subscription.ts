@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { planSchema, storeSchema } from '../billing/products';
 import { timestampSchema } from '../time/timestamp';
+import { planSchema, storeSchema } from './products';
 
 /** `plan`, `store` and `expiresAt` are null when `status` is "none". */
 export const subscriptionSchema = z.object({

@@ -3,7 +3,7 @@ import {
   buildUpload,
   confirmUpload,
   recordEdit,
-} from '@nordet/core/account/placeSync';
+} from '@nordet/core/places/placeSync';
 import { expect, it } from 'vitest';
 
 import { OTTAWA } from '../../builders/points';

@@ -1,4 +1,4 @@
-import type { SavedPlace } from '../places/savedPlace';
+import type { SavedPlace } from './savedPlace';
 
 export function isPlaceReadOnly({ sortOrder }: SavedPlace, placeLimit: number): boolean {
   return sortOrder >= placeLimit;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { plainTextSchema } from '../api/plainText';
 import { placeInterestSchema } from '../interests/interest';
-import { placeNameSchema, savedPlaceSchema } from '../places/savedPlace';
 import { timestampSchema } from '../time/timestamp';
+import { placeNameSchema, savedPlaceSchema } from './savedPlace';
 
 /** More than any tier's limit, so that a merge or a lapse deletes nothing. */
 export const MAX_STORED_PLACE_COUNT = 20;

@@ -1,10 +1,10 @@
+import type { Tier } from '../account/tier';
 import { revertInterestChange } from '../interests/placeInterests';
-import { applyPlaceEdit, type PlaceEdit } from '../places/placeEdit';
-import { findDuplicatePlace, PLACE_LIMITS } from '../places/placeLimits';
-import type { SavedPlace } from '../places/savedPlace';
+import { applyPlaceEdit, type PlaceEdit } from './placeEdit';
+import { findDuplicatePlace, PLACE_LIMITS } from './placeLimits';
 import { MAX_STORED_PLACE_COUNT } from './placeList';
 import { hasSameContent, isReadOnlyChange } from './readOnlyPlaces';
-import type { Tier } from './tier';
+import type { SavedPlace } from './savedPlace';
 
 /** A phone's places, and how they differ from those of an account. */
 export interface LocalPlaceList {
