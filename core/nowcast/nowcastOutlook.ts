@@ -4,10 +4,10 @@ import { getAgeMs } from '../time/timestamp';
 import type { Nowcast, NowcastMinute, PrecipitationIntensity } from './nowcast';
 
 // Leaves time for the next request, while a response's first minutes pass.
-const FULL_HOUR_MIN_MINUTES = 55;
+const MIN_FULL_HOUR_MINUTES = 55;
 // A pause shorter than one radar step is below what the nowcast can resolve.
 const MIN_PAUSE_MINUTES = 6;
-const ROUNDING_STEP_MIN = 5;
+const ROUNDING_STEP_MINUTES = 5;
 
 export interface Precipitation {
   kind: 'rain' | 'snow' | 'mix' | 'freezingRain' | 'unknown';
@@ -17,22 +17,22 @@ export interface Precipitation {
 export type NowcastOutlook =
   /** "outdated": the radar is too old. "incomplete": dry as far as known, which is under an hour. */
   | { trend: 'dry' | 'outdated' | 'incomplete' }
-  /** For "intermittent", `inMin` is the first start, and 0 if precipitation is falling now. */
-  | ({ trend: 'starting' | 'stopping' | 'intermittent'; inMin: number } & Precipitation)
-  /** `knownMin` is null if the whole hour is known. */
-  | ({ trend: 'continuing'; knownMin: number | null } & Precipitation);
+  /** For "intermittent", `leadMinutes` is the first start, and 0 if precipitation is falling now. */
+  | ({ trend: 'starting' | 'stopping' | 'intermittent'; leadMinutes: number } & Precipitation)
+  /** `knownMinutes` is null if the whole hour is known. */
+  | ({ trend: 'continuing'; knownMinutes: number | null } & Precipitation);
 
-/** Minutes from now. `endMin` is exclusive. */
+/** Minutes from now. `endMinute` is exclusive. */
 interface WetInterval {
-  startMin: number;
-  endMin: number;
+  startMinute: number;
+  endMinute: number;
 }
 
 /** Returns the minutes that have not passed, with `offsetMin` counted from `nowMs`. */
 export function listUpcomingMinutes(nowcast: Nowcast, nowMs: number): NowcastMinute[] {
-  const elapsedMin = Math.max(0, Math.floor(getAgeMs(nowcast.startsAt, nowMs) / MINUTE_MS));
+  const elapsedMinutes = Math.max(0, Math.floor(getAgeMs(nowcast.startsAt, nowMs) / MINUTE_MS));
   return nowcast.minutes
-    .map((minute) => ({ ...minute, offsetMin: minute.offsetMin - elapsedMin }))
+    .map((minute) => ({ ...minute, offsetMin: minute.offsetMin - elapsedMinutes }))
     .filter((minute) => minute.offsetMin >= 0);
 }
 
@@ -40,10 +40,10 @@ function findWetIntervals(wetMinutes: NowcastMinute[]): WetInterval[] {
   const intervals: WetInterval[] = [];
   for (const { offsetMin } of wetMinutes) {
     const lastInterval = intervals.at(-1);
-    if (lastInterval && offsetMin - lastInterval.endMin < MIN_PAUSE_MINUTES) {
-      lastInterval.endMin = offsetMin + 1;
+    if (lastInterval && offsetMin - lastInterval.endMinute < MIN_PAUSE_MINUTES) {
+      lastInterval.endMinute = offsetMin + 1;
     } else {
-      intervals.push({ startMin: offsetMin, endMin: offsetMin + 1 });
+      intervals.push({ startMinute: offsetMin, endMinute: offsetMin + 1 });
     }
   }
   return intervals;
@@ -67,9 +67,9 @@ function getPeakIntensity(wetMinutes: NowcastMinute[]): Precipitation['intensity
 }
 
 function roundMinutes(minutes: number, round = Math.round): number {
-  return minutes < ROUNDING_STEP_MIN
+  return minutes < ROUNDING_STEP_MINUTES
     ? minutes
-    : round(minutes / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN;
+    : round(minutes / ROUNDING_STEP_MINUTES) * ROUNDING_STEP_MINUTES;
 }
 
 /** Classifies the hour after `nowMs`. It is "dry" only if current radar covers all of it. */
@@ -78,27 +78,27 @@ export function classifyNowcast(nowcast: Nowcast, nowMs: number): NowcastOutlook
     return { trend: 'outdated' };
   }
   const minutes = listUpcomingMinutes(nowcast, nowMs);
-  const isFullHour = minutes.length >= FULL_HOUR_MIN_MINUTES;
+  const isFullHour = minutes.length >= MIN_FULL_HOUR_MINUTES;
   const wetMinutes = minutes.filter((minute) => minute.intensity !== 'none');
   const [firstInterval, ...laterIntervals] = findWetIntervals(wetMinutes);
   if (firstInterval === undefined) {
     return { trend: isFullHour ? 'dry' : 'incomplete' };
   }
 
-  const { startMin, endMin } = firstInterval;
+  const { startMinute, endMinute } = firstInterval;
   const precipitation = {
     kind: getPrecipitationKind(wetMinutes),
     intensity: getPeakIntensity(wetMinutes),
   };
   if (laterIntervals.length > 0) {
-    return { trend: 'intermittent', inMin: roundMinutes(startMin), ...precipitation };
+    return { trend: 'intermittent', leadMinutes: roundMinutes(startMinute), ...precipitation };
   }
-  if (startMin > 0) {
-    return { trend: 'starting', inMin: roundMinutes(startMin), ...precipitation };
+  if (startMinute > 0) {
+    return { trend: 'starting', leadMinutes: roundMinutes(startMinute), ...precipitation };
   }
-  if (minutes.length - endMin >= MIN_PAUSE_MINUTES) {
-    return { trend: 'stopping', inMin: roundMinutes(endMin), ...precipitation };
+  if (minutes.length - endMinute >= MIN_PAUSE_MINUTES) {
+    return { trend: 'stopping', leadMinutes: roundMinutes(endMinute), ...precipitation };
   }
-  const knownMin = isFullHour ? null : roundMinutes(endMin, Math.floor);
-  return { trend: 'continuing', knownMin, ...precipitation };
+  const knownMinutes = isFullHour ? null : roundMinutes(endMinute, Math.floor);
+  return { trend: 'continuing', knownMinutes, ...precipitation };
 }

@@ -3,10 +3,10 @@ import type { NowcastOutlook } from './nowcastOutlook';
 import { NOWCAST_WORDING, type SentenceKey } from './nowcastWording';
 
 function getSentenceKey(outlook: NowcastOutlook): SentenceKey {
-  if (outlook.trend === 'continuing' && outlook.knownMin !== null) {
+  if (outlook.trend === 'continuing' && outlook.knownMinutes !== null) {
     return 'continuingAtLeast';
   }
-  if (outlook.trend === 'intermittent' && outlook.inMin > 0) {
+  if (outlook.trend === 'intermittent' && outlook.leadMinutes > 0) {
     return 'intermittentLater';
   }
   return outlook.trend;
@@ -18,7 +18,7 @@ export function formatOutlook(outlook: NowcastOutlook, locale: Locale): string {
   if (!('kind' in outlook)) {
     return sentence;
   }
-  const minutes = outlook.trend === 'continuing' ? outlook.knownMin : outlook.inMin;
+  const minutes = outlook.trend === 'continuing' ? outlook.knownMinutes : outlook.leadMinutes;
   return sentence
     .replace('{precipitation}', precipitation[outlook.kind][outlook.intensity])
     .replace('{minutes}', String(minutes));

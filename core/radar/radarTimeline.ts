@@ -47,7 +47,7 @@ export function getNewestObservedIndex(frames: RadarFrame[]): number {
 }
 
 /** Returns the minutes from the oldest observed frame to the newest. */
-export function getObservedSpanMin(frames: RadarFrame[]): number {
+export function getObservedSpanMinutes(frames: RadarFrame[]): number {
   const oldest = frames[0];
   const newest = frames[getNewestObservedIndex(frames)];
   return oldest && newest ? (Date.parse(newest.time) - Date.parse(oldest.time)) / MINUTE_MS : 0;

@@ -11,8 +11,8 @@ const MIN_SPEED_KMH = 5;
 // The path widens with distance, for an error of 10° in the direction.
 const PATH_SPREAD = Math.tan(10 * RADIANS_PER_DEGREE);
 // Few cells last longer.
-const MAX_LEAD_MIN = 90;
-const ROUNDING_STEP_MIN = 5;
+const MAX_LEAD_MINUTES = 90;
+const ROUNDING_STEP_MINUTES = 5;
 
 export interface StormMotion {
   directionDeg: number;
@@ -20,7 +20,7 @@ export interface StormMotion {
 }
 
 export type StormArrival =
-  | { status: 'approaching'; inMin: number }
+  | { status: 'approaching'; leadMinutes: number }
   /** "distant" is heading for the point, but too far away for an arrival time. */
   | {
       status:
@@ -72,11 +72,14 @@ export function estimateArrival(cell: StormCell, point: Coordinates, nowMs: numb
   if (crossTrackKm > cell.radiusKm + alongTrackKm * PATH_SPREAD) {
     return { status: 'passing' };
   }
-  const leadMin = (((distanceKm - cell.radiusKm) / motion.speedKmh) * HOUR_MS) / MINUTE_MS;
-  if (leadMin > MAX_LEAD_MIN) {
+  const exactLeadMinutes = (((distanceKm - cell.radiusKm) / motion.speedKmh) * HOUR_MS) / MINUTE_MS;
+  if (exactLeadMinutes > MAX_LEAD_MINUTES) {
     return { status: 'distant' };
   }
   // Rounding down never promises more time than there is.
-  const stepMin = leadMin < ROUNDING_STEP_MIN ? 1 : ROUNDING_STEP_MIN;
-  return { status: 'approaching', inMin: Math.max(1, Math.floor(leadMin / stepMin) * stepMin) };
+  const stepMinutes = exactLeadMinutes < ROUNDING_STEP_MINUTES ? 1 : ROUNDING_STEP_MINUTES;
+  return {
+    status: 'approaching',
+    leadMinutes: Math.max(1, Math.floor(exactLeadMinutes / stepMinutes) * stepMinutes),
+  };
 }

@@ -30,10 +30,10 @@ function formatRowText(outlook: NowcastOutlook, locale: Locale): string {
     return outlook.trend === 'dry' ? wording.dry : wording.unknown;
   }
   const name = wording.kinds[outlook.kind];
-  if (outlook.trend === 'continuing' || outlook.trend === 'stopping' || outlook.inMin === 0) {
+  if (outlook.trend === 'continuing' || outlook.trend === 'stopping' || outlook.leadMinutes === 0) {
     return `${name} ${wording.falling}`;
   }
-  return `${name} ${wording.startingIn}\u00a0~${outlook.inMin}\u00a0min`;
+  return `${name} ${wording.startingIn}\u00a0~${outlook.leadMinutes}\u00a0min`;
 }
 
 export function describeRain(

@@ -36,7 +36,7 @@ function createCellDisplay(
   const details = [wording.paths[arrival.status], formatStormTitle(cell, locale)];
   if (arrival.status === 'approaching') {
     // A clock time stays right while a complication waits for its next refresh.
-    const arrivalMs = nowMs + arrival.inMin * MINUTE_MS;
+    const arrivalMs = nowMs + arrival.leadMinutes * MINUTE_MS;
     details.push(`${wording.arrivalTime} ${formatTime(arrivalMs, context)}`);
   }
   return {

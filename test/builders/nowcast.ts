@@ -3,17 +3,17 @@ import type { Nowcast, NowcastMinute } from '@nordet/core/nowcast/nowcast';
 import { TEST_NOW } from '../support/fakeClock';
 
 interface WetPeriod extends Partial<NowcastMinute> {
-  fromMin: number;
+  startMinute: number;
   /** Exclusive. By default the period lasts to the end. */
-  toMin?: number;
+  endMinute?: number;
 }
 
 const DRY = { intensity: 'none', rateMmPerHour: 0, type: null, isFreezingRain: false } as const;
 const RAIN = { ...DRY, intensity: 'moderate', rateMmPerHour: 4, type: 'rain' } as const;
 
 function buildMinute(offsetMin: number, wetPeriods: WetPeriod[]): NowcastMinute {
-  for (const { fromMin, toMin = Infinity, ...overrides } of wetPeriods) {
-    if (offsetMin >= fromMin && offsetMin < toMin) {
+  for (const { startMinute, endMinute = Infinity, ...overrides } of wetPeriods) {
+    if (offsetMin >= startMinute && offsetMin < endMinute) {
       return { offsetMin, ...RAIN, ...overrides };
     }
   }

@@ -48,7 +48,7 @@ export function formatPeakRate({ peakRateMmPerHour }: StormCell, locale: Locale)
 export function formatStormArrival(arrival: StormArrival, locale: Locale): string {
   const t = TRANSLATORS[locale];
   return arrival.status === 'approaching'
-    ? t('hazards.storm.arrival.approaching', { minutes: arrival.inMin })
+    ? t('hazards.storm.arrival.approaching', { minutes: arrival.leadMinutes })
     : t(`hazards.storm.arrival.${arrival.status}`);
 }
 

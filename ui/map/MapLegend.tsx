@@ -12,7 +12,7 @@ import { EstimateBadge } from '../components/Badges';
 import { Card, CardHeading } from '../components/Card';
 import { ColorRamp } from './ColorRamp';
 import { MapIcon } from './MapIcon';
-import { PROJECTED_PATH_MIN } from './stormOverlay';
+import { PROJECTED_PATH_MINUTES } from './stormOverlay';
 
 const SYMBOL_SIZE = 24;
 const HATCH_PATH = 'M2 8 8 2M1 16 16 1M2 22 22 2M8 23 23 8M16 22l6-6';
@@ -68,7 +68,7 @@ export function MapLegend(): ReactNode {
         <SymbolRow label={t('map.legend.stormCell')}>
           <MapIcon name="storm-cell" size={SYMBOL_SIZE} />
         </SymbolRow>
-        <SymbolRow label={t('map.legend.stormPath', { minutes: PROJECTED_PATH_MIN })}>
+        <SymbolRow label={t('map.legend.stormPath', { minutes: PROJECTED_PATH_MINUTES })}>
           <MapIcon name="storm-arrow" size={SYMBOL_SIZE} />
         </SymbolRow>
         <SymbolRow label={t('map.legend.lightning')}>

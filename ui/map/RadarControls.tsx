@@ -1,5 +1,5 @@
 import { formatRecentTime } from '@nordet/core/locale/timeFormat';
-import { getObservedSpanMin } from '@nordet/core/radar/radarTimeline';
+import { getObservedSpanMinutes } from '@nordet/core/radar/radarTimeline';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -110,7 +110,7 @@ export function RadarControls({
   return (
     <View testID="radar-timeline">
       {!isInline && scrubber}
-      {!isInline && <HourAxis pastMinutes={getObservedSpanMin(frames)} />}
+      {!isInline && <HourAxis pastMinutes={getObservedSpanMinutes(frames)} />}
       <View style={styles.row}>
         <IconButton
           variant="primary"

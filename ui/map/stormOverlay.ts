@@ -13,7 +13,7 @@ import { MARKER_COLORS } from '../../theme/markerColors';
 import { buildGeoJsonSource, buildLineFeature, buildPointFeature } from './geoJson';
 import { ANCHOR_IDS } from './mapStyle';
 
-export const PROJECTED_PATH_MIN = 30;
+export const PROJECTED_PATH_MINUTES = 30;
 const SOURCE_ID = 'storms';
 // Further out, the markers would cover the echoes that they mark.
 const MIN_ZOOM = 5;
@@ -96,7 +96,7 @@ function buildCellFeatures(cell: StormCell): Feature[] {
   }
   const motion = getStormMotion(cell);
   if (motion) {
-    const pathEnd = projectPosition(cell, motion, PROJECTED_PATH_MIN * MINUTE_MS);
+    const pathEnd = projectPosition(cell, motion, PROJECTED_PATH_MINUTES * MINUTE_MS);
     features.push(
       buildLineFeature([cell, pathEnd], { part: 'path' }),
       buildPointFeature(pathEnd, { part: 'arrow', stormId, directionDeg: motion.directionDeg }),

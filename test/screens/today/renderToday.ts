@@ -15,7 +15,7 @@ export function installTodayApi(bodiesByPath: Record<string, unknown> = {}) {
   return installStubApi({
     '/radar/frames': buildEnvelope(buildObservedFrames(3)),
     '/nowcast/frames': buildEnvelope(buildEstimatedFrames(3)),
-    '/nowcast': buildEnvelope(buildNowcast([{ fromMin: 20 }])),
+    '/nowcast': buildEnvelope(buildNowcast([{ startMinute: 20 }])),
     '/warnings': buildEnvelope([buildWarning()]),
     '/warnings/map': buildEnvelope([buildWarning()]),
     '/storms': buildEnvelope([buildStormCell()]),

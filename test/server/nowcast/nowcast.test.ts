@@ -44,7 +44,10 @@ describe('GET /nowcast', () => {
 
       const { data } = await fetchEnvelope('/nowcast');
 
-      expect(classifyNowcast(data, TEST_NOW_MS)).toMatchObject({ trend: 'starting', inMin: 20 });
+      expect(classifyNowcast(data, TEST_NOW_MS)).toMatchObject({
+        trend: 'starting',
+        leadMinutes: 20,
+      });
     },
   );
 

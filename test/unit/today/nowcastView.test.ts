@@ -13,7 +13,7 @@ it('withdraws a dry estimate when its feed fails', () => {
 });
 
 it('keeps an estimate of rain, flagged stale, when its feed fails', () => {
-  const feed = buildEnvelope(buildNowcast([{ fromMin: 20 }]), { status: 'stale' });
+  const feed = buildEnvelope(buildNowcast([{ startMinute: 20 }]), { status: 'stale' });
 
   expect(resolveNowcastView(feed, TEST_NOW_MS)).toMatchObject({ status: 'ready', isStale: true });
 });
@@ -25,7 +25,7 @@ it('reports old radar when the server withholds a stale estimate', () => {
 });
 
 it('charts the wettest minute of each bar', () => {
-  const nowcast = buildNowcast([{ fromMin: 7, toMin: 8, rateMmPerHour: 30 }]);
+  const nowcast = buildNowcast([{ startMinute: 7, endMinute: 8, rateMmPerHour: 30 }]);
 
   expect(listNowcastBars(nowcast, TEST_NOW_MS)[1]?.rateMmPerHour).toBe(30);
 });

@@ -9,13 +9,16 @@ import { TEST_NOW_MS } from '../../support/fakeClock';
 it('times the arrival of the cell’s edge, rounded down', () => {
   const cell = buildStormCell({ ...getPointWestOfOttawa(39), radiusKm: 5, speedKmh: 60 });
 
-  expect(estimateArrival(cell, OTTAWA, TEST_NOW_MS)).toEqual({ status: 'approaching', inMin: 30 });
+  expect(estimateArrival(cell, OTTAWA, TEST_NOW_MS)).toEqual({
+    status: 'approaching',
+    leadMinutes: 30,
+  });
 });
 
 it('allows for the age of the radar', () => {
   const arrival = estimateArrival(buildStormCell(), OTTAWA, TEST_NOW_MS + 10 * MINUTE_MS);
 
-  expect(arrival).toEqual({ status: 'approaching', inMin: 20 });
+  expect(arrival).toEqual({ status: 'approaching', leadMinutes: 20 });
 });
 
 it.each([

@@ -19,7 +19,7 @@ const SUMMARIES = {
   'summary-storm': buildWatchSummary({
     warnings: buildEnvelope([buildWarning()]),
     aqhi: buildEnvelope(buildAqhiReading({ value: 4 })),
-    nowcast: buildEnvelope(buildNowcast([{ fromMin: 20 }])),
+    nowcast: buildEnvelope(buildNowcast([{ startMinute: 20 }])),
     storms: buildEnvelope([buildStormCell()]),
   }),
   'summary-calm': buildWatchSummary(),

@@ -123,9 +123,9 @@ describe('rain', () => {
 
   it.each([
     [[], 'Dry for 1 h'],
-    [[{ fromMin: 20 }], 'Rain in ~20 min'],
-    [[{ fromMin: 0, toMin: 20, type: 'snow' }], 'Snow now'],
-    [[{ fromMin: 0, isFreezingRain: true }], 'Freezing rain now'],
+    [[{ startMinute: 20 }], 'Rain in ~20 min'],
+    [[{ startMinute: 0, endMinute: 20, type: 'snow' }], 'Snow now'],
+    [[{ startMinute: 0, isFreezingRain: true }], 'Freezing rain now'],
   ])('words %j as "%s"', (wetPeriods, expected) => {
     const { current } = getReading(buildNowcast(wetPeriods));
 
@@ -149,7 +149,7 @@ describe('rain', () => {
   });
 
   it('keeps coming rain, marked stale, when the feed has failed', () => {
-    const nowcast = buildNowcast([{ fromMin: 20 }]);
+    const nowcast = buildNowcast([{ startMinute: 20 }]);
 
     expect(getReading(nowcast, { status: 'stale' }).current.style).toBe('stale');
   });
