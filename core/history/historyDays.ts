@@ -1,6 +1,6 @@
 import { FEED_MAX_AGE_MS } from '../feeds/staleness';
 import { addDays, getLocalTime, resolveLocalTime } from '../time/timeZone';
-import { getColourRank } from '../warnings/severity';
+import { getColorRank } from '../warnings/severity';
 import { getWarningTone, type WarningTone } from '../warnings/warningDisplay';
 import { listHistoryEntries, type HistoryEntry } from './historyEntries';
 import {
@@ -43,9 +43,7 @@ function findPeakTone(warnings: PastWarning[], startMs: number, endMs: number): 
   const [peakWarning] = warnings
     .filter(({ startedAt }) => Date.parse(startedAt) < endMs)
     .filter(({ endedAt }) => endedAt === null || Date.parse(endedAt) >= startMs)
-    .sort(
-      (left, right) => getColourRank(right.severityColour) - getColourRank(left.severityColour),
-    );
+    .sort((left, right) => getColorRank(right.severityColour) - getColorRank(left.severityColour));
   return peakWarning ? getWarningTone(peakWarning) : null;
 }
 

@@ -98,7 +98,7 @@ export function findCold(samples: Sample[]): Finding | null {
 }
 
 /** Returns the first sample in the worst risk band, so that a present risk is not dated later. */
-export function findPoorAir(samples: Sample[], aqhiThreshold: number): Finding | null {
+export function findHighAqhi(samples: Sample[], aqhiThreshold: number): Finding | null {
   const findings = samples.flatMap((sample) =>
     typeof sample.aqhi === 'number' && sample.aqhi >= aqhiThreshold
       ? { sample, value: sample.aqhi }

@@ -6,7 +6,7 @@ import {
   findCold,
   findFrostLow,
   findHeat,
-  findPoorAir,
+  findHighAqhi,
   findPrecipitation,
   findSlipperyRoads,
   findWind,
@@ -58,14 +58,15 @@ function findFrost({ allSamples, recentTempsC, next24Hours }: RuleContext): Find
   const mildSamples = [...recentSamples, ...allSamples].filter(
     ({ tempC }) => typeof tempC === 'number' && tempC > THRESHOLDS.frostPreviousHighC,
   );
-  const afterMildDay = next24Hours.filter((sample) =>
+  const samplesAfterMildDay = next24Hours.filter((sample) =>
     mildSamples.some(
       (mild) => mild.startMs < getMidpointMs(sample) && mild.startMs > sample.startMs - DAY_MS,
     ),
   );
   // The official low of the night comes first, so that the chip agrees with the forecast.
   return (
-    findFrostLow(afterMildDay.filter(({ kind }) => kind === 'period')) ?? findFrostLow(afterMildDay)
+    findFrostLow(samplesAfterMildDay.filter(({ kind }) => kind === 'period')) ??
+    findFrostLow(samplesAfterMildDay)
   );
 }
 
@@ -96,7 +97,7 @@ function findDropOffHazard({
   const finding =
     findCold(hours) ??
     findPrecipitation(hours) ??
-    findPoorAir(aqhiNext24Hours.filter(coversDropOff), aqhiThreshold);
+    findHighAqhi(aqhiNext24Hours.filter(coversDropOff), aqhiThreshold);
   return finding && { ...finding, sample: { ...finding.sample, kind: 'hour', startMs: dropOffMs } };
 }
 
@@ -109,7 +110,7 @@ const INTEREST_RULES: Record<Interest, InterestRule> = {
   },
   'air-quality': {
     profiles: ALL_BUT_DRIVERS,
-    findMatch: ({ aqhiNext24Hours, aqhiThreshold }) => findPoorAir(aqhiNext24Hours, aqhiThreshold),
+    findMatch: ({ aqhiNext24Hours, aqhiThreshold }) => findHighAqhi(aqhiNext24Hours, aqhiThreshold),
   },
   wind: {
     profiles: ['drivers', 'gardeners', 'cyclists', 'outdoor-workers'],

@@ -10,7 +10,7 @@ import type { Sample } from './samples';
 const NOON_HOUR = 12;
 const ZERO_MINUTES_PATTERN = /[:\u00a0]00/;
 
-function formatWhen({ kind, startMs }: Sample, context: TimeFormatContext): string {
+function formatSampleTime({ kind, startMs }: Sample, context: TimeFormatContext): string {
   const { times } = INTEREST_WORDING[context.locale];
   const hasStarted = kind === 'observation' || startMs < context.nowMs;
   const startsToday = hasStarted || isToday(startMs, context);
@@ -40,6 +40,6 @@ export function formatInterestMatch(
     matches[interest]
       .replace('{measure}', measures[measure])
       .replace('{value}', valueText)
-      .replace('{when}', formatWhen(sample, context)),
+      .replace('{when}', formatSampleTime(sample, context)),
   );
 }

@@ -1,7 +1,7 @@
 import type { QuietHours } from '../account/quietHours';
 import { MINUTE_MS } from '../time/durations';
 import { getLocalTime } from '../time/timeZone';
-import { getColourRank, getTypeRank, isCriticalWarning } from '../warnings/severity';
+import { getColorRank, getTypeRank, isCriticalWarning } from '../warnings/severity';
 import type { Warning } from '../warnings/warning';
 
 export type WarningLevel = Pick<Warning, 'type' | 'severityColour'>;
@@ -44,9 +44,9 @@ export function decideDelivery(
 /** Returns true if the type or the color of `level` is higher than in all of `notifiedLevels`. */
 export function isNewOrUpgraded(level: WarningLevel, notifiedLevels: WarningLevel[]): boolean {
   const typeRank = getTypeRank(level.type);
-  const colorRank = getColourRank(level.severityColour);
+  const colorRank = getColorRank(level.severityColour);
   return (
     notifiedLevels.every(({ type }) => typeRank > getTypeRank(type)) ||
-    notifiedLevels.every(({ severityColour }) => colorRank > getColourRank(severityColour))
+    notifiedLevels.every(({ severityColour }) => colorRank > getColorRank(severityColour))
   );
 }

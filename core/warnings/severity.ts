@@ -19,19 +19,19 @@ export function isCriticalWarning({ type, event, code = '' }: RankedWarning): bo
   );
 }
 
-export function getColourRank(colour: SeverityColour | null): number {
-  return colour === null ? 0 : severityColourSchema.options.indexOf(colour) + 1;
+export function getColorRank(color: SeverityColour | null): number {
+  return color === null ? 0 : severityColourSchema.options.indexOf(color) + 1;
 }
 
 export function getTypeRank(type: WarningType): number {
   return warningTypeSchema.options.indexOf(type);
 }
 
-/** Sorts the most severe first: critical warnings, then by colour, then by type. */
+/** Sorts the most severe first: critical warnings, then by color, then by type. */
 export function compareSeverity(left: RankedWarning, right: RankedWarning): number {
   return (
     Number(isCriticalWarning(right)) - Number(isCriticalWarning(left)) ||
-    getColourRank(right.severityColour) - getColourRank(left.severityColour) ||
+    getColorRank(right.severityColour) - getColorRank(left.severityColour) ||
     getTypeRank(right.type) - getTypeRank(left.type)
   );
 }

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import type { Coordinates } from '../geo/coordinates';
-import { compareSeverity, getColourRank } from './severity';
+import { compareSeverity, getColorRank } from './severity';
 import type { Warning, WarningArea } from './warning';
 
 export type WarningIdentity = Pick<Warning, 'id' | 'code' | 'type' | 'event' | 'eventFr'>;
@@ -10,7 +10,7 @@ export type WarningIdentity = Pick<Warning, 'id' | 'code' | 'type' | 'event' | '
 function compareAreas(left: WarningArea, right: WarningArea): number {
   return (
     Number(right.status === 'active') - Number(left.status === 'active') ||
-    getColourRank(right.severityColour) - getColourRank(left.severityColour) ||
+    getColorRank(right.severityColour) - getColorRank(left.severityColour) ||
     Date.parse(right.issuedAt) - Date.parse(left.issuedAt)
   );
 }

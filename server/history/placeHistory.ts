@@ -1,6 +1,6 @@
 import { getDistanceKm, type Coordinates } from '@nordet/core/geo/coordinates';
 import type { PastWarning, PlaceHistory } from '@nordet/core/history/placeHistory';
-import { compareSeverity, getColourRank } from '@nordet/core/warnings/severity';
+import { compareSeverity, getColorRank } from '@nordet/core/warnings/severity';
 import { isPointInArea } from '@nordet/core/warnings/warningAreas';
 import { NEARBY_WILDFIRE_RADIUS_KM } from '@nordet/core/wildfires/wildfire';
 
@@ -18,7 +18,7 @@ function mergeAreas(areas: PastArea[]): PastWarning {
   const [{ id, type, event, eventFr }] = areas.toSorted(compareSeverity);
   const [severityColour] = areas
     .flatMap((area) => [area.severityColour, ...area.previousColours])
-    .sort((left, right) => getColourRank(right) - getColourRank(left));
+    .sort((left, right) => getColorRank(right) - getColorRank(left));
   const endTimes = areas.map((area) => area.endedAt);
   const [lastEndTime] = endTimes.toSorted().reverse();
   const endedAt = endTimes.includes(null) ? null : lastEndTime;
