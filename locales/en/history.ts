@@ -32,9 +32,4 @@ export const history = {
   failed: { title: 'Couldn’t load the history', message: 'The service isn’t answering right now.' },
   updateFailed: 'Couldn’t update the history',
   offlineMessage: 'The history will load when you reconnect.',
-  missingPlace: {
-    title: 'This place isn’t saved',
-    message: 'History is kept for your saved places.',
-    action: 'Go to Places',
-  },
 };

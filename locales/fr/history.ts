@@ -38,9 +38,4 @@ export const history: typeof english = {
   },
   updateFailed: 'Impossible d’actualiser l’historique',
   offlineMessage: 'L’historique s’affichera au retour de la connexion.',
-  missingPlace: {
-    title: 'Ce lieu n’est pas enregistré',
-    message: 'L’historique est offert pour vos lieux enregistrés.',
-    action: 'Voir mes lieux',
-  },
 };

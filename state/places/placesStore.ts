@@ -1,11 +1,13 @@
 import type { PlaceEdit } from '@nordet/core/places/placeEdit';
 import {
+  findDuplicatePlace,
   findPlaceRejection,
   PLACE_LIMITS,
   type PlaceRejection,
 } from '@nordet/core/places/placeLimits';
 import { recordEdit, type LocalPlaceList } from '@nordet/core/places/placeSync';
 import { isPlaceReadOnly } from '@nordet/core/places/readOnlyPlaces';
+import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { createStore, type StoreApi } from 'zustand';
 
 import { loadLocalPlaceList, saveLocalPlaceList } from '../../services/account/placeSyncStorage';
@@ -17,10 +19,22 @@ export type EditResult = 'saved' | 'storage-failed' | EditRejection;
 /** The list changes only after the change has been stored. */
 export interface PlacesState extends LocalPlaceList {
   placeLimit: number;
+  /** The places whose ids have left the list since launch. */
+  removedPlaces: SavedPlace[];
   /** Never rejects. */
   editPlaces(edit: PlaceEdit): Promise<EditResult>;
   /** Replaces the list without recording an edit. Rejects if it cannot be stored. */
   updateList(getNewList: (list: LocalPlaceList) => LocalPlaceList): Promise<void>;
+}
+
+/** Also accepts a former id: a first sync, a merge and Undo each save a place under a new one. */
+export function selectPlaceById(
+  { places, removedPlaces }: PlacesState,
+  id: string | null | undefined,
+): SavedPlace | null {
+  const currentPlace = places.find((place) => place.id === id);
+  const removedPlace = removedPlaces.find((place) => place.id === id);
+  return currentPlace ?? (removedPlace ? findDuplicatePlace(places, removedPlace) : null);
 }
 
 function findEditRejection(
@@ -51,7 +65,12 @@ export async function loadPlacesStore(database: SqlDatabase): Promise<StoreApi<P
   return createStore<PlacesState>((set, get) => {
     async function commitList(list: LocalPlaceList): Promise<void> {
       await saveLocalPlaceList(database, list, get());
-      set(list);
+      const { places, removedPlaces } = get();
+      const keptIds = new Set(list.places.map(({ id }) => id));
+      set({
+        ...list,
+        removedPlaces: [...removedPlaces, ...places.filter(({ id }) => !keptIds.has(id))],
+      });
     }
 
     async function commitEdit(edit: PlaceEdit): Promise<EditResult> {
@@ -70,6 +89,7 @@ export async function loadPlacesStore(database: SqlDatabase): Promise<StoreApi<P
     return {
       ...storedList,
       placeLimit: PLACE_LIMITS.free,
+      removedPlaces: [],
       editPlaces: (edit) => enqueueWrite(() => commitEdit(edit)),
       updateList: (getNewList) => enqueueWrite(() => commitList(getNewList(get()))),
     };

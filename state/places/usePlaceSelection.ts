@@ -11,7 +11,7 @@ import { useMemo } from 'react';
 import { useDeviceLocation } from '../location/useDeviceLocation';
 import { useLocale } from '../settings/preferences';
 import { useSetting } from '../settings/useSetting';
-import { useSavedPlaces } from './useSavedPlaces';
+import { useSavedPlace, useSavedPlaces } from './useSavedPlaces';
 
 export const CURRENT_LOCATION_ID = 'current-location';
 
@@ -59,7 +59,8 @@ export function usePlaceSelection(): PlaceSelection {
   const { point, status } = useDeviceLocation();
   const { places: savedPlaces } = useSavedPlaces();
   const locale = useLocale();
-  const [selectedId, selectPlace] = useSetting('selectedPlaceId');
+  const [storedId, selectPlace] = useSetting('selectedPlaceId');
+  const selectedId = useSavedPlace(storedId)?.id ?? storedId;
   const places = useMemo(
     () => [
       ...(point ? [describeCurrentLocation(point, locale)] : []),

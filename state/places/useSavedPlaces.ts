@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../runtime/runtimeContext';
-import type { EditResult, PlacesState } from './placesStore';
+import { selectPlaceById, type EditResult, type PlacesState } from './placesStore';
 
 export interface SavedPlaces extends PlacesState {
   isAtLimit: boolean;
@@ -22,6 +22,11 @@ export function useSavedPlaces(): SavedPlaces {
       return { id: place.id, result: await state.editPlaces({ type: 'add', place }) };
     },
   };
+}
+
+/** Resolves an id from a route, a setting or a push, even if the place has since got another. */
+export function useSavedPlace(id: string | null | undefined): SavedPlace | null {
+  return useStore(useRuntime().placesStore, (state) => selectPlaceById(state, id));
 }
 
 export function useIsPlaceReadOnly(place: SavedPlace): boolean {

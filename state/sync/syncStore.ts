@@ -98,7 +98,8 @@ export function createSyncStore(options: SyncOptions): StoreApi<SyncState> {
     }
 
     return {
-      isSyncing: false,
+      // Every launch syncs, and the first screen renders before that starts.
+      isSyncing: true,
       hasFailed: false,
       requestSync() {
         if (!isSyncQueued) {

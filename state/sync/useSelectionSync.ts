@@ -1,22 +1,15 @@
-import { findDuplicatePlace } from '@nordet/core/places/placeLimits';
 import { useEffect } from 'react';
 
-import { useRuntime } from '../runtime/runtimeContext';
+import { useSavedPlace } from '../places/useSavedPlaces';
 import { useSetting } from '../settings/useSetting';
 
-/** Keeps a place selected when a merge gives it another id. */
+/** Stores the selected place's new id, so that it is still selected at the next launch. */
 export function useSelectionSync(): void {
-  const { placesStore } = useRuntime();
-  const [selectedId, selectPlace] = useSetting('selectedPlaceId');
-  useEffect(
-    () =>
-      placesStore.subscribe(({ places }, previousState) => {
-        const selectedPlace = previousState.places.find(({ id }) => id === selectedId);
-        const replacement = selectedPlace && findDuplicatePlace(places, selectedPlace);
-        if (replacement && replacement.id !== selectedId) {
-          void selectPlace(replacement.id);
-        }
-      }),
-    [placesStore, selectedId, selectPlace],
-  );
+  const [storedId, selectPlace] = useSetting('selectedPlaceId');
+  const currentId = useSavedPlace(storedId)?.id;
+  useEffect(() => {
+    if (currentId !== undefined && currentId !== storedId) {
+      void selectPlace(currentId);
+    }
+  }, [currentId, storedId, selectPlace]);
 }

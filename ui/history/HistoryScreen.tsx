@@ -1,17 +1,16 @@
-import { findDuplicatePlace } from '@nordet/core/places/placeLimits';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { usePlaceHistory } from '../../state/history/usePlaceHistory';
 import { describeSavedPlace, type SelectablePlace } from '../../state/places/usePlaceSelection';
-import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useSavedPlace } from '../../state/places/useSavedPlaces';
 import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
-import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { RetryButton } from '../components/RetryButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { MissingPlace } from '../pro/MissingPlace';
 import { ProGate } from '../pro/ProGate';
 import { HistoryList } from './HistoryList';
 import { HistorySkeleton } from './HistorySkeleton';
@@ -28,24 +27,6 @@ function HistoryFailure(): ReactNode {
     >
       <RetryButton />
     </EmptyState>
-  );
-}
-
-function MissingPlace(): ReactNode {
-  const t = useTranslator();
-  return (
-    <ScrollScreen header={<ScreenHeader title={t('history.title')} />}>
-      <EmptyState
-        icon="location-outline"
-        title={t('history.missingPlace.title')}
-        message={t('history.missingPlace.message')}
-      >
-        <Button
-          label={t('history.missingPlace.action')}
-          onPress={() => router.dismissTo('/places')}
-        />
-      </EmptyState>
-    </ScrollScreen>
   );
 }
 
@@ -66,16 +47,18 @@ function PlaceHistory({ place }: { place: SelectablePlace }): ReactNode {
 }
 
 export function HistoryScreen(): ReactNode {
-  const { id } = useLocalSearchParams();
+  const t = useTranslator();
   const locale = useLocale();
-  const { places } = useSavedPlaces();
-  const routePlace = places.find((candidate) => candidate.id === id);
-  // A sign-in from the locked screen gives every place a new id.
-  const [openedPlace] = useState(routePlace);
-  const place = routePlace ?? (openedPlace && findDuplicatePlace(places, openedPlace));
+  const place = useSavedPlace(useLocalSearchParams<{ id: string }>().id);
   return (
     <ProGate feature="history">
-      {place ? <PlaceHistory place={describeSavedPlace(place, locale)} /> : <MissingPlace />}
+      {place ? (
+        <PlaceHistory place={describeSavedPlace(place, locale)} />
+      ) : (
+        <ScrollScreen header={<ScreenHeader title={t('history.title')} />}>
+          <MissingPlace skeleton={<HistorySkeleton />} />
+        </ScrollScreen>
+      )}
     </ProGate>
   );
 }

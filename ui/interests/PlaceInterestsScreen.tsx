@@ -1,25 +1,26 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useSavedPlaces } from '../../state/places/useSavedPlaces';
+import { useSavedPlace } from '../../state/places/useSavedPlaces';
 import { useTranslator } from '../../state/settings/preferences';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { ListSkeleton } from '../pro/ListSkeleton';
+import { MissingPlace } from '../pro/MissingPlace';
 import { ProGate } from '../pro/ProGate';
 import { PlaceInterestsForm } from './PlaceInterestsForm';
 
 export function PlaceInterestsScreen(): ReactNode {
   const t = useTranslator();
-  const { id } = useLocalSearchParams();
-  const place = useSavedPlaces().places.find((candidate) => candidate.id === id);
-  // A first sign-in gives places new ids, and another phone can delete one.
-  if (place === undefined) {
-    return <Redirect href="/interests" />;
-  }
+  const place = useSavedPlace(useLocalSearchParams<{ id: string }>().id);
   return (
     <ProGate feature="interests">
       <ScrollScreen header={<ScreenHeader title={t('interests.title')} />}>
-        <PlaceInterestsForm place={place} />
+        {place ? (
+          <PlaceInterestsForm place={place} />
+        ) : (
+          <MissingPlace skeleton={<ListSkeleton />} />
+        )}
       </ScrollScreen>
     </ProGate>
   );

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
+import { useSavedPlace } from '../../state/places/useSavedPlaces';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { useWarningDetail } from '../../state/warnings/useWarningDetail';
@@ -67,7 +68,8 @@ export function WarningDetailScreen(): ReactNode {
   const t = useTranslator();
   const { id, placeId } = useLocalSearchParams<{ id: string; placeId?: string }>();
   const { places, selectedPlace } = usePlaceSelection();
-  const place = places.find((candidate) => candidate.id === placeId) ?? selectedPlace;
+  const currentPlaceId = useSavedPlace(placeId)?.id ?? placeId;
+  const place = places.find((candidate) => candidate.id === currentPlaceId) ?? selectedPlace;
   const { warning, status, checkedAt, isNotFound } = useWarningDetail(id, place?.point ?? null);
   const title = warning ? t(`warnings.levels.${warning.type}`) : t('warnings.detail.title');
   const isUnknownId = warning === null && isNotFound;
