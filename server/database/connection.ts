@@ -10,6 +10,11 @@ export type Queryable = Pick<pg.Pool, 'query'>;
 // Each running poll holds one connection for its advisory lock and needs another for its queries.
 // Each running step of a work loop holds one.
 const MAX_CONNECTION_COUNT = 30;
+const STATEMENT_TIMEOUT_MS = 60 * SECOND_MS;
+/** The client's own limit, for a database that does not even report the statement timeout. */
+export const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 5 * SECOND_MS;
+/** Releases the locks and the work of a host that failed without closing its connections. */
+export const IDLE_TRANSACTION_TIMEOUT_MS = 45 * SECOND_MS;
 
 export function createConnectionError(databaseUrl: string, cause: unknown): StartupError {
   const { host, port, database } = new pg.Client(databaseUrl);
@@ -25,6 +30,9 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: 10 * SECOND_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // A lost connection emits "error", which ends the process unless it has a listener. The pool

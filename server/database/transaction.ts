@@ -1,33 +1,25 @@
 import type { Pool, PoolClient } from 'pg';
 
-import type { Queryable } from './connection';
+import { IDLE_TRANSACTION_TIMEOUT_MS, type Queryable } from './connection';
+
+const HEARTBEAT_INTERVAL_MS = IDLE_TRANSACTION_TIMEOUT_MS / 3;
 
 /** Destroys the connection if `action` throws, which rolls back its work and releases its locks. */
-async function runWithClient<Result>(
+export async function runInTransaction<Result>(
   pool: Pool,
   action: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
+    await client.query('BEGIN');
     const result = await action(client);
+    await client.query('COMMIT');
     client.release();
     return result;
   } catch (error) {
     client.release(true);
     throw error;
   }
-}
-
-export function runInTransaction<Result>(
-  pool: Pool,
-  action: (client: PoolClient) => Promise<Result>,
-): Promise<Result> {
-  return runWithClient(pool, async (client) => {
-    await client.query('BEGIN');
-    const result = await action(client);
-    await client.query('COMMIT');
-    return result;
-  });
 }
 
 /** Waits for the advisory lock `lockName`, and holds it until the transaction of `client` ends. */
@@ -41,14 +33,18 @@ export function runWithAdvisoryLock(
   lockName: string,
   action: () => Promise<void>,
 ): Promise<void> {
-  return runWithClient(pool, async (client) => {
+  return runInTransaction(pool, async (client) => {
     const { rows } = await client.query<{ is_acquired: boolean }>(
-      'SELECT pg_try_advisory_lock(hashtext($1)) AS is_acquired',
+      'SELECT pg_try_advisory_xact_lock(hashtext($1)) AS is_acquired',
       [lockName],
     );
     if (rows[0].is_acquired) {
-      await action();
-      await client.query('SELECT pg_advisory_unlock(hashtext($1))', [lockName]);
+      // `action` may outlast the idle timeout. If a heartbeat fails, COMMIT reports the failure.
+      const heartbeatTimer = setInterval(
+        () => client.query('SELECT 1').catch(() => undefined),
+        HEARTBEAT_INTERVAL_MS,
+      );
+      await action().finally(() => clearInterval(heartbeatTimer));
     }
   });
 }

@@ -1,15 +1,18 @@
 import type { FeedHealth, Health } from '@nordet/core/feeds/health';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import { getAgeMs } from '@nordet/core/time/timestamp';
+import pTimeout from 'p-timeout';
 
 import { listMissingCredentials } from '../credentialGroups';
 import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { FeedFreshness } from '../feeds/feedRunner';
 
+export const DATABASE_CHECK_TIMEOUT_MS = 5 * SECOND_MS;
+
 async function checkDatabase(database: Queryable): Promise<Health['database']> {
   try {
-    await database.query('SELECT 1');
+    await pTimeout(database.query('SELECT 1'), { milliseconds: DATABASE_CHECK_TIMEOUT_MS });
     return 'ok';
   } catch {
     return 'unavailable';

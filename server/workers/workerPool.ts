@@ -17,6 +17,8 @@ export interface WorkerPool {
 
 // More threads than long-running tasks, so that alert parsing never waits behind radar work.
 const MAX_THREAD_COUNT = 6;
+/** Terminates the thread of a task that never ends, which would hold its feed's lock. */
+const TASK_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export function createWorkerPool(): WorkerPool {
   const pool = new Piscina({
@@ -27,7 +29,10 @@ export function createWorkerPool(): WorkerPool {
   });
   return {
     runTask: ({ moduleUrl, runTask }, input) =>
-      pool.run({ moduleUrl, exportName: runTask.name, input }),
+      pool.run(
+        { moduleUrl, exportName: runTask.name, input },
+        { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) },
+      ),
     destroyWorkers: () => pool.destroy(),
   };
 }
