@@ -57,7 +57,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     retryDelayMs: providerRetryDelayMs,
   });
   const alertStream = createAlertStream(options.announcementSource, { database, clock, logger });
-  const feeds = createFeedScheduler({ database, clock, logger });
+  const feeds = createFeedScheduler({ database, clock, logger, provider });
   const tasks = createPeriodicTasks(database, logger);
   const loops = createWorkLoops(logger);
   const jobs = createJobQueues(database, loops);
@@ -94,9 +94,7 @@ export async function createServer(options: ServerOptions): Promise<NordetServer
     async stopServer() {
       await alertStream.stopConsumer();
       provider.abortRequests();
-      await feeds.stopTimer();
-      await tasks.stopTimers();
-      await loops.stopTimers();
+      await Promise.all([feeds.stopTimer(), tasks.stopTimers(), loops.stopTimers()]);
       await database.end();
     },
   };

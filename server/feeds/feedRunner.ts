@@ -8,12 +8,15 @@ import type { Logger } from 'pino';
 
 import type { Clock } from '../clock';
 import { runWithAdvisoryLock } from '../database/transaction';
+import { createFailureLog } from '../failureLog';
 import {
   findFeedState,
   recordPollOutcome,
+  recordPollStart,
   type FeedState,
   type PollOutcome,
 } from './feedStateRepository';
+import type { ProviderClient } from './providerClient';
 
 const MAX_RETRY_INTERVAL_MS = 2 * MINUTE_MS;
 
@@ -33,10 +36,12 @@ export interface Feed {
   pollProvider(publishProgress: () => Promise<void>): Promise<PollResult>;
   /** Rebuilds this process's in-memory snapshot from PostgreSQL. */
   loadSnapshot(): Promise<void>;
+  /** Returns true if the snapshot's newest reading is too old, even though polls succeed. */
+  isSnapshotStale?(nowMs: number): boolean;
 }
 
 export interface FeedFreshness {
-  /** "unavailable" before the first fetch; "stale" if the last poll failed or is too old. */
+  /** "unavailable" before the first fetch; "stale" if the last poll failed or the data is old. */
   status: Exclude<FeedStatus, 'not-covered'>;
   fetchedAt: Timestamp | null;
 }
@@ -45,6 +50,7 @@ export interface FeedRunnerContext {
   database: Pool;
   clock: Clock;
   logger: Logger;
+  provider: ProviderClient;
 }
 
 export interface FeedRunner {
@@ -56,8 +62,9 @@ export interface FeedRunner {
 
 export function createFeedRunner(
   feed: Feed,
-  { database, clock, logger }: FeedRunnerContext,
+  { database, clock, logger, provider }: FeedRunnerContext,
 ): FeedRunner {
+  const failureLog = createFailureLog(logger.child({ feed: feed.name }), 'warn', 'Feed poll');
   let loadedState: FeedState | null = null;
 
   function isPollDue(state: FeedState | null): boolean {
@@ -75,16 +82,30 @@ export function createFeedRunner(
     async function publishProgress(): Promise<void> {
       const outcome = { attemptedAt, hasFailed: false, hasChanged: true };
       await recordPollOutcome(database, feed.name, outcome);
+      await recordPollStart(database, feed.name);
       await reloadSnapshot();
     }
     try {
       const { hasChanged, hasFailed = false } = await feed.pollProvider(publishProgress);
+      failureLog.recordSuccess();
       return { attemptedAt, hasFailed, hasChanged };
     } catch (error) {
-      logger.warn({ feed: feed.name, reason: String(error) }, 'Feed poll failed');
+      failureLog.recordFailure(error);
       // A poll can store complete items, such as radar frames, before it fails.
       return { attemptedAt, hasFailed: true, hasChanged: true };
     }
+  }
+
+  async function runPoll(previousState: FeedState | null): Promise<void> {
+    await recordPollStart(database, feed.name);
+    const outcome = await attemptPoll();
+    // One process's shutdown must not make the feed stale in the others, which poll it at once.
+    if (outcome.hasFailed && provider.isAborted()) {
+      return;
+    }
+    // What an interrupted poll stored is unchanged for this poll, but is in no snapshot yet.
+    const hasChanged = outcome.hasChanged || previousState?.isPolling === true;
+    await recordPollOutcome(database, feed.name, { ...outcome, hasChanged });
   }
 
   async function reloadSnapshot(): Promise<void> {
@@ -103,8 +124,9 @@ export function createFeedRunner(
       }
       await runWithAdvisoryLock(database, `feed:${feed.name}`, async () => {
         // Another process may have polled between the first check and the lock.
-        if (isForced || isPollDue(await findFeedState(database, feed.name))) {
-          await recordPollOutcome(database, feed.name, await attemptPoll());
+        const state = await findFeedState(database, feed.name);
+        if (isForced || isPollDue(state)) {
+          await runPoll(state);
         }
       });
       await reloadSnapshot();
@@ -115,7 +137,11 @@ export function createFeedRunner(
         return { status: 'unavailable', fetchedAt: null };
       }
       const fetchedAt = formatTimestamp(loadedState.fetchedAt);
-      const isStale = loadedState.hasFailed || isFeedStale(feed.name, fetchedAt, clock.getTimeMs());
+      const nowMs = clock.getTimeMs();
+      const isStale =
+        loadedState.hasFailed ||
+        isFeedStale(feed.name, fetchedAt, nowMs) ||
+        feed.isSnapshotStale?.(nowMs);
       return { status: isStale ? 'stale' : 'fresh', fetchedAt };
     },
   };

@@ -2,6 +2,7 @@ import type { FeedName } from '@nordet/core/feeds/feedName';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { createFailureLog, type FailureLog } from '../failureLog';
 import {
   createFeedRunner,
   type Feed,
@@ -29,6 +30,7 @@ interface ScheduledFeed {
   runner: FeedRunner;
   /** Runs one cycle of the feed at a time. Feeds do not wait for one another. */
   queue: LimitFunction;
+  failureLog: FailureLog;
 }
 
 export function createFeedScheduler(context: FeedRunnerContext): FeedScheduler {
@@ -48,12 +50,11 @@ export function createFeedScheduler(context: FeedRunnerContext): FeedScheduler {
   }
 
   async function enqueueCycle(name: FeedName, options: { isForced: boolean }): Promise<void> {
-    const { runner, queue } = getScheduledFeed(name);
-    try {
-      await queue(() => runner.runCycle(options));
-    } catch (error) {
-      context.logger.error({ feed: name, reason: String(error) }, 'Feed cycle failed');
-    }
+    const { runner, queue, failureLog } = getScheduledFeed(name);
+    await queue(() => runner.runCycle(options)).then(
+      failureLog.recordSuccess,
+      failureLog.recordFailure,
+    );
   }
 
   async function runTick(): Promise<void> {
@@ -67,7 +68,15 @@ export function createFeedScheduler(context: FeedRunnerContext): FeedScheduler {
     listFeedNames,
     runTick,
     addFeed(feed) {
-      feedsByName.set(feed.name, { runner: createFeedRunner(feed, context), queue: pLimit(1) });
+      feedsByName.set(feed.name, {
+        runner: createFeedRunner(feed, context),
+        queue: pLimit(1),
+        failureLog: createFailureLog(
+          context.logger.child({ feed: feed.name }),
+          'error',
+          'Feed cycle',
+        ),
+      });
     },
     getFreshness: (name) => getScheduledFeed(name).runner.getFreshness(),
     pollFeed: (name) => enqueueCycle(name, { isForced: true }),

@@ -7,6 +7,8 @@ export interface FeedState {
   fetchedAt: Date | null;
   hasFailed: boolean;
   revision: number;
+  /** True if the last poll has recorded no outcome: it is running, or it was interrupted. */
+  isPolling: boolean;
 }
 
 export interface PollOutcome {
@@ -21,12 +23,16 @@ export async function findFeedState(
 ): Promise<FeedState | null> {
   const { rows } = await database.query<FeedState>(
     `SELECT attempted_at AS "attemptedAt", fetched_at AS "fetchedAt",
-            has_failed AS "hasFailed", revision
+            has_failed AS "hasFailed", revision, is_polling AS "isPolling"
      FROM feed_states
      WHERE name = $1`,
     [name],
   );
   return rows[0] ?? null;
+}
+
+export async function recordPollStart(database: Queryable, name: FeedName): Promise<void> {
+  await database.query('UPDATE feed_states SET is_polling = true WHERE name = $1', [name]);
 }
 
 export async function recordPollOutcome(
@@ -41,6 +47,7 @@ export async function recordPollOutcome(
      SET attempted_at = excluded.attempted_at,
          fetched_at = coalesce(excluded.fetched_at, feed_states.fetched_at),
          has_failed = excluded.has_failed,
+       is_polling = false,
          revision = feed_states.revision + $5`,
     [name, attemptedAt, hasFailed ? null : attemptedAt, hasFailed, Number(hasChanged)],
   );

@@ -24,6 +24,7 @@ export interface ProviderClient {
   fetchDocument<Result>(request: ProviderRequest<Result>): Promise<Result>;
   /** Fails every running and later request, so that shutdown does not wait for a provider. */
   abortRequests(): void;
+  isAborted(): boolean;
 }
 
 interface ProviderClientOptions {
@@ -67,5 +68,6 @@ export function createProviderClient({
         signal: AbortSignal.any([shutdown.signal]),
       }),
     abortRequests: () => shutdown.abort(),
+    isAborted: () => shutdown.signal.aborted,
   };
 }

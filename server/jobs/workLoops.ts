@@ -1,5 +1,7 @@
 import type { Logger } from 'pino';
 
+import { createFailureLog, type FailureLog } from '../failureLog';
+
 /** Background work that every process polls for, and does in short steps. */
 export interface WorkLoop {
   name: string;
@@ -23,23 +25,25 @@ export interface WorkLoops {
 
 interface ScheduledLoop extends WorkLoop {
   activeRuns: Set<Promise<void>>;
+  failureLog: FailureLog;
 }
 
 export function createWorkLoops(logger: Logger): WorkLoops {
   const loops: ScheduledLoop[] = [];
   let timers: NodeJS.Timeout[] = [];
 
-  async function runUntilIdle(loop: WorkLoop): Promise<void> {
+  async function runUntilIdle(loop: ScheduledLoop): Promise<void> {
     let hasWork = true;
     while (hasWork && timers.length > 0) {
       hasWork = await loop.runStep();
+      loop.failureLog.recordSuccess();
     }
   }
 
   function startRun(loop: ScheduledLoop): void {
     if (loop.activeRuns.size < loop.concurrency) {
       const run = runUntilIdle(loop)
-        .catch((error) => logger.error({ loop: loop.name, reason: String(error) }, 'Step failed'))
+        .catch(loop.failureLog.recordFailure)
         .finally(() => loop.activeRuns.delete(run));
       loop.activeRuns.add(run);
     }
@@ -47,7 +51,8 @@ export function createWorkLoops(logger: Logger): WorkLoops {
 
   return {
     addLoop(loop) {
-      loops.push({ ...loop, activeRuns: new Set() });
+      const failureLog = createFailureLog(logger.child({ loop: loop.name }), 'error', 'Step');
+      loops.push({ ...loop, activeRuns: new Set(), failureLog });
     },
     runStep(name) {
       const loop = loops.find((candidate) => candidate.name === name);
