@@ -14,7 +14,7 @@ import { createLightningPoller } from './lightningPoller';
 import { listLightningSteps } from './lightningRepository';
 
 export function registerLightning(context: FeatureContext): void {
-  const { clock, database, feeds, radarExtent, router } = context;
+  const { database, feeds, radarExtent, router } = context;
   // At half the radar's resolution a pixel is at most 1.9 km, still less than a 2.5 km cell.
   const window = halveWindow(getRadarGrid(radarExtent));
   let index = createLightningIndex([]);
@@ -28,15 +28,19 @@ export function registerLightning(context: FeatureContext): void {
     if (newestTime === undefined) {
       return { status: 'unavailable', fetchedAt, data: null };
     }
-    const isFresh =
-      status === 'fresh' && !isReadingStale('lightning', newestTime, clock.getTimeMs());
-    return { status: isFresh ? 'fresh' : 'stale', fetchedAt, data: index.findNearbyCells(point) };
+    return {
+      status: status === 'fresh' ? 'fresh' : 'stale',
+      fetchedAt,
+      data: index.findNearbyCells(point),
+    };
   }
 
   feeds.addFeed({
     name: 'lightning',
     pollIntervalMs: 2 * MINUTE_MS,
     pollProvider: createLightningPoller(context, window),
+    isSnapshotStale: (nowMs) =>
+      newestTime === undefined || isReadingStale('lightning', newestTime, nowMs),
     async loadSnapshot() {
       const steps = await listLightningSteps(database);
       index = createLightningIndex(steps);

@@ -1,5 +1,4 @@
 import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
-import { isReadingStale } from '@nordet/core/feeds/staleness';
 import type { RadarFrame } from '@nordet/core/radar/radarFrame';
 
 import type { FeatureContext } from '../feature';
@@ -17,17 +16,14 @@ function describeFrame({ time, rasterId, coverageId }: StoredFrame, baseUrl: str
 
 /** `baseUrl` is the public URL under which the routes `/tiles` and `/coverage` serve `frames`. */
 export function createFramesEnvelope(
-  { clock, feeds }: FeatureContext,
+  { feeds }: FeatureContext,
   frames: StoredFrame[],
   baseUrl: string,
 ): FeedEnvelope<RadarFrame[]> {
   const { status, fetchedAt } = feeds.getFreshness('radar');
-  const newestFrame = frames.at(-1);
-  if (newestFrame === undefined) {
+  if (frames.length === 0) {
     return { status: 'unavailable', fetchedAt, data: null };
   }
-  const isFresh =
-    status === 'fresh' && !isReadingStale('radar', newestFrame.time, clock.getTimeMs());
   const data = frames.map((frame) => describeFrame(frame, baseUrl));
-  return { status: isFresh ? 'fresh' : 'stale', fetchedAt, data };
+  return { status: status === 'fresh' ? 'fresh' : 'stale', fetchedAt, data };
 }

@@ -1,3 +1,5 @@
+import { isReadingStale } from '@nordet/core/feeds/staleness';
+
 import { MINUTE_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
@@ -32,6 +34,8 @@ export function registerRadar(context: FeatureContext): void {
     name: 'radar',
     pollIntervalMs: MINUTE_MS,
     pollProvider: createRadarPoller(context),
+    isSnapshotStale: (nowMs) =>
+      loopFrames.every(({ time }) => isReadingStale('radar', time, nowMs)),
     async loadSnapshot() {
       publicFrames = await listFrameVersions(database, PUBLIC_TILES_DURATION_MS);
       loopFrames = await listRecentFrames(database, LOOP_DURATION_MS);
