@@ -20,9 +20,12 @@ import {
 import type { WorkerTask } from '../workers/workerPool';
 import type { AqhiLocation } from './aqhiLocation';
 
+/** The scale has no upper end, but a value such as 999 is not a measurement. */
+const MAX_VALUE = 500;
+
 /** Observations are decimals. The index is published as a whole number from 1. */
 const valueSchema = wireNumberSchema
-  .pipe(z.number().min(0))
+  .pipe(z.number().min(0).max(MAX_VALUE))
   .transform((value) => Math.max(1, Math.round(value)));
 
 const locationSchema = z.object({

@@ -1,9 +1,11 @@
-import { SECOND_MS } from '@nordet/core/time/durations';
+import { DAY_MS, SECOND_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
 import { FeedError } from '../feeds/feedError';
 import { AQHI_FORECASTS_TASK, AQHI_OBSERVATIONS_TASK, type AqhiParseTask } from './aqhiParser';
-import { upsertAqhiLocations } from './aqhiRepository';
+import { deleteLocationsBefore, upsertAqhiLocations } from './aqhiRepository';
+
+const RETENTION_MS = 30 * DAY_MS;
 
 interface AqhiCollection {
   name: string;
@@ -30,13 +32,14 @@ async function pollCollection(
   { config, database, logger, provider, workers }: FeatureContext,
   { name, filter, parseTask }: AqhiCollection,
 ): Promise<number> {
-  const { items: locations, unreadableCount } = await provider.fetchDocument({
+  const { items: locations, unreadableFeatures } = await provider.fetchDocument({
     url: `${config.ECCC_API_URL}/collections/${name}/items`,
     query: { f: 'json', limit: 10_000, ...filter },
     timeoutMs: 30 * SECOND_MS,
     maxBytes: 20_000_000,
     parseBody: (body) => workers.runTask(parseTask, body),
   });
+  const unreadableCount = unreadableFeatures.length;
   if (unreadableCount > 0) {
     logger.warn({ collection: name, unreadableCount }, 'AQHI records are unreadable');
   }
@@ -62,5 +65,6 @@ export async function pollAqhi(context: FeatureContext): Promise<{ hasChanged: b
   if (locationCount === 0) {
     throw new FeedError('Both AQHI collections are empty');
   }
+  await deleteLocationsBefore(context.database, new Date(context.clock.getTimeMs() - RETENTION_MS));
   return { hasChanged: true };
 }

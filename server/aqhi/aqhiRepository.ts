@@ -33,3 +33,12 @@ export async function listAqhiLocations(database: Queryable): Promise<AqhiLocati
   );
   return rows;
 }
+
+/** Deletes the locations whose last observation and last forecast are both before `cutoff`. */
+export async function deleteLocationsBefore(database: Queryable, cutoff: Date): Promise<void> {
+  await database.query(
+    `DELETE FROM aqhi_locations
+     WHERE greatest(observation ->> 'observedAt', forecast ->> 'issuedAt')::timestamptz < $1`,
+    [cutoff],
+  );
+}

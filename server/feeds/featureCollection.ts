@@ -23,7 +23,7 @@ export function parseCompleteCollection(body: Uint8Array): unknown[] {
 
 export interface ParsedFeatures<Item> {
   items: Item[];
-  unreadableCount: number;
+  unreadableFeatures: unknown[];
 }
 
 /** Skips features that do not match `schema`. Throws if none does, since the format has changed. */
@@ -31,12 +31,10 @@ export function parseFeatures<Item>(
   features: unknown[],
   schema: z.ZodType<Item>,
 ): ParsedFeatures<Item> {
-  const items = features
-    .map((feature) => schema.safeParse(feature))
-    .filter((result) => result.success)
-    .map((result) => result.data);
+  const results = features.map((feature) => schema.safeParse(feature));
+  const items = results.filter((result) => result.success).map((result) => result.data);
   if (items.length === 0 && features.length > 0) {
     throw new FeedError(`None of ${features.length} features is readable`);
   }
-  return { items, unreadableCount: features.length - items.length };
+  return { items, unreadableFeatures: features.filter((_, index) => !results[index].success) };
 }

@@ -1,8 +1,9 @@
-import type { Timestamp } from '@nordet/core/time/timestamp';
+import { isReadingStale } from '@nordet/core/feeds/staleness';
+import { getAgeMs, type Timestamp } from '@nordet/core/time/timestamp';
 import type { Wildfire } from '@nordet/core/wildfires/wildfire';
 
 import { matchFires, type TrackedFire } from './wildfireMatching';
-import type { WildfireListing } from './wildfireProvider';
+import { MAX_UPDATE_AGE_MS, type WildfireListing } from './wildfireProvider';
 
 export interface WildfireChange extends Pick<Wildfire, 'hectares' | 'stage'> {
   fireId: string;
@@ -66,6 +67,18 @@ function hasProgressed(fire: TrackedFire, tracked: TrackedFire): boolean {
   return !isLagging(fire, tracked) && (tracked.status === 'ended' || !hasSameReport(fire, tracked));
 }
 
+/** A record without an id can be any fire. It keeps a missing one only until that one is stale. */
+function isPossiblyUnreadable(
+  { id, sourceFireId, updatedAt }: TrackedFire,
+  unreadableIds: Set<string | null>,
+  nowMs: number,
+): boolean {
+  if (unreadableIds.has(id) || unreadableIds.has(sourceFireId)) {
+    return getAgeMs(updatedAt, nowMs) <= MAX_UPDATE_AGE_MS;
+  }
+  return unreadableIds.has(null) && !isReadingStale('wildfire', updatedAt, nowMs);
+}
+
 /** Compares a complete listing with the tracked fires. A switch of source is not itself a change. */
 export function computeWildfireUpdates(
   listing: WildfireListing,
@@ -73,9 +86,11 @@ export function computeWildfireUpdates(
   now: Timestamp,
 ): WildfireUpdates {
   const matches = matchFires(listing.fires, trackedFires);
-  const previousSourceFires = trackedFires.filter(
-    ({ status, source }) => status === 'active' && source !== listing.source,
-  );
+  const previousSourceUpdatedAt = trackedFires
+    .filter(({ status, source }) => status === 'active' && source !== listing.source)
+    .map(({ updatedAt }) => updatedAt)
+    .sort()
+    .at(-1);
   const updates: WildfireUpdates = { fires: [], changes: [] };
 
   for (const listed of listing.fires) {
@@ -89,14 +104,20 @@ export function computeWildfireUpdates(
       updates.changes.push(buildChange(fire, 'updated', now));
     }
     // At a switch, an unknown fire is new only if it is later than all of the previous listing.
-    if (!tracked && previousSourceFires.every(({ updatedAt }) => updatedAt < fire.updatedAt)) {
+    if (!tracked && (!previousSourceUpdatedAt || previousSourceUpdatedAt < fire.updatedAt)) {
       updates.changes.push(buildChange(fire, 'reported', fire.updatedAt));
     }
   }
 
+  const unreadableIds = new Set(listing.unreadableIds);
   const matchedFires = new Set(matches.values());
   for (const tracked of trackedFires.filter((fire) => !matchedFires.has(fire))) {
-    if (tracked.source === listing.source && tracked.status !== 'ended') {
+    if (
+      tracked.status !== 'ended' &&
+      isPossiblyUnreadable(tracked, unreadableIds, Date.parse(now))
+    ) {
+      updates.fires.push(tracked);
+    } else if (tracked.source === listing.source && tracked.status !== 'ended') {
       updates.fires.push({ ...tracked, status: 'ended' });
       updates.changes.push(buildChange(tracked, 'ended', now));
     } else if (tracked.status === 'active') {

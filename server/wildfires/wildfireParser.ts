@@ -23,7 +23,8 @@ export interface WildfirePage {
   /** The current, active wildfires among the page's features. */
   fires: Wildfire[];
   featureCount: number;
-  unreadableCount: number;
+  /** The fire id of each unreadable record, or null if the id is unreadable too. */
+  unreadableIds: (string | null)[];
   numberMatched: number;
 }
 
@@ -90,11 +91,14 @@ const PROPERTY_READERS: Record<WildfireSource, (properties: Properties) => unkno
 /** Parses one WFS page. It repeats the request's filter, in case the service ignored it. */
 export function parseWildfirePage({ body, source, nowMs }: WildfirePageInput): WildfirePage {
   const { features, numberMatched } = parseFeaturePage(body);
-  const featureSchema = z
+  const fieldsSchema = z
     .object({ properties: z.looseObject({}) })
-    .transform(({ properties }) => PROPERTY_READERS[source](properties))
-    .pipe(recordSchema);
-  const { items, unreadableCount } = parseFeatures(features, featureSchema);
+    .transform(({ properties }) => PROPERTY_READERS[source](properties));
+  const identitySchema = fieldsSchema.pipe(activeFireSchema.pick({ id: true }));
+  const { items, unreadableFeatures } = parseFeatures(features, fieldsSchema.pipe(recordSchema));
+  const unreadableIds = unreadableFeatures.map(
+    (feature) => identitySchema.safeParse(feature).data?.id ?? null,
+  );
   const fires = items
     .filter((record) => record !== null)
     .flatMap(({ validFrom, validUntil, ...fire }) => {
@@ -102,7 +106,7 @@ export function parseWildfirePage({ body, source, nowMs }: WildfirePageInput): W
       const isSuperseded = validUntil !== null && Date.parse(validUntil) <= nowMs;
       return hasStarted && !isSuperseded ? { ...fire, source } : [];
     });
-  return { fires, featureCount: features.length, unreadableCount, numberMatched };
+  return { fires, featureCount: features.length, unreadableIds, numberMatched };
 }
 
 export const WILDFIRE_PAGE_TASK: WorkerTask<WildfirePageInput, WildfirePage> = {

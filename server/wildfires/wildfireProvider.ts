@@ -9,7 +9,7 @@ import { WILDFIRE_PAGE_TASK, type WildfirePage, type WildfireSource } from './wi
 const PAGE_SIZE = 10_000;
 const MAX_PAGE_COUNT = 30;
 /** Agencies leave records open for years. */
-const MAX_UPDATE_AGE_MS = 365 * DAY_MS;
+export const MAX_UPDATE_AGE_MS = 365 * DAY_MS;
 
 const WFS_QUERY = {
   service: 'WFS',
@@ -21,7 +21,7 @@ const WFS_QUERY = {
 };
 
 /** Every active fire according to one source, under that source's ids. */
-export interface WildfireListing {
+export interface WildfireListing extends Pick<WildfirePage, 'unreadableIds'> {
   source: WildfireSource;
   fires: Wildfire[];
 }
@@ -79,7 +79,8 @@ async function fetchListing(
 ): Promise<WildfireListing> {
   const nowMs = context.clock.getTimeMs();
   const pages = await fetchPages(context, source, nowMs);
-  const unreadableCount = pages.reduce((sum, page) => sum + page.unreadableCount, 0);
+  const unreadableIds = pages.flatMap((page) => page.unreadableIds);
+  const unreadableCount = unreadableIds.length;
   if (unreadableCount > 0) {
     context.logger.warn({ source, unreadableCount }, 'Wildfire records are unreadable');
   }
@@ -87,7 +88,8 @@ async function fetchListing(
     .flatMap((page) => page.fires)
     .filter(({ updatedAt }) => getAgeMs(updatedAt, nowMs) <= MAX_UPDATE_AGE_MS)
     .sort((left, right) => Date.parse(left.updatedAt) - Date.parse(right.updatedAt));
-  return { source, fires: [...new Map(oldestFirst.map((fire) => [fire.id, fire])).values()] };
+  const fires = [...new Map(oldestFirst.map((fire) => [fire.id, fire])).values()];
+  return { source, fires, unreadableIds };
 }
 
 /** Fetches from CIFFC, or from NRCan if that fails. */

@@ -73,3 +73,20 @@ it('deletes changes after 30 days', async () => {
 
   expect(await server.listChangeKinds()).toEqual(['updated']);
 });
+
+it.each([
+  { field: 'field_stage_of_control_status', dayCount: 8, expectedFireCount: 2 },
+  { field: 'field_system_fire_id', dayCount: 0, expectedFireCount: 2 },
+  { field: 'field_system_fire_id', dayCount: 8, expectedFireCount: 1 },
+])(
+  'serves $expectedFireCount of 2 fires when one has an unreadable $field after $dayCount days',
+  async ({ field, dayCount, expectedFireCount }) => {
+    const server = await createServerWithFire();
+    const otherFire = buildCiffcFeature({ field_system_fire_id: '2027_QC_102' });
+
+    server.clock.advanceTime(dayCount * DAY_MS);
+    await server.pollFires({ ciffc: [buildCiffcFeature({ [field]: null }), otherFire] });
+
+    expect((await server.getFires()).data).toHaveLength(expectedFireCount);
+  },
+);

@@ -45,7 +45,7 @@ it('counts a fire outside Canada as unreadable and keeps the rest', () => {
     buildCiffcFeature(),
   );
 
-  expect(page).toMatchObject({ fires: [{ lon: -75.7 }], unreadableCount: 1 });
+  expect(page).toMatchObject({ fires: [{ lon: -75.7 }], unreadableIds: ['2027_QC_101'] });
 });
 
 it('drops a superseded version of an NRCan record', () => {
