@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
+import { FeedError } from '../feeds/feedError';
 import { incrementFeedRevision } from '../feeds/feedStateRepository';
 import { runWorkTransaction } from '../jobs/workTransaction';
 import { mergeStreamBulletin } from '../warnings/channelMerge';
@@ -19,6 +20,7 @@ const DOWNLOAD_TIMEOUT_MS = 10 * SECOND_MS;
 const LEASE_MS = 2 * DOWNLOAD_TIMEOUT_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 const RETRY_PERIOD_MS = HOUR_MS;
+const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
 function fetchBulletins(
   { config, provider }: FeatureContext,
@@ -41,6 +43,13 @@ async function storeBulletins(
   bulletins: CapBulletin[],
 ): Promise<void> {
   const now = new Date(clock.getTimeMs());
+  // Such a bulletin would stay the newest, and hide every later one of its alert in both channels.
+  const futureBulletin = bulletins.find(
+    ({ issuedAt }) => Date.parse(issuedAt) > now.getTime() + MAX_CLOCK_SKEW_MS,
+  );
+  if (futureBulletin !== undefined) {
+    throw new FeedError(`CAP document has sent=${futureBulletin.issuedAt}, which is in the future`);
+  }
   await runWorkTransaction(database, async (client) => {
     for (const { records, isExpectedInCollection, ...bulletin } of bulletins) {
       if (records !== null) {

@@ -6,10 +6,11 @@ import type { FeatureContext } from '../feature';
 import { HttpError } from '../http/httpError';
 import { parseJsonBody } from '../http/jsonBody';
 import { parseInput } from '../http/requestInput';
-import { deleteEventsBefore, insertConsentedEvents } from './eventRepository';
+import { deleteEventsBefore, deleteOldestEvents, insertConsentedEvents } from './eventRepository';
 
 /** The privacy policy states this period. */
 const RETENTION_MS = 90 * DAY_MS;
+export const MAX_EVENTS_PER_USER = 5000;
 const BATCH_LIMIT = { name: 'analytics batches', maxRequestCount: 300, windowMs: HOUR_MS };
 
 export function registerAnalytics(context: FeatureContext): void {
@@ -22,6 +23,7 @@ export function registerAnalytics(context: FeatureContext): void {
     if (!(await insertConsentedEvents(database, user.id, events, clock.getTimeMs()))) {
       throw new HttpError(403, 'CONSENT_REQUIRED', 'The account has analyticsConsent=false');
     }
+    await deleteOldestEvents(database, user.id, MAX_EVENTS_PER_USER);
     response.sendStatus(204);
   });
 

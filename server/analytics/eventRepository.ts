@@ -27,3 +27,18 @@ export async function deleteUserEvents(database: Queryable, userId: string): Pro
 export async function deleteEventsBefore(database: Queryable, cutoffMs: number): Promise<void> {
   await database.query('DELETE FROM analytics_events WHERE received_at < $1', [new Date(cutoffMs)]);
 }
+
+/** Deletes all but the user's newest `retainedCount` events. */
+export async function deleteOldestEvents(
+  database: Queryable,
+  userId: string,
+  retainedCount: number,
+): Promise<void> {
+  await database.query(
+    `DELETE FROM analytics_events
+     WHERE id IN (
+       SELECT id FROM analytics_events WHERE user_id = $1 ORDER BY received_at DESC OFFSET $2
+     )`,
+    [userId, retainedCount],
+  );
+}

@@ -22,9 +22,15 @@ export const wireNumberSchema = z.union([
   z.string().trim().min(1).transform(Number).pipe(z.number()),
 ]);
 
+// PostgreSQL rejects the year 0, and date arithmetic in the year 9999 can reach five digits.
+const MIN_TIME_MS = Date.parse('1970-01-01');
+const MAX_TIME_MS = Date.parse('9999-01-01');
+
 export const wireTimestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => formatTimestamp(Date.parse(text)));
+  .transform((text) => Date.parse(text))
+  .pipe(z.number().min(MIN_TIME_MS).max(MAX_TIME_MS))
+  .transform(formatTimestamp);
 
 /** A GeoJSON Point, as coordinates. */
 export const wirePointSchema = z

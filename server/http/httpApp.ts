@@ -5,6 +5,7 @@ import helmet, { type HelmetOptions } from 'helmet';
 
 import type { FeatureContext } from '../feature';
 import { createErrorHandler, HttpError } from './httpError';
+import { refuseOversizedBody } from './jsonBody';
 
 /** Headers are a large part of a read's cost, so those that only affect HTML documents are off. */
 const SECURITY_HEADERS: HelmetOptions = {
@@ -46,6 +47,7 @@ export function createHttpApp({ config, clock, logger, router }: FeatureContext)
       },
     }),
   );
+  app.use(refuseOversizedBody);
   app.use(router);
   app.use(() => {
     throw new HttpError(404, 'NOT_FOUND', 'No route matches the request method and path');

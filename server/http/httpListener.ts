@@ -7,6 +7,11 @@ import { z } from 'zod';
 import { StartupError } from '../startupError';
 
 const DRAIN_TIMEOUT_MS = 5 * SECOND_MS;
+/** A client that sends its headers and body more slowly than `requestTimeout` gets 408. */
+const SERVER_OPTIONS = {
+  requestTimeout: 30 * SECOND_MS,
+  connectionsCheckingInterval: 5 * SECOND_MS,
+};
 const addressSchema = z.object({ port: z.number() });
 
 export interface HttpListener {
@@ -21,7 +26,7 @@ export async function startListener(
   port: number,
   host?: string,
 ): Promise<HttpListener> {
-  const server = createServer(handleRequest).listen(port, host);
+  const server = createServer(SERVER_OPTIONS, handleRequest).listen(port, host);
   try {
     await once(server, 'listening');
   } catch (error) {
@@ -30,6 +35,10 @@ export async function startListener(
   return {
     port: addressSchema.parse(server.address()).port,
     async closeListener() {
+      // Otherwise a busy connection stays open until the timer cuts one of its requests.
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
       await once(server.close(), 'close');
       clearTimeout(drainTimer);

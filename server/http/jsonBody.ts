@@ -14,6 +14,14 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
   return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
 }
 
+/** Answers 413 from the Content-Length header. A body parser would first wait for the whole body. */
+export const refuseOversizedBody: RequestHandler = (request, _response, next) => {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
+    throw new HttpError(413, 'PAYLOAD_TOO_LARGE', `Content-Length exceeds ${MAX_BODY_BYTES} bytes`);
+  }
+  next();
+};
+
 /** Sets `request.body`. Answers 413 past MAX_BODY_BYTES and 400 past MAX_NESTING_DEPTH. */
 export const parseJsonBody: RequestHandler = (request, response, next) => {
   readJson(request, response, (error?: unknown) => {

@@ -3,6 +3,8 @@ import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import type { Queryable } from '../database/connection';
 
+export const MAX_TOMBSTONE_COUNT = 1000;
+
 type PlaceRow = Omit<SavedPlace, 'createdAt'> & { userId: string; createdAt: Date };
 
 /** Returns null for a deleted user. */
@@ -78,10 +80,16 @@ export async function savePlaceList(
   await client.query(
     `WITH removed AS (
        DELETE FROM saved_places WHERE user_id = $1 AND id <> ALL($2) RETURNING id
+     ), oldest_tombstones AS (
+       DELETE FROM deleted_places
+       WHERE user_id = $1 AND place_id IN (
+         SELECT place_id FROM deleted_places WHERE user_id = $1
+         ORDER BY deleted_at DESC OFFSET $4 - (SELECT count(*) FROM removed)
+       )
      )
      INSERT INTO deleted_places (user_id, place_id, deleted_at)
      SELECT $1, id, $3 FROM removed`,
-    [userId, places.map(({ id }) => id), new Date(nowMs)],
+    [userId, places.map(({ id }) => id), new Date(nowMs), MAX_TOMBSTONE_COUNT],
   );
   await client.query(
     `INSERT INTO saved_places AS stored (

@@ -47,22 +47,14 @@ function isStored(record: AlertRecord, state: AreaState | undefined): boolean {
 }
 
 /** Returns true if a later bulletin of the same alert has replaced this forecaster's polygon. */
-function isRedrawn(state: AreaState, records: AlertRecord[]): boolean {
-  return (
-    state.isForecasterPolygon &&
-    records.some(
-      ({ identity, area }) =>
-        identity.id === state.warningId &&
-        area.zoneId === null &&
-        area.status === 'active' &&
-        Date.parse(area.issuedAt) > state.issuedAt.getTime(),
-    )
-  );
+function isRedrawn(state: AreaState, drawingTimesMsById: Map<string, number>): boolean {
+  const drawnAtMs = drawingTimesMsById.get(state.warningId) ?? 0;
+  return state.isForecasterPolygon && drawnAtMs > state.issuedAt.getTime();
 }
 
-function countMissedPoll(state: AreaState, records: AlertRecord[]): AreaPresence {
+function countMissedPoll(state: AreaState, drawingTimesMsById: Map<string, number>): AreaPresence {
   const missedPollCount = state.missedPollCount + 1;
-  const hasEnded = missedPollCount >= MAX_MISSED_POLL_COUNT || isRedrawn(state, records);
+  const hasEnded = missedPollCount >= MAX_MISSED_POLL_COUNT || isRedrawn(state, drawingTimesMsById);
   return { warningId: state.warningId, areaKey: state.areaKey, missedPollCount, hasEnded };
 }
 
@@ -90,12 +82,15 @@ export function computeAlertChanges({ body, areaStates }: AlertChangesInput): Al
     .filter(([key, record]) => !isStored(record, statesByKey.get(key)))
     .map(([, record]) => serializeRow(record, 'collection'));
 
+  const drawingTimesMsById = indexIssueTimes(
+    records.filter(({ area }) => area.zoneId === null && area.status === 'active'),
+  );
   const presences: AreaPresence[] = [];
   for (const state of areaStates.filter(({ isActive }) => isActive)) {
     // An alert whose record has become unreadable is still listed, so it must not end.
     const isListed = recordsByKey.has(formatKey(state)) || unreadableIds.has(state.warningId);
     if (!isListed) {
-      presences.push(countMissedPoll(state, records));
+      presences.push(countMissedPoll(state, drawingTimesMsById));
     } else if (state.missedPollCount > 0) {
       presences.push(resetMissedPolls(state));
     }

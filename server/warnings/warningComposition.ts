@@ -20,7 +20,9 @@ function composeGroups(
   const groupsByKey = new Map<string, AlertRecord[]>();
   for (const record of records) {
     const key = getGroupKey(record);
-    groupsByKey.set(key, [...(groupsByKey.get(key) ?? []), record]);
+    const group = groupsByKey.get(key) ?? [];
+    group.push(record);
+    groupsByKey.set(key, group);
   }
   return [...groupsByKey.values()]
     .flatMap((group) => {

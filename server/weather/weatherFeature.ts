@@ -10,7 +10,7 @@ import { createCachingDeserializer, type PointReader } from '../feeds/pointReade
 import { sendEnvelope } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
 import { CITY_PAGES_TASK } from './cityPageParser';
-import { listWeather, upsertWeather } from './weatherRepository';
+import { deleteAbandonedWeather, listWeather, upsertWeather } from './weatherRepository';
 import { createWeatherSnapshot } from './weatherSnapshot';
 
 async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boolean }> {
@@ -30,6 +30,7 @@ async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boole
     for (const batch of splitIntoBatches(rows)) {
       await upsertWeather(client, batch, now);
     }
+    await deleteAbandonedWeather(client);
   });
   return { hasChanged: true };
 }

@@ -59,3 +59,11 @@ export async function listWeather(database: Queryable): Promise<StoredWeather[]>
   );
   return rows;
 }
+
+/** Counts from the newest record, so that an outage of the whole feed deletes nothing. */
+export async function deleteAbandonedWeather(database: Queryable): Promise<void> {
+  await database.query(
+    `DELETE FROM community_weather
+     WHERE updated_at < (SELECT max(updated_at) FROM community_weather) - interval '30 days'`,
+  );
+}

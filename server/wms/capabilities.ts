@@ -52,5 +52,12 @@ export function parseLayerTimes(body: Buffer, layerName: string): Timestamp[] {
   if (dimension === undefined) {
     throw new FeedError(`The capabilities have no time dimension for layer="${layerName}"`);
   }
-  return dimension['#text'].split(',').flatMap(expandTimeInterval).sort();
+  const times: Timestamp[] = [];
+  for (const interval of dimension['#text'].split(',')) {
+    times.push(...expandTimeInterval(interval));
+    if (times.length > MAX_STEP_COUNT) {
+      throw new FeedError(`layer="${layerName}" advertises more than ${MAX_STEP_COUNT} steps`);
+    }
+  }
+  return [...new Set(times)].sort();
 }
