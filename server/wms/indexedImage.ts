@@ -49,12 +49,24 @@ export async function decodeIndexedImage(image: WmsImage): Promise<IndexedImage>
   return indexColors(await decodePng(image));
 }
 
+/** Returns the index after the run of equal values that begins at `start`. */
+function findRunEnd(values: Int32Array, start: number): number {
+  const value = values[start];
+  let end = start + 1;
+  while (end < values.length && values[end] === value) {
+    end++;
+  }
+  return end;
+}
+
 function indexColors(rgba: Buffer): IndexedImage {
   const palette: PaletteEntry[] = [];
-  const indexes = new Uint16Array(rgba.length / 4);
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
+  const indexes = new Uint16Array(pixels.length);
   const indexesByColor = new Uint16Array(2 ** 24);
-  for (let pixel = 0; pixel < indexes.length; pixel++) {
-    const offset = pixel * 4;
+  for (let start = 0, end = 0; start < pixels.length; start = end) {
+    end = findRunEnd(pixels, start);
+    const offset = start * 4;
     if (rgba[offset + 3] === 0) {
       continue;
     }
@@ -66,8 +78,11 @@ function indexColors(rgba: Buffer): IndexedImage {
       palette.push({ color: [rgba[offset], rgba[offset + 1], rgba[offset + 2]], pixelCount: 0 });
       indexesByColor[colorKey] = palette.length;
     }
-    indexes[pixel] = indexesByColor[colorKey];
-    palette[indexes[pixel] - 1].pixelCount++;
+    const index = indexesByColor[colorKey];
+    for (let pixel = start; pixel < end; pixel++) {
+      indexes[pixel] = index;
+    }
+    palette[index - 1].pixelCount += end - start;
   }
   return { palette, indexes };
 }

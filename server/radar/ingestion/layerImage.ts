@@ -10,6 +10,7 @@ import { PAINTED_CODE } from './coverage';
 import { decodeRateColors, decodeTypeColors } from './providerColors';
 
 const TRANSPARENT_CODE = 0;
+const INFLATE_CHUNK_BYTES = 1024 * 1024;
 
 /** An image is rejected when its pixels of unknown color exceed both limits. */
 const MAX_UNKNOWN_PIXEL_COUNT = 50;
@@ -90,7 +91,8 @@ export const DECODE_LAYER_IMAGE_TASK = { moduleUrl: import.meta.url, runTask: de
 export function mergeLayerImages(images: LayerImage[], grid: PixelWindow): Uint8Array {
   const codes = new Uint8Array(grid.width * grid.height);
   for (const { window, deflatedCodes } of images) {
-    copyOverlap(inflateSync(deflatedCodes), window, codes, grid);
+    const imageCodes = inflateSync(deflatedCodes, { chunkSize: INFLATE_CHUNK_BYTES });
+    copyOverlap(imageCodes, window, codes, grid);
   }
   return codes;
 }

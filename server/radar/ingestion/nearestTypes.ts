@@ -16,6 +16,9 @@ function propagateTypes(
   let index = step === 1 ? 0 : types.length - 1;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++, index += step) {
+      if (distances[index] === 0) {
+        continue;
+      }
       const horizontalIndex = column === 0 ? index : index - step;
       const verticalIndex = row === 0 ? index : index - step * width;
       const nearerIndex =

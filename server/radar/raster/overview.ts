@@ -45,7 +45,20 @@ export function createOverview(source: Raster): Raster {
 
   for (let row = 0; row < overview.height; row++) {
     for (let column = 0; column < overview.width; column++) {
-      mergeSquare(2 * (row * width + column), row * overview.width + column);
+      const cornerIndex = 2 * (row * width + column);
+      const overviewIndex = row * overview.width + column;
+      const code = rates[cornerIndex];
+      const isUniform =
+        code === rates[cornerIndex + 1] &&
+        code === rates[cornerIndex + width] &&
+        code === rates[cornerIndex + width + 1];
+      // Most squares are uniform, and merge to their first pixel.
+      if (isUniform) {
+        overview.rates[overviewIndex] = code;
+        overview.types[overviewIndex] = types[cornerIndex];
+      } else {
+        mergeSquare(cornerIndex, overviewIndex);
+      }
     }
   }
   return overview;
