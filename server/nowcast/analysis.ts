@@ -4,7 +4,7 @@ import type { Queryable } from '../database/connection';
 import { listFrameBlocks } from '../radar/frameRepository';
 import { decodeBlocks } from '../radar/raster/blocks';
 import { NO_DATA_CODE } from '../radar/raster/pixelCodes';
-import { copyRaster, createRaster, cropRaster, type Raster } from '../radar/raster/raster';
+import { copyRaster, createRaster, getRateCode, type Raster } from '../radar/raster/raster';
 import { projectToPixel, splitWindow, type PixelWindow } from '../wms/pixelWindow';
 import type { AnalysisFrame } from './runRepository';
 
@@ -37,9 +37,7 @@ export function getNoDataStatus(
   { frame, raster }: Analysis,
   point: Coordinates,
 ): 'not-covered' | 'unavailable' | null {
-  const { x, y } = projectToPixel(point, raster.zoom);
-  const pixel = { zoom: raster.zoom, left: Math.floor(x), top: Math.floor(y), width: 1, height: 1 };
-  if (cropRaster(raster, pixel).rates[0] !== NO_DATA_CODE) {
+  if (getRateCode(raster, projectToPixel(point, raster.zoom)) !== NO_DATA_CODE) {
     return null;
   }
   return frame.coveragePolarity === null ? 'unavailable' : 'not-covered';

@@ -26,10 +26,7 @@ function classifyIntensity(rateMmPerHour: number, typeCode: number): Precipitati
   return rateMmPerHour > 0 ? 'light' : 'none';
 }
 
-export function describeMinute(
-  offsetMin: number,
-  { rateCode, typeCode }: PixelCodes,
-): NowcastMinute {
+function createMinute(offsetMin: number, { rateCode, typeCode }: PixelCodes): NowcastMinute {
   const rateMmPerHour = decodeRate(rateCode);
   return {
     offsetMin,
@@ -38,4 +35,17 @@ export function describeMinute(
     type: TYPES_BY_CODE[typeCode],
     isFreezingRain: typeCode === TYPE_CODES.freezingRain,
   };
+}
+
+const minutesByKey = new Map<number, NowcastMinute>();
+
+/** Returns the same object for the same arguments, so that it is serialized only once. */
+export function describeMinute(offsetMin: number, codes: PixelCodes): NowcastMinute {
+  const key = (offsetMin << 16) | (codes.typeCode << 8) | codes.rateCode;
+  let minute = minutesByKey.get(key);
+  if (minute === undefined) {
+    minute = createMinute(offsetMin, codes);
+    minutesByKey.set(key, minute);
+  }
+  return minute;
 }

@@ -2,15 +2,33 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { Nowcast, NowcastMinute } from '@nordet/core/nowcast/nowcast';
 import { MINUTE_MS } from '@nordet/core/time/durations';
 import { formatTimestamp, getAgeMs } from '@nordet/core/time/timestamp';
+import { LRUCache } from 'lru-cache';
 
 import { NO_DATA_CODE } from '../radar/raster/pixelCodes';
 import type { Raster } from '../radar/raster/raster';
 import { getPixelSizeKm, projectToPixel } from '../wms/pixelWindow';
 import { describeMinute } from './nowcastMinute';
-import { forecastPosition } from './numerics/forecast';
+import { forecastPosition, type ForecastInput } from './numerics/forecast';
+import { createKernel, type Kernel } from './numerics/kernel';
 import type { NowcastRun } from './runRepository';
 
 export const HORIZON_MINUTES = 60;
+
+/** Creating an hour's kernels costs more than applying them, and a band of latitude shares them. */
+const kernelCache = new LRUCache<string, Kernel[]>({ max: 64 });
+
+/** Returns the kernel of each minute from `firstLeadMinutes` to the horizon. */
+function listKernels({ analysis, kmPerPixel }: ForecastInput, firstLeadMinutes: number): Kernel[] {
+  const key = `${firstLeadMinutes}/${kmPerPixel}/${analysis.width}`;
+  let kernels = kernelCache.get(key);
+  if (kernels === undefined) {
+    kernels = Array.from({ length: HORIZON_MINUTES + 1 }, (_, offsetMin) =>
+      createKernel(firstLeadMinutes + offsetMin, kmPerPixel, analysis.width),
+    );
+    kernelCache.set(key, kernels);
+  }
+  return kernels;
+}
 
 /** Forecasts each minute of the hour after `nowMs`, up to the first that is unknown. */
 export function forecastPoint(
@@ -22,16 +40,16 @@ export function forecastPoint(
   const startsAtMs = Math.floor(nowMs / MINUTE_MS) * MINUTE_MS;
   const radarAgeMinutes = Math.max(0, getAgeMs(run.frame.time, startsAtMs) / MINUTE_MS);
   const position = projectToPixel(point, analysis.zoom);
-  const kmPerPixel = getPixelSizeKm(point.lat, analysis.zoom);
+  const kmPerPixel = Math.round(100 * getPixelSizeKm(point.lat, analysis.zoom)) / 100;
   const input = { analysis, motion: run.motion, kmPerPixel };
 
   const minutes: NowcastMinute[] = [];
-  for (let offsetMin = 0; offsetMin <= HORIZON_MINUTES; offsetMin++) {
-    const codes = forecastPosition(input, position, radarAgeMinutes + offsetMin);
+  for (const kernel of listKernels(input, radarAgeMinutes)) {
+    const codes = forecastPosition(input, position, kernel);
     if (codes.rateCode === NO_DATA_CODE) {
       break;
     }
-    minutes.push(describeMinute(offsetMin, codes));
+    minutes.push(describeMinute(minutes.length, codes));
   }
   return {
     startsAt: formatTimestamp(startsAtMs),

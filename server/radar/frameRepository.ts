@@ -63,7 +63,10 @@ export async function listFrameBlocks(
   window: PixelWindow,
 ): Promise<Block[]> {
   const coverageBlocks = await listBlocks(database, coverageId, window);
-  return [...coverageBlocks, ...(await listBlocks(database, rasterId, window))];
+  const echoBlocks = await listBlocks(database, rasterId, window);
+  // An echo block overwrites every pixel of the coverage block at its address.
+  const echoAddresses = new Set(echoBlocks.map(({ x, y }) => `${x}/${y}`));
+  return [...coverageBlocks.filter(({ x, y }) => !echoAddresses.has(`${x}/${y}`)), ...echoBlocks];
 }
 
 /** Replaces any frame of the same time. Call it in the transaction that inserts its rasters. */

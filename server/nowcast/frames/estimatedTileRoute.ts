@@ -3,8 +3,10 @@ import pLimit from 'p-limit';
 
 import type { FeatureContext } from '../../feature';
 import { listFrameBlocks } from '../../radar/frameRepository';
-import { encodeTile, type TileRequest } from '../../radar/tiles/tileRenderer';
+import { GRID_ZOOM } from '../../radar/raster/raster';
+import { createCachingRenderer, type TileRequest } from '../../radar/tiles/tileRenderer';
 import { addTileRoute } from '../../radar/tiles/tileRoute';
+import { scaleMotionField } from '../numerics/motionField';
 import { findRun, type NowcastRun } from '../runRepository';
 import { RETAINED_RUN_COUNT } from '../runUpdate';
 import { ESTIMATED_TILES_PATH, parseFrameId } from './estimatedFrames';
@@ -12,7 +14,6 @@ import { ESTIMATED_TILE_TASK, getAnalysisWindow } from './estimatedTileTask';
 
 /** Leaves worker threads free, so that a burst of tile requests never delays a feed. */
 const MAX_CONCURRENT_TILE_COUNT = 2;
-const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
 interface EstimatedFrame {
   run: NowcastRun;
@@ -35,7 +36,10 @@ export function addEstimatedTileRoute({ database, router, workers }: FeatureCont
     return { run, leadMinutes: frameId.leadMinutes };
   }
 
-  async function renderTile({ rasterId, ...address }: TileRequest): Promise<Buffer> {
+  async function paintTile({
+    rasterId,
+    ...address
+  }: TileRequest): Promise<Uint8ClampedArray | null> {
     const frame = await findFrame(rasterId);
     if (frame === null) {
       throw new Error(`No estimated frame has rasterId="${rasterId}"`);
@@ -44,22 +48,16 @@ export function addEstimatedTileRoute({ database, router, workers }: FeatureCont
     const window = getAnalysisWindow(address, leadMinutes);
     const blocks = await listFrameBlocks(database, run.frame, window);
     if (blocks.length === 0) {
-      return encodeTile(null);
+      return null;
     }
-    const input = { address, leadMinutes, motion: run.motion, blocks };
-    return encodeTile(await limitConcurrency(() => workers.runTask(ESTIMATED_TILE_TASK, input)));
+    const motion = scaleMotionField(run.motion, 2 ** (window.zoom - GRID_ZOOM), window);
+    const input = { address, leadMinutes, motion, blocks };
+    return limitConcurrency(() => workers.runTask(ESTIMATED_TILE_TASK, input));
   }
-
-  const tileCache = new LRUCache<string, Buffer, TileRequest>({
-    maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: (png) => png.length,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stalePng, { context: tile }) => renderTile(tile),
-  });
 
   addTileRoute(router, {
     path: ESTIMATED_TILES_PATH,
-    renderTile: (tile) => tileCache.forceFetch(JSON.stringify(tile), { context: tile }),
+    renderTile: createCachingRenderer(paintTile),
     isRasterPublic: async (rasterId) => (await findFrame(rasterId)) !== null,
   });
 }

@@ -1,12 +1,12 @@
 import { decodeBlocks, type Block, type TileAddress } from '../../radar/raster/blocks';
 import { DRY_CODE, NO_DATA_CODE } from '../../radar/raster/pixelCodes';
-import { cropRaster, GRID_ZOOM, type Raster } from '../../radar/raster/raster';
+import { cropRaster, type Raster } from '../../radar/raster/raster';
 import { paintCoverageTile } from '../../radar/tiles/coverageTile';
 import { paintPrecipitationTile } from '../../radar/tiles/precipitationTile';
 import { getSourceWindow } from '../../radar/tiles/tileSampling';
 import type { PixelWindow } from '../../wms/pixelWindow';
 import { forecastWindow } from '../numerics/forecast';
-import { scaleMotionField, type MotionField } from '../numerics/motionField';
+import type { MotionField } from '../numerics/motionField';
 import { getCenterPixelSizeKm } from '../pixelSize';
 
 /** Holds the trajectory and the neighborhood of an echo that moves at 150 km/h. */
@@ -15,8 +15,8 @@ const MARGIN_KM_PER_LEAD_MINUTE = 3.2;
 interface TileInput {
   address: TileAddress;
   leadMinutes: number;
+  /** The motion and the analysis frame's blocks in `getAnalysisWindow`, at its zoom. */
   motion: MotionField;
-  /** The analysis frame's blocks in `getAnalysisWindow`. */
   blocks: Block[];
 }
 
@@ -40,19 +40,27 @@ function paintInflowTile(
   analysis: Raster,
   address: TileAddress,
 ): Uint8ClampedArray | null {
-  const observedRates = cropRaster(analysis, forecast).rates;
-  const rates = forecast.rates.map((code, index) =>
-    observedRates[index] === NO_DATA_CODE ? DRY_CODE : code,
-  );
+  if (!forecast.rates.includes(NO_DATA_CODE)) {
+    return null;
+  }
+  const { rates } = cropRaster(analysis, forecast);
+  for (let index = 0; index < rates.length; index++) {
+    rates[index] = rates[index] === NO_DATA_CODE ? DRY_CODE : forecast.rates[index];
+  }
   return paintCoverageTile({ ...forecast, rates }, address);
 }
 
 /** Keeps the more opaque of each two RGBA pixels. */
 function mergeTiles(first: Uint8ClampedArray, second: Uint8ClampedArray): Uint8ClampedArray {
-  return first.map((value, index) => {
-    const alphaIndex = index - (index % 4) + 3;
-    return first[alphaIndex] >= second[alphaIndex] ? value : second[index];
-  });
+  const merged = new Uint32Array(first.slice().buffer);
+  const secondPixels = new Uint32Array(second.buffer);
+  for (let pixel = 0; pixel < merged.length; pixel++) {
+    const alphaIndex = pixel * 4 + 3;
+    if (second[alphaIndex] > first[alphaIndex]) {
+      merged[pixel] = secondPixels[pixel];
+    }
+  }
+  return new Uint8ClampedArray(merged.buffer);
 }
 
 /** Returns RGBA pixels, or null for a transparent tile. */
@@ -65,7 +73,7 @@ export function paintEstimatedTile({
   const window = getSourceWindow(address);
   const input = {
     analysis: decodeBlocks(blocks, getAnalysisWindow(address, leadMinutes)),
-    motion: scaleMotionField(motion, 2 ** (window.zoom - GRID_ZOOM)),
+    motion,
     kmPerPixel: getCenterPixelSizeKm(window),
   };
   const forecast = forecastWindow(input, window, leadMinutes);

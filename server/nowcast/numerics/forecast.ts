@@ -1,24 +1,23 @@
 import { DRY_CODE, NO_DATA_CODE, TYPE_CODES } from '../../radar/raster/pixelCodes';
 import type { Raster } from '../../radar/raster/raster';
 import type { PixelWindow } from '../../wms/pixelWindow';
+import { createKernel, type Kernel } from './kernel';
 import { createLattice, interpolateLattice } from './lattice';
-import { CODES_PER_DECADE } from './logRate';
-import { traceOrigin, type MotionField, type Vector } from './motionField';
 import {
-  createThresholdFractions,
+  averageAlongTrajectories,
+  sampleVelocity,
+  traceOrigin,
+  type MotionField,
+  type Vector,
+} from './motionField';
+import {
   summarizeNeighborhood,
   WET_FRACTION_THRESHOLD,
   type NeighborhoodSummary,
 } from './neighborhood';
-import { createSampleOffsets, type SampleOffsets } from './sampleOffsets';
-
-/** The standard deviation of an echo's position error, which grows linearly with lead time. */
-const INITIAL_SIGMA_KM = 0.5;
-const SIGMA_GROWTH_KM_PER_MINUTE = 0.15;
 
 /** A neighborhood that is less wet than this is searched for a shower with a narrower kernel. */
 const WIDESPREAD_WET_FRACTION = 2 * WET_FRACTION_THRESHOLD;
-const SHOWER_SIGMA_KM = 3;
 
 /** The forecast is computed at nodes one sigma apart, but close enough to resolve a shower. */
 const MIN_NODE_SPACING_KM = 2;
@@ -35,28 +34,6 @@ export interface ForecastInput {
 export interface PixelCodes {
   rateCode: number;
   typeCode: number;
-}
-
-/** The smoothing of one lead time. */
-interface Kernel {
-  sigmaKm: number;
-  offsets: SampleOffsets;
-  thresholdFractions: Float32Array;
-  showerOffsets: SampleOffsets;
-  /** The decrease of the rate code when a shower's water is spread over the whole neighborhood. */
-  showerDilution: number;
-}
-
-function createKernel(leadMinutes: number, kmPerPixel: number, rasterWidth: number): Kernel {
-  const sigmaKm = INITIAL_SIGMA_KM + SIGMA_GROWTH_KM_PER_MINUTE * leadMinutes;
-  const showerSigmaKm = Math.min(sigmaKm, SHOWER_SIGMA_KM);
-  return {
-    sigmaKm,
-    offsets: createSampleOffsets(sigmaKm / kmPerPixel, rasterWidth),
-    thresholdFractions: createThresholdFractions(leadMinutes),
-    showerOffsets: createSampleOffsets(showerSigmaKm / kmPerPixel, rasterWidth),
-    showerDilution: Math.round(CODES_PER_DECADE * Math.log10((sigmaKm / showerSigmaKm) ** 2)),
-  };
 }
 
 function isWet({ wetFraction }: NeighborhoodSummary): boolean {
@@ -91,10 +68,15 @@ export function forecastWindow(
   const spacingPx = Math.max(1, Math.round(spacingKm / kmPerPixel));
   const lattice = createLattice(window, spacingPx);
   const { width: columnCount, height: rowCount } = lattice.rateCodes;
+  const { left, top } = lattice;
+  const nodeWindow = { left, top, width: columnCount * spacingPx, height: rowCount * spacingPx };
+  const meanMotion = averageAlongTrajectories(motion, nodeWindow, leadMinutes);
   for (let row = 0; row < rowCount; row++) {
-    const y = lattice.top + row * spacingPx + 0.5;
+    const y = top + row * spacingPx + 0.5;
     for (let column = 0; column < columnCount; column++) {
-      const origin = traceOrigin(motion, lattice.left + column * spacingPx + 0.5, y, leadMinutes);
+      const x = left + column * spacingPx + 0.5;
+      const velocity = sampleVelocity(meanMotion, x, y);
+      const origin = { x: x - velocity.x * leadMinutes, y: y - velocity.y * leadMinutes };
       const node = forecastNode(analysis, origin, kernel);
       const index = row * columnCount + column;
       lattice.rateCodes.values[index] = node.rateCode;
@@ -108,16 +90,12 @@ export function forecastWindow(
 
 /** Forecasts the codes at one position, as `forecastWindow` does at each of its nodes. */
 export function forecastPosition(
-  { analysis, motion, kmPerPixel }: ForecastInput,
+  { analysis, motion }: ForecastInput,
   position: Vector,
-  leadMinutes: number,
+  kernel: Kernel,
 ): PixelCodes {
-  const origin = traceOrigin(motion, position.x, position.y, leadMinutes);
-  const node = forecastNode(
-    analysis,
-    origin,
-    createKernel(leadMinutes, kmPerPixel, analysis.width),
-  );
+  const origin = traceOrigin(motion, position.x, position.y, kernel.leadMinutes);
+  const node = forecastNode(analysis, origin, kernel);
   if (isWet(node)) {
     return { rateCode: node.rateCode, typeCode: node.typeCode };
   }

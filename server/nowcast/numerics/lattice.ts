@@ -33,26 +33,14 @@ export function createLattice(window: PixelWindow, spacingPx: number): Lattice {
   };
 }
 
-/** Interpolates `field` linearly between its rows at `y`, then between its columns, into `result`. */
-function interpolateRow(
-  { width, values }: Field,
-  y: number,
-  spacingPx: number,
-  result: Float32Array,
-): void {
+/** Interpolates `field` linearly between its rows at `y`, into `result`. */
+function interpolateRow({ width, values }: Field, y: number, result: Float32Array): void {
   const upperOffset = Math.floor(y) * width;
   const lowerOffset = Math.ceil(y) * width;
-  const fractionY = y - Math.floor(y);
-  let previous = 0;
+  const fraction = y - Math.floor(y);
   for (let column = 0; column < width; column++) {
     const upper = values[upperOffset + column];
-    const value = upper + (values[lowerOffset + column] - upper) * fractionY;
-    const slope = (value - previous) / spacingPx;
-    const stepCount = column === 0 ? 1 : spacingPx;
-    for (let step = 0; step < stepCount; step++) {
-      result[column * spacingPx - step] = value - slope * step;
-    }
-    previous = value;
+    result[column] = upper + (values[lowerOffset + column] - upper) * fraction;
   }
 }
 
@@ -62,23 +50,35 @@ export function interpolateLattice(lattice: Lattice, window: PixelWindow): Raste
   const { width, height } = window;
   const rates = new Uint8Array(width * height);
   const types = new Uint8Array(width * height);
-  const rowRates = new Float32Array(rateCodes.width * spacingPx);
-  const rowMargins = new Float32Array(rowRates.length);
-  const nearestColumns = new Int32Array(rowRates.length).map((_, x) => Math.round(x / spacingPx));
-  const offsetX = window.left - lattice.left;
+  // A pixel on the last node reads one more value, with a weight of 0.
+  const rowRates = new Float32Array(rateCodes.width + 1);
+  const rowMargins = new Float32Array(rateCodes.width + 1);
   for (let row = 0; row < height; row++) {
     const y = (window.top + row - lattice.top) / spacingPx;
-    interpolateRow(rateCodes, y, spacingPx, rowRates);
-    interpolateRow(wetMargins, y, spacingPx, rowMargins);
+    interpolateRow(rateCodes, y, rowRates);
+    interpolateRow(wetMargins, y, rowMargins);
     const nearestRowOffset = Math.round(y) * rateCodes.width;
-    for (let column = 0; column < width; column++) {
-      const nearestIndex = nearestRowOffset + nearestColumns[offsetX + column];
-      const index = row * width + column;
-      if (rowMargins[offsetX + column] >= 0) {
-        rates[index] = Math.max(1, (rowRates[offsetX + column] + 0.5) | 0);
-        types[index] = typeCodes[nearestIndex];
-      } else if (coverageFlags[nearestIndex] === 0) {
-        rates[index] = NO_DATA_CODE;
+    for (let node = 0; node < rateCodes.width; node++) {
+      const nodeIndex = nearestRowOffset + node;
+      const margin = rowMargins[node];
+      const isDry = margin < 0 && rowMargins[node + 1] < 0;
+      if (isDry && coverageFlags[nodeIndex] === 1 && coverageFlags[nodeIndex + 1] === 1) {
+        continue;
+      }
+      const marginSlope = (rowMargins[node + 1] - margin) / spacingPx;
+      const rate = rowRates[node];
+      const rateSlope = (rowRates[node + 1] - rate) / spacingPx;
+      const nodeColumn = lattice.left + node * spacingPx - window.left;
+      const endStep = Math.min(spacingPx, width - nodeColumn);
+      for (let step = nodeColumn < 0 ? -nodeColumn : 0; step < endStep; step++) {
+        const nearestIndex = 2 * step < spacingPx ? nodeIndex : nodeIndex + 1;
+        const index = row * width + nodeColumn + step;
+        if (margin + marginSlope * step >= 0) {
+          rates[index] = Math.max(1, (rate + rateSlope * step + 0.5) | 0);
+          types[index] = typeCodes[nearestIndex];
+        } else if (coverageFlags[nearestIndex] === 0) {
+          rates[index] = NO_DATA_CODE;
+        }
       }
     }
   }

@@ -5,6 +5,10 @@ import { createField, sampleField, type Field } from './field';
 export const MOTION_CELL_SIZE_PX = 16;
 
 const MAX_TRAJECTORY_STEP_MINUTES = 10;
+/** Bounds the number of trajectories at a low zoom, where a cell would be smaller than a pixel. */
+const MIN_SCALED_CELL_SIZE_PX = 4;
+
+type PixelBounds = Omit<PixelWindow, 'zoom'>;
 
 /** A position or a velocity. `x` increases to the east and `y` to the south. */
 export interface Vector {
@@ -22,7 +26,7 @@ export interface MotionField {
 }
 
 /** Returns zero motion over `window`. */
-export function createMotionField(window: Omit<PixelWindow, 'zoom'>): MotionField {
+export function createMotionField(window: PixelBounds): MotionField {
   const width = Math.ceil(window.width / MOTION_CELL_SIZE_PX);
   const height = Math.ceil(window.height / MOTION_CELL_SIZE_PX);
   return {
@@ -31,20 +35,6 @@ export function createMotionField(window: Omit<PixelWindow, 'zoom'>): MotionFiel
     cellSizePx: MOTION_CELL_SIZE_PX,
     x: createField(width, height),
     y: createField(width, height),
-  };
-}
-
-/** Returns the same motion in pixel coordinates that are multiplied by `factor`. */
-export function scaleMotionField(motion: MotionField, factor: number): MotionField {
-  function scaleComponent({ width, height, values }: Field): Field {
-    return { width, height, values: values.map((value) => value * factor) };
-  }
-  return {
-    left: motion.left * factor,
-    top: motion.top * factor,
-    cellSizePx: motion.cellSizePx * factor,
-    x: scaleComponent(motion.x),
-    y: scaleComponent(motion.y),
   };
 }
 
@@ -72,4 +62,60 @@ export function traceOrigin(
     originY -= velocity.y * stepMinutes;
   }
   return { x: originX, y: originY };
+}
+
+/**
+ * Evaluates `getVelocity` on the cells from which any position in `window` is interpolated. They
+ * are at multiples of `cellSizePx`, so that overlapping windows agree.
+ */
+function tabulateMotion(
+  window: PixelBounds,
+  cellSizePx: number,
+  getVelocity: (x: number, y: number) => Vector,
+): MotionField {
+  const left = (Math.floor(window.left / cellSizePx) - 1) * cellSizePx;
+  const top = (Math.floor(window.top / cellSizePx) - 1) * cellSizePx;
+  const width = Math.ceil((window.left + window.width - left) / cellSizePx) + 1;
+  const height = Math.ceil((window.top + window.height - top) / cellSizePx) + 1;
+  const x = createField(width, height);
+  const y = createField(width, height);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const velocity = getVelocity(
+        left + (column + 0.5) * cellSizePx,
+        top + (row + 0.5) * cellSizePx,
+      );
+      x.values[row * width + column] = velocity.x;
+      y.values[row * width + column] = velocity.y;
+    }
+  }
+  return { left, top, cellSizePx, x, y };
+}
+
+/** Returns the motion over `window`, whose pixel coordinates are those of `motion` times `factor`. */
+export function scaleMotionField(
+  motion: MotionField,
+  factor: number,
+  window: PixelBounds,
+): MotionField {
+  const cellSizePx = Math.max(motion.cellSizePx * factor, MIN_SCALED_CELL_SIZE_PX);
+  return tabulateMotion(window, cellSizePx, (x, y) => {
+    const velocity = sampleVelocity(motion, x / factor, y / factor);
+    return { x: velocity.x * factor, y: velocity.y * factor };
+  });
+}
+
+/** Returns the mean velocity of the air that reaches each cell of `window` after `leadMinutes`. */
+export function averageAlongTrajectories(
+  motion: MotionField,
+  window: PixelBounds,
+  leadMinutes: number,
+): MotionField {
+  if (leadMinutes <= MAX_TRAJECTORY_STEP_MINUTES) {
+    return motion;
+  }
+  return tabulateMotion(window, motion.cellSizePx, (x, y) => {
+    const origin = traceOrigin(motion, x, y, leadMinutes);
+    return { x: (x - origin.x) / leadMinutes, y: (y - origin.y) / leadMinutes };
+  });
 }

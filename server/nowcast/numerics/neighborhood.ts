@@ -1,6 +1,10 @@
-import { DRY_CODE, NO_DATA_CODE, TYPE_CODES } from '../../radar/raster/pixelCodes';
+import {
+  CODES_PER_DECADE,
+  DRY_CODE,
+  NO_DATA_CODE,
+  TYPE_CODES,
+} from '../../radar/raster/pixelCodes';
 import type { Raster } from '../../radar/raster/raster';
-import { CODES_PER_DECADE } from './logRate';
 import type { Vector } from './motionField';
 import type { SampleOffsets } from './sampleOffsets';
 
@@ -85,6 +89,7 @@ export function summarizeNeighborhood(
   const noDataCode = NO_DATA_CODE;
   let knownCount = indexOffsets.length;
   let wetCount = 0;
+  let minCode = noDataCode;
   let maxCode = 0;
   let nearestWetSample = 0;
   for (let sample = indexOffsets.length - 1; sample >= 0; sample--) {
@@ -94,6 +99,7 @@ export function summarizeNeighborhood(
     } else if (code > 0) {
       wetCount++;
       histogram[code]++;
+      minCode = Math.min(minCode, code);
       maxCode = Math.max(maxCode, code);
       nearestWetSample = sample;
     }
@@ -104,7 +110,10 @@ export function summarizeNeighborhood(
   if (wetCount > 0) {
     rateCode = selectRateCode(maxCode, knownCount, thresholdFractions);
     typeCode = types[centerIndex + indexOffsets[nearestWetSample]];
-    histogram.fill(0);
+    // A loop over these few codes is faster than a call of `fill`.
+    for (let code = minCode; code <= maxCode; code++) {
+      histogram[code] = 0;
+    }
   }
   const wetFraction = wetCount / Math.max(1, knownCount);
   return { rateCode, typeCode, wetFraction, isCovered: 2 * knownCount > offsets.indexes.length };

@@ -1,7 +1,9 @@
-import { DRY_CODE, NO_DATA_CODE } from '../../radar/raster/pixelCodes';
+import { CODES_PER_DECADE, DRY_CODE, NO_DATA_CODE } from '../../radar/raster/pixelCodes';
 import type { Raster } from '../../radar/raster/raster';
 import { createField, type Field } from './field';
-import { DRY_LOG_RATE } from './logRate';
+
+/** Motion estimation treats a dry pixel as one decade below the weakest echo. */
+export const DRY_LOG_RATE = -CODES_PER_DECADE;
 
 function divideByCounts({ width, height, values }: Field, counts: Uint16Array): Field {
   return { width, height, values: values.map((sum, index) => sum / counts[index]) };

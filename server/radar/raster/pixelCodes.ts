@@ -4,7 +4,8 @@ export const NO_DATA_CODE = 255;
 export const MAX_RATE_CODE = 254;
 
 const MIN_RATE_MM_PER_HOUR = 0.1;
-const CODES_PER_DECADE = 70;
+/** A tenfold rate adds this much to the code. */
+export const CODES_PER_DECADE = 70;
 
 /** These values are stored, so they never change. */
 export const TYPE_CODES = { unknown: 0, rain: 1, snow: 2, mix: 3, freezingRain: 4 };

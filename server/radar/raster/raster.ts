@@ -1,5 +1,10 @@
 import type { Extent } from '../../wms/extent';
-import { copyOverlap, getTileAlignedWindow, type PixelWindow } from '../../wms/pixelWindow';
+import {
+  copyOverlap,
+  getTileAlignedWindow,
+  type PixelPosition,
+  type PixelWindow,
+} from '../../wms/pixelWindow';
 import { NO_DATA_CODE } from './pixelCodes';
 
 /** The zoom of the full-resolution grid: a pixel is 0.86 km at 45° N and 0.70 km at 55° N. */
@@ -19,6 +24,17 @@ export function getRadarGrid(extent: Extent): PixelWindow {
 export function createRaster({ zoom, left, top, width, height }: PixelWindow): Raster {
   const rates = new Uint8Array(width * height).fill(NO_DATA_CODE);
   return { zoom, left, top, width, height, rates, types: new Uint8Array(width * height) };
+}
+
+/** A position outside the raster has no data. */
+export function getRateCode(
+  { left, top, width, height, rates }: Raster,
+  { x, y }: PixelPosition,
+): number {
+  const column = Math.floor(x - left);
+  const row = Math.floor(y - top);
+  const isInside = column >= 0 && column < width && row >= 0 && row < height;
+  return isInside ? rates[row * width + column] : NO_DATA_CODE;
 }
 
 /** Copies the pixels where `source` and `target` overlap. */

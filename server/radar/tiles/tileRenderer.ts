@@ -30,8 +30,7 @@ function encodePng(rgba: Uint8ClampedArray): Promise<Buffer> {
 
 let transparentPng: Promise<Buffer> | undefined;
 
-/** Encodes the result of a TilePainter. */
-export function encodeTile(rgba: Uint8ClampedArray | null): Promise<Buffer> {
+function encodeTile(rgba: Uint8ClampedArray | null): Promise<Buffer> {
   if (rgba !== null) {
     return encodePng(rgba);
   }
@@ -39,20 +38,26 @@ export function encodeTile(rgba: Uint8ClampedArray | null): Promise<Buffer> {
   return transparentPng;
 }
 
-/** Renders PNG tiles of stored rasters through an LRU cache. Concurrent requests share a render. */
-export function createTileRenderer(database: Queryable, paintTile: TilePainter): TileRenderer {
+/** Encodes the tiles of `paintTile` as PNG through an LRU cache. Concurrent requests share a render. */
+export function createCachingRenderer(
+  paintTile: (tile: TileRequest) => Promise<ReturnType<TilePainter>>,
+): TileRenderer {
   const cache = new LRUCache<string, Buffer, TileRequest>({
     max: MAX_CACHED_TILE_COUNT,
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: (png) => png.length,
     // A render that is evicted while it runs must still answer its requests.
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stalePng, { context: tile }) {
-      const block = await findBlock(database, tile.rasterId, getSourceBlockAddress(tile));
-      const source = decodeBlocks(block ? [block] : [], getSourceWindow(tile));
-      return encodeTile(paintTile(source, tile));
-    },
+    fetchMethod: async (_key, _stalePng, { context: tile }) => encodeTile(await paintTile(tile)),
   });
   return (tile) =>
     cache.forceFetch(`${tile.rasterId}/${tile.zoom}/${tile.x}/${tile.y}`, { context: tile });
+}
+
+/** Renders the tiles of stored rasters. */
+export function createTileRenderer(database: Queryable, paintTile: TilePainter): TileRenderer {
+  return createCachingRenderer(async (tile) => {
+    const block = await findBlock(database, tile.rasterId, getSourceBlockAddress(tile));
+    return paintTile(decodeBlocks(block ? [block] : [], getSourceWindow(tile)), tile);
+  });
 }

@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { blurField, createField, sampleField } from '../../../server/nowcast/numerics/field';
-import { DRY_LOG_RATE } from '../../../server/nowcast/numerics/logRate';
-import { downsampleRates, halveField } from '../../../server/nowcast/numerics/pyramid';
+import {
+  downsampleRates,
+  DRY_LOG_RATE,
+  halveField,
+} from '../../../server/nowcast/numerics/pyramid';
 import { DRY_CODE, NO_DATA_CODE } from '../../../server/radar/raster/pixelCodes';
 import { buildCodeRaster } from '../../builders/movingEchoes';
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { forecastPosition, forecastWindow } from '../../../server/nowcast/numerics/forecast';
+import { createKernel } from '../../../server/nowcast/numerics/kernel';
 import { createLattice, interpolateLattice } from '../../../server/nowcast/numerics/lattice';
 import {
   decodeRate,
@@ -85,9 +86,8 @@ describe('forecastWindow', () => {
 describe('forecastPosition', () => {
   function forecastCenterRate(discs: Partial<Disc>[], leadMinutes: number) {
     const input = buildInput(discs.map((disc) => ({ ...disc, x: 100, y: 128 })));
-    return decodeRate(
-      forecastPosition(input, { x: 100 + leadMinutes, y: 128 }, leadMinutes).rateCode,
-    );
+    const kernel = createKernel(leadMinutes, input.kmPerPixel, input.analysis.width);
+    return decodeRate(forecastPosition(input, { x: 100 + leadMinutes, y: 128 }, kernel).rateCode);
   }
   const rainWithCore = [
     { radiusPx: 40, rateMmPerHour: 2 },
@@ -122,7 +122,8 @@ describe('forecastPosition', () => {
       ...buildInput([{ x: 100, y: 128, radiusPx: 4, rateMmPerHour: 5 }]),
       kmPerPixel: 4,
     };
+    const kernel = createKernel(60, input.kmPerPixel, input.analysis.width);
 
-    expect(forecastPosition(input, { x: 160, y: 128 }, 60).rateCode).toBe(encodeRate(5));
+    expect(forecastPosition(input, { x: 160, y: 128 }, kernel).rateCode).toBe(encodeRate(5));
   });
 });

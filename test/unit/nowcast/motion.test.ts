@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createField } from '../../../server/nowcast/numerics/field';
 import { estimateMotion } from '../../../server/nowcast/numerics/motionEstimation';
 import {
+  averageAlongTrajectories,
   sampleVelocity,
   scaleMotionField,
   traceOrigin,
@@ -168,11 +169,26 @@ describe('traceOrigin', () => {
   });
 });
 
+describe('averageAlongTrajectories', () => {
+  it('gives the displacement of a trajectory through varying motion', () => {
+    const motion = buildUniformMotion({ x: 0, y: 0 }, { ...ONE_CELL_WINDOW, width: 256 });
+    motion.x.values = motion.x.values.map((_, column) => column / 10);
+
+    const meanMotion = averageAlongTrajectories(motion, { ...ONE_CELL_WINDOW, left: 200 }, 60);
+
+    expect(205 - 60 * sampleVelocity(meanMotion, 205, 8).x).toBeCloseTo(
+      traceOrigin(motion, 205, 8, 60).x,
+    );
+  });
+});
+
 describe('scaleMotionField', () => {
   it('halves positions and velocities one zoom level lower', () => {
-    const motion = buildUniformMotion({ x: 0, y: 0 }, { ...ONE_CELL_WINDOW, left: 100, width: 32 });
+    const motion = buildUniformMotion({ x: 0, y: 0 }, { ...ONE_CELL_WINDOW, left: 96, width: 32 });
     motion.x.values[1] = 3;
 
-    expect(sampleVelocity(scaleMotionField(motion, 0.5), 62, 4)).toEqual({ x: 1.5, y: 0 });
+    const scaled = scaleMotionField(motion, 0.5, { left: 48, top: 0, width: 16, height: 8 });
+
+    expect(sampleVelocity(scaled, 60, 4)).toEqual({ x: 1.5, y: 0 });
   });
 });
