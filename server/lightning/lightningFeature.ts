@@ -6,6 +6,8 @@ import { MINUTE_MS } from '@nordet/core/time/durations';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 
 import type { FeatureContext } from '../feature';
+import { sendComputedEnvelope } from '../http/envelopeResponse';
+import { stringifySharedItems } from '../http/jsonText';
 import { parsePointQuery } from '../http/pointQuery';
 import { getRadarGrid } from '../radar/raster/raster';
 import { containsPoint, halveWindow } from '../wms/pixelWindow';
@@ -49,6 +51,7 @@ export function registerLightning(context: FeatureContext): void {
   });
 
   router.get('/lightning', (request, response) => {
-    response.json(createLightningEnvelope(parsePointQuery(request.query)));
+    const envelope = createLightningEnvelope(parsePointQuery(request.query));
+    sendComputedEnvelope(response, envelope, stringifySharedItems);
   });
 }

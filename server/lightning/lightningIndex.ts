@@ -1,4 +1,4 @@
-import type { Coordinates } from '@nordet/core/geo/coordinates';
+import { getDistanceKm, type Coordinates } from '@nordet/core/geo/coordinates';
 import type { LightningCell } from '@nordet/core/lightning/lightningCell';
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
@@ -6,12 +6,14 @@ import KDBush from 'kdbush';
 import type { LightningStep } from './lightningRepository';
 
 const SEARCH_RADIUS_KM = 300;
+/** The search radius in degrees of latitude, rounded up. */
+const SEARCH_RADIUS_DEG = SEARCH_RADIUS_KM / 110;
 
 /** Bounds a response to about 120 kB. */
 export const MAX_CELL_COUNT = 2000;
 
 export interface LightningIndex {
-  /** Returns the nearest MAX_CELL_COUNT cells within SEARCH_RADIUS_KM, nearest first. */
+  /** Returns the nearest MAX_CELL_COUNT cells within SEARCH_RADIUS_KM, in any order. */
   findNearbyCells(point: Coordinates): LightningCell[];
 }
 
@@ -22,8 +24,24 @@ export function createLightningIndex(steps: LightningStep[]): LightningIndex {
     tree.add(lon, lat);
   }
   tree.finish();
+
+  function searchRadius(point: Coordinates): number[] {
+    const { lat, lon } = point;
+    const north = lat + SEARCH_RADIUS_DEG;
+    const lonRadiusDeg = SEARCH_RADIUS_DEG / Math.cos((north * Math.PI) / 180);
+    return tree
+      .range(lon - lonRadiusDeg, lat - SEARCH_RADIUS_DEG, lon + lonRadiusDeg, north)
+      .filter((index) => getDistanceKm(point, cells[index]) <= SEARCH_RADIUS_KM);
+  }
+
   return {
-    findNearbyCells: ({ lon, lat }) =>
-      around(tree, lon, lat, MAX_CELL_COUNT, SEARCH_RADIUS_KM).map((index) => cells[index]),
+    findNearbyCells(point) {
+      let indexes = searchRadius(point);
+      // Ranking by distance costs several times as much, so it is done only to drop cells.
+      if (indexes.length > MAX_CELL_COUNT) {
+        indexes = around(tree, point.lon, point.lat, MAX_CELL_COUNT);
+      }
+      return indexes.map((index) => cells[index]);
+    },
   };
 }

@@ -6,6 +6,8 @@ import { SECOND_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
 import type { PointReader } from '../feeds/pointReader';
+import { sendComputedEnvelope } from '../http/envelopeResponse';
+import { stringifySharedItems, stringifyWithProperty } from '../http/jsonText';
 import { parsePointQuery } from '../http/pointQuery';
 import { getPublicUrl } from '../http/publicUrl';
 import { getNoDataStatus, loadAnalysis, type Analysis } from './analysis';
@@ -21,6 +23,10 @@ const POLL_INTERVAL_MS = 20 * SECOND_MS;
 interface Snapshot {
   run: NowcastRun;
   analysis: Analysis;
+}
+
+function stringifyNowcast({ minutes, ...metadata }: Nowcast): string {
+  return stringifyWithProperty(metadata, 'minutes', stringifySharedItems(minutes));
 }
 
 export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
@@ -67,7 +73,8 @@ export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
   });
 
   router.get('/nowcast', (request, response) => {
-    response.json(createPointEnvelope(parsePointQuery(request.query)));
+    const envelope = createPointEnvelope(parsePointQuery(request.query));
+    sendComputedEnvelope(response, envelope, stringifyNowcast);
   });
   router.get('/nowcast/frames', (request, response) => {
     const publicUrl = getPublicUrl(config, request);

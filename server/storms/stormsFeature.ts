@@ -8,6 +8,8 @@ import type { Timestamp } from '@nordet/core/time/timestamp';
 
 import type { FeatureContext } from '../feature';
 import type { PointReader } from '../feeds/pointReader';
+import { sendComputedEnvelope } from '../http/envelopeResponse';
+import { stringifySharedItems } from '../http/jsonText';
 import { parsePointQuery } from '../http/pointQuery';
 import { getNoDataStatus, loadAnalysis, type Analysis } from '../nowcast/analysis';
 import { listRecentFrames } from '../radar/frameRepository';
@@ -71,7 +73,8 @@ export function registerStorms(context: FeatureContext): PointReader<StormCell[]
   });
 
   router.get('/storms', (request, response) => {
-    response.json(createStormsEnvelope(parsePointQuery(request.query)));
+    const envelope = createStormsEnvelope(parsePointQuery(request.query));
+    sendComputedEnvelope(response, envelope, stringifySharedItems);
   });
   return createStormsEnvelope;
 }

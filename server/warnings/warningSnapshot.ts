@@ -4,7 +4,7 @@ import type { Warning } from '@nordet/core/warnings/warning';
 import { LRUCache } from 'lru-cache';
 
 import type { Queryable } from '../database/connection';
-import { serializeJson } from '../http/envelopeResponse';
+import { serializeJson } from '../http/jsonText';
 import type { UnreadableAlert } from './alertParser';
 import { createAreaIndex } from './areaIndex';
 import { createUnreadablePredicate } from './unreadableCoverage';

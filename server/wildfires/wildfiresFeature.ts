@@ -1,3 +1,4 @@
+import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
 import { createPointIndex } from '@nordet/core/geo/pointIndex';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { DAY_MS, MINUTE_MS } from '@nordet/core/time/durations';
@@ -8,7 +9,8 @@ import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
 import { recordCompletePoll } from '../history/recordedPeriodRepository';
 import type { PointReader } from '../feeds/pointReader';
-import { sendEnvelope, serializeJson } from '../http/envelopeResponse';
+import { sendComputedEnvelope, sendEnvelope } from '../http/envelopeResponse';
+import { serializeJson, stringifySharedItems } from '../http/jsonText';
 import { parsePointQuery } from '../http/pointQuery';
 import { computeWildfireUpdates } from './wildfireChanges';
 import { fetchWildfires } from './wildfireProvider';
@@ -62,17 +64,22 @@ export function registerWildfires(context: FeatureContext): PointReader<Wildfire
     },
   });
 
-  router.get('/wildfires', ({ query }, response) => {
-    const isNational = query.lat === undefined && query.lon === undefined;
-    const firesJson = isNational
-      ? snapshot.nationalJson
-      : serializeJson(snapshot.listNearbyFires(parsePointQuery(query)));
+  function createEnvelope<Data>(data: Data): FeedEnvelope<Data> {
     const { status, fetchedAt } = feeds.getFreshness('wildfires');
-    sendEnvelope(response, { status, fetchedAt, data: fetchedAt === null ? null : firesJson });
-  });
+    return { status, fetchedAt, data: fetchedAt === null ? null : data };
+  }
 
-  return (point) => {
-    const { status, fetchedAt } = feeds.getFreshness('wildfires');
-    return { status, fetchedAt, data: fetchedAt === null ? null : snapshot.listNearbyFires(point) };
-  };
+  function createPointEnvelope(point: Coordinates): FeedEnvelope<Wildfire[]> {
+    return createEnvelope(snapshot.listNearbyFires(point));
+  }
+
+  router.get('/wildfires', ({ query }, response) => {
+    if (query.lat === undefined && query.lon === undefined) {
+      sendEnvelope(response, createEnvelope(snapshot.nationalJson));
+    } else {
+      const envelope = createPointEnvelope(parsePointQuery(query));
+      sendComputedEnvelope(response, envelope, stringifySharedItems);
+    }
+  });
+  return createPointEnvelope;
 }

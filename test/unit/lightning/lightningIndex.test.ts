@@ -1,3 +1,4 @@
+import { getDestination } from '@nordet/core/geo/bearing';
 import { describe, expect, it } from 'vitest';
 
 import { createLightningIndex, MAX_CELL_COUNT } from '../../../server/lightning/lightningIndex';
@@ -9,8 +10,8 @@ function buildCellNorthOfOttawa(distanceKm: number) {
 }
 
 describe('findNearbyCells', () => {
-  it('returns the cells within 300 km', () => {
-    const cells = [299, 301].map(buildCellNorthOfOttawa);
+  it.each([0, 45, 90, 180, 270])('returns the cells within 300 km at %i°', (bearingDeg) => {
+    const cells = [299, 301].map((distanceKm) => getDestination(OTTAWA, distanceKm, bearingDeg));
 
     const nearbyCells = createLightningIndex([{ time: TEST_NOW, cells }]).findNearbyCells(OTTAWA);
 
