@@ -134,11 +134,13 @@ describe('iOS', () => {
     expect(fileNames).toEqual(readdirSync('targets/watch/Shared'));
   });
 
-  it('asks only for the location while in use', () => {
+  it('declares a purpose only for the protected APIs that it links', () => {
     // expo-dev-launcher adds the local network key, and strips it from release builds.
+    // expo-location links CMMotionActivityManager, so App Store Connect requires the motion key.
     expect(listUsageKeys('ios/Nordet/Info.plist')).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
   });
 
