@@ -1,6 +1,11 @@
+import { MINUTE_MS } from '../time/durations';
+import { getAgeMs, type Timestamp } from '../time/timestamp';
 import type { FeedEnvelope, FeedStatus } from './envelope';
 import type { FeedName } from './feedName';
 import { isFeedStale } from './staleness';
+
+// A fetch further in the future means that the clock was set back, so its age is unknown.
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** A feed as a client must present it now, which can be worse than the server last reported. */
 export interface FeedView<Data> extends Omit<FeedEnvelope<Data>, 'status'> {
@@ -15,21 +20,33 @@ interface FeedViewInput<Data> {
   envelope: FeedEnvelope<Data> | undefined;
   /** True if the last request failed or the client is offline. */
   hasFailed: boolean;
+  /** True if `envelope` was read from the phone's cache and no response has replaced it. */
+  isFromCache: boolean;
   nowMs: number;
+}
+
+function isFetchRecent(feedName: FeedName, fetchedAt: Timestamp | null, nowMs: number): boolean {
+  return (
+    fetchedAt !== null &&
+    getAgeMs(fetchedAt, nowMs) >= -MAX_CLOCK_SKEW_MS &&
+    !isFeedStale(feedName, fetchedAt, nowMs)
+  );
 }
 
 export function resolveFeedView<Data>({
   feedName,
   envelope,
   hasFailed,
+  isFromCache,
   nowMs,
 }: FeedViewInput<Data>): FeedView<Data> {
   if (envelope === undefined) {
     return { status: hasFailed ? 'unavailable' : 'loading', fetchedAt: null, data: null };
   }
-  const isOutdated =
-    envelope.fetchedAt === null || isFeedStale(feedName, envelope.fetchedAt, nowMs);
-  if (envelope.status === 'fresh' && (hasFailed || isOutdated)) {
+  const isOutdated = !isFetchRecent(feedName, envelope.fetchedAt, nowMs);
+  // A clock change can give a cached all-clear any age, so only a response confirms one.
+  const isUnconfirmed = isFromCache && feedName === 'warnings';
+  if (envelope.status === 'fresh' && (hasFailed || isOutdated || isUnconfirmed)) {
     return { ...envelope, status: 'stale' };
   }
   return envelope;

@@ -41,6 +41,7 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   return {
     async sendRequest({ method, path, point, body, token, responseSchema, acceptedErrorStatus }) {
+      const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
       try {
         const response = await axios.request({
           baseURL: baseUrl,
@@ -55,7 +56,8 @@ export function createApiClient({
         });
         const responseBody = responseSchema.parse(response.data);
         const serverTimeMs = Date.parse(String(response.headers.date));
-        if (!Number.isNaN(serverTimeMs)) {
+        // A suspended app receives its response late, when the Date header is no longer the time.
+        if (!Number.isNaN(serverTimeMs) && Date.now() <= deadlineMs) {
           onServerTime(serverTimeMs);
         }
         return responseBody;

@@ -20,6 +20,7 @@ import { useNowMs } from '../time/useNow';
 
 export const FEED_QUERY_KEY = 'feed';
 const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
+const CACHED_DATA_UPDATED_AT = 0;
 
 export interface FeedResource<Data> {
   feedName: FeedName;
@@ -58,7 +59,7 @@ function buildQueryOptions<Data>(
     },
     initialData: () => responseCache.readResponse(cacheKey, envelopeSchema),
     // Cached data is shown at once and always fetched again.
-    initialDataUpdatedAt: 0,
+    initialDataUpdatedAt: CACHED_DATA_UPDATED_AT,
     staleTime: refetchIntervalMs / 2,
     refetchInterval: ({ state }) =>
       state.status === 'error' || state.data?.status === 'unavailable'
@@ -75,7 +76,13 @@ function resolveFeedResult<Data>(
   // A query without data returns to "pending" on each refetch, which must not clear its failure.
   const hasOnlyFailed = query.data === undefined && query.errorUpdateCount > 0;
   const hasFailed = !isOnline || query.isError || hasOnlyFailed;
-  const view = resolveFeedView({ feedName, envelope: query.data, hasFailed, nowMs });
+  const view = resolveFeedView({
+    feedName,
+    envelope: query.data,
+    hasFailed,
+    isFromCache: query.dataUpdatedAt === CACHED_DATA_UPDATED_AT,
+    nowMs,
+  });
   const isStaleOnlyByAge = view.status === 'stale' && query.data?.status === 'fresh' && !hasFailed;
   return {
     ...view,

@@ -13,25 +13,38 @@ function handleNetworkState({ isConnected }: NetworkState): void {
   onlineManager.setOnline(isConnected !== false);
 }
 
+function refreshNetworkState(): void {
+  void getNetworkStateAsync().then(handleNetworkState);
+}
+
 /** Connects queries and the clock to the foreground and network state. Returns the unsubscriber. */
 export function subscribeToLifecycle(clockStore: StoreApi<ClockState>): () => void {
-  function refreshTimeInForeground(): void {
-    if (focusManager.isFocused()) {
-      clockStore.getState().refreshTime();
+  const { refreshTime } = clockStore.getState();
+
+  function handleClockTick(): void {
+    if (!focusManager.isFocused()) {
+      return;
+    }
+    refreshTime();
+    // Android sends no event when it unblocks the network of an app that was in the background.
+    if (!onlineManager.isOnline()) {
+      refreshNetworkState();
     }
   }
 
   function handleAppState(status: AppStateStatus): void {
     focusManager.setFocused(status === 'active');
-    refreshTimeInForeground();
+    refreshTime();
     // A suspended app receives no network events.
-    void getNetworkStateAsync().then(handleNetworkState);
+    refreshNetworkState();
   }
 
-  void getNetworkStateAsync().then(handleNetworkState);
+  // When Android recreates the activity, focusManager survives and its "active" event is missed.
+  handleAppState(AppState.currentState === 'background' ? 'background' : 'active');
   const networkSubscription = addNetworkStateListener(handleNetworkState);
   const appStateSubscription = AppState.addEventListener('change', handleAppState);
-  const clockTimer = setInterval(refreshTimeInForeground, CLOCK_TICK_INTERVAL_MS);
+  const clockTimer = setInterval(handleClockTick, CLOCK_TICK_INTERVAL_MS);
+
   return () => {
     networkSubscription.remove();
     appStateSubscription.remove();

@@ -17,7 +17,7 @@ import {
 } from '../account/accountStore';
 import { loadPlacesStore, type PlacesState } from '../places/placesStore';
 import { createSyncStore, type SyncState } from '../sync/syncStore';
-import { createClockStore, type ClockState } from '../time/clockStore';
+import { loadClockStore, type ClockState } from '../time/clockStore';
 
 /** The clients and stores that live as long as the app, loaded before its first screen. */
 export interface Runtime {
@@ -62,15 +62,15 @@ function bindPlaceLimitToTier(
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
-  const [database, settings, accountStore] = await Promise.all([
+  const [database, settings, accountStore, clockStore] = await Promise.all([
     services.openDatabase(),
     loadSettings(),
     loadAccountStore(services.tokenStore),
+    loadClockStore(),
   ]);
   await migrateDatabase(database);
   const placesStore = await loadPlacesStore(database);
   bindPlaceLimitToTier(placesStore, accountStore);
-  const clockStore = createClockStore();
   const api = createApiClient({
     baseUrl: services.apiUrl,
     onServerTime: clockStore.getState().applyServerTime,

@@ -2,6 +2,7 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getNetworkStateAsync } from 'expo-network';
 import { act, renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createFakePushGateway } from '../../../dev/fakes/fakePushGateway';
 import { fakeTokenStore } from '../../../dev/fakes/fakeTokenStore';
@@ -68,6 +69,11 @@ function createTestServices(options: RenderOptions, database: SqlDatabase): Serv
 /** Advances the fake clock, running the timers and promises that fall due. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function setAppState(status: AppStateStatus) {
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+  await act(async () => subscriptions.forEach(([, listener]) => listener(status)));
 }
 
 /** Renders the whole app at `initialUrl`, in Ottawa at TEST_NOW, on fake timers. */

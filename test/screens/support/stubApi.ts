@@ -3,6 +3,7 @@ import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 interface StubResponse {
   status?: number;
   body?: unknown;
+  headers?: Record<string, string>;
 }
 
 type RequestHandler = (request: InternalAxiosRequestConfig) => StubResponse | Promise<StubResponse>;
@@ -17,10 +18,14 @@ export function installStubApi(bodiesByPath: Record<string, unknown> = {}) {
   axios.defaults.adapter = async (request) => {
     requests.push(request);
     const handleRequest = handlersByPath.get(request.url ?? '');
-    const { status = 200, body }: StubResponse = (await handleRequest?.(request)) ?? {
+    const {
+      status = 200,
+      body,
+      headers = {},
+    }: StubResponse = (await handleRequest?.(request)) ?? {
       status: 503,
     };
-    const response = { status, statusText: '', data: body, headers: {}, config: request };
+    const response = { status, statusText: '', data: body, headers, config: request };
     if (!request.validateStatus?.(status)) {
       throw new AxiosError(`Stub status=${status}`, undefined, request, undefined, response);
     }

@@ -1,11 +1,10 @@
 import { MINUTE_MS } from '@nordet/core/time/durations';
 import type { Warning } from '@nordet/core/warnings/warning';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEnvelope } from '../../builders/envelope';
 import { buildWarning } from '../../builders/warning';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, setAppState } from '../support/renderApp';
 import { installStubApi } from '../support/stubApi';
 
 const ALL_CLEAR_TEXT = 'No alerts in effect';
@@ -18,11 +17,6 @@ async function renderWarnings(warnings: Warning[]) {
   });
   await screen.findByText(warnings.length > 0 ? WARNING_TITLE : ALL_CLEAR_TEXT);
   return app;
-}
-
-async function setAppState(status: AppStateStatus) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  await act(async () => subscriptions.forEach(([, listener]) => listener(status)));
 }
 
 it('shows no all-clear while the first request is pending', async () => {

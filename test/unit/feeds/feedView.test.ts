@@ -9,6 +9,7 @@ const INPUT = {
   feedName: 'warnings',
   envelope: buildEnvelope([]),
   hasFailed: false,
+  isFromCache: false,
   nowMs: TEST_NOW_MS,
 } as const;
 
@@ -31,6 +32,20 @@ it.each([
   [15 * MINUTE_MS + 1, 'stale'],
 ])('treats warnings fetched %i ms ago as %s', (ageMs, expectedStatus) => {
   expect(resolveFeedView({ ...INPUT, nowMs: TEST_NOW_MS + ageMs }).status).toBe(expectedStatus);
+});
+
+it.each([
+  [MINUTE_MS, 'fresh'],
+  [60 * MINUTE_MS, 'stale'],
+])('treats a fetch %i ms in the future as %s', (leadMs, expectedStatus) => {
+  expect(resolveFeedView({ ...INPUT, nowMs: TEST_NOW_MS - leadMs }).status).toBe(expectedStatus);
+});
+
+it.each([
+  ['warnings', 'stale'],
+  ['weather', 'fresh'],
+] as const)('treats recently cached %s as %s', (feedName, expectedStatus) => {
+  expect(resolveFeedView({ ...INPUT, feedName, isFromCache: true }).status).toBe(expectedStatus);
 });
 
 it('keeps earlier data and its time when the server has none', () => {
