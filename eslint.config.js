@@ -24,6 +24,27 @@ const PROPERTIES_MISSING_IN_HERMES = [
   { property: 'toSorted' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const GLOBALS_MISSING_ON_PHONES = ['crypto', 'document', 'localStorage'].map((name) => ({
+  name,
+  message: 'React Native does not provide it.',
+}));
+
+const SYNTAX_THAT_FAILS_ON_PHONES = [
+  {
+    selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+    message: 'iOS has no live regions. Call useAnnouncement.',
+  },
+  {
+    selector: 'MemberExpression[property.name=/^(DateTimeFormat|toLocale(Date|Time)?String)$/]',
+    message: "A phone's time zone rules can be outdated. Use core/locale.",
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+    message: "A phone's clock can be wrong. Take the time from useNowMs.",
+  },
+];
+
 export default defineConfig(
   globalIgnores(['build', 'ios', 'android', '**/.expo', '**/expo-env.d.ts']),
   expoConfig,
@@ -56,7 +77,16 @@ export default defineConfig(
   },
   {
     files: PHONE_DIRECTORIES.map((directory) => `${directory}/**`),
-    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES] },
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+    },
+  },
+  {
+    files: ['ui/**', 'core/**'],
+    // Its countdown measures a duration, which a wrong clock does not change.
+    ignores: ['ui/account/ResendButton.tsx'],
+    rules: { 'no-restricted-syntax': ['error', ...SYNTAX_THAT_FAILS_ON_PHONES] },
   },
   {
     files: ['core/**'],

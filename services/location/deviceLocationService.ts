@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 
+import type { PermissionStatus } from '../system/permissionStatus';
 import { watchDeviceHeading } from './deviceHeading';
 import type { LocationService } from './locationService';
 
@@ -9,6 +10,14 @@ const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const RECENT_FIX_MAX_AGE_MS = 2 * MINUTE_MS;
 // An older fix could show an all-clear for somewhere that the user has left.
 const FALLBACK_FIX_MAX_AGE_MS = 30 * MINUTE_MS;
+
+/** Android reports an expired "Only this time" grant as "denied", although it will ask again. */
+function convertPermission({
+  status,
+  canAskAgain,
+}: Location.LocationPermissionResponse): PermissionStatus {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
+}
 
 async function acquireFix(): Promise<Location.LocationObject> {
   const recentFix = await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MAX_AGE_MS });
@@ -30,8 +39,9 @@ async function acquireFix(): Promise<Location.LocationObject> {
 }
 
 export const deviceLocationService: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  getPermission: async () => convertPermission(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () =>
+    convertPermission(await Location.requestForegroundPermissionsAsync()),
   async getPosition() {
     const { coords } = await acquireFix();
     return { lat: coords.latitude, lon: coords.longitude };

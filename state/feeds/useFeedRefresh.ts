@@ -1,4 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 export interface FeedRefresh {
   isRefreshing: boolean;
@@ -8,6 +9,13 @@ export interface FeedRefresh {
 /** Refetches every mounted query, for pull to refresh and "Try again". */
 export function useFeedRefresh(): FeedRefresh {
   const queryClient = useQueryClient();
-  const { isPending, mutate } = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
-  return { isRefreshing: isPending, refreshFeeds: () => mutate() };
+  // RefreshControl retracts unless this is set synchronously, which a mutation's state is not.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshFeeds(): void {
+    setIsRefreshing(true);
+    void queryClient.invalidateQueries().finally(() => setIsRefreshing(false));
+  }
+
+  return { isRefreshing, refreshFeeds };
 }

@@ -1,7 +1,7 @@
 import { isInCanada } from '@nordet/core/geo/canada';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { LocationService } from '../../services/location/locationService';
 import { useServices } from '../runtime/runtimeContext';
@@ -18,6 +18,7 @@ export type DeviceLocation = LocationState & {
   requestLocation(): Promise<void>;
 };
 
+const QUERY_KEY = ['deviceLocation'];
 const LOADING_STATE: LocationState = { status: 'loading', point: null };
 
 async function readLocation(location: LocationService): Promise<LocationState> {
@@ -37,8 +38,9 @@ async function readLocation(location: LocationService): Promise<LocationState> {
 
 export function useDeviceLocation(): DeviceLocation {
   const { location } = useServices();
-  const { data = LOADING_STATE, refetch } = useQuery({
-    queryKey: ['deviceLocation'],
+  const queryClient = useQueryClient();
+  const { data = LOADING_STATE } = useQuery({
+    queryKey: QUERY_KEY,
     queryFn: () => readLocation(location),
     staleTime: MINUTE_MS,
     refetchInterval: MINUTE_MS,
@@ -46,7 +48,8 @@ export function useDeviceLocation(): DeviceLocation {
 
   async function requestLocation(): Promise<void> {
     await location.requestPermission();
-    await refetch();
+    // A first fix takes seconds. A reset shows "loading" meanwhile, where a refetch would not.
+    await queryClient.resetQueries({ queryKey: QUERY_KEY });
   }
 
   return { ...data, requestLocation };

@@ -16,6 +16,7 @@ import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { EstimateBadge, StaleBadge } from '../components/Badges';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
 import { joinDetails } from '../places/joinDetails';
 
@@ -54,6 +55,9 @@ export function CompassSummary({
       : t('compass.stormCount', { count: cells.length });
   }
 
+  const title = describeStorms();
+  useAnnouncement(title);
+
   const headingText =
     heading.headingDeg === null
       ? t('compass.waiting')
@@ -72,10 +76,9 @@ export function CompassSummary({
         variant={isNarrowScreen ? 'headline' : 'title'}
         maxScale={1.1}
         role="heading"
-        aria-live="polite"
         style={styles.text}
       >
-        {describeStorms()}
+        {title}
       </AppText>
       <View style={[styles.details, !isNarrowScreen && !isLargeText && styles.inlineDetails]}>
         <EstimateBadge />

@@ -40,6 +40,11 @@ export function useTextStyle({
   };
 }
 
+/** As `useTextStyle`, without the line height, which moves a TextInput's text off center on iOS. */
+export function useInputTextStyle(options: TextStyleOptions): TextStyle {
+  return { ...useTextStyle(options), lineHeight: undefined };
+}
+
 export function AppText({
   variant,
   color,

@@ -1,15 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A form's error, also announced to screen readers. Renders nothing without a `message`. */
 export function ErrorText({ message }: { message?: string | null }): ReactNode {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

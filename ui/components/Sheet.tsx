@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -25,8 +26,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const t = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  // A Modal stays above every screen, including the warning that a notification opens.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.small)
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))

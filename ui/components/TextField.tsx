@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
-import { AppText, useTextStyle } from './AppText';
+import { AppText, useInputTextStyle } from './AppText';
 import { ErrorText } from './ErrorText';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -15,7 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const textStyle = useTextStyle({ variant: 'label' });
+  const textStyle = useInputTextStyle({ variant: 'label' });
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>

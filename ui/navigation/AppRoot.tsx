@@ -4,11 +4,11 @@ import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { RuntimeProvider } from '../../state/runtime/RuntimeProvider';
@@ -30,20 +30,26 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+// iOS 26 would otherwise go back on any rightward drag, which maps and scrubbers also use.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function RootStack(): ReactNode {
   const { background } = usePalette();
   const appearance = useAppearance();
+  // The native containers show this background around a screen during its transition.
+  const navigationTheme = useMemo(() => {
+    const baseTheme = appearance === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [appearance, background]);
   useEffect(() => hideSplashScreen(), []);
   useEffect(() => {
     void setBackgroundColorAsync(background);
   }, [background]);
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style={appearance === 'dark' ? 'light' : 'dark'} />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}
-      />
-    </>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </ThemeProvider>
   );
 }
 

@@ -1,5 +1,6 @@
-import type { Tabs } from 'expo-router';
+import type { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useTranslator } from '../../state/settings/preferences';
 import { createStylesHook } from '../../theme/theme';
@@ -17,6 +18,9 @@ export const TAB_DEFINITIONS = [
   { routeName: 'settings', labelKey: 'common.tabs.settings', icon: 'settings' },
 ] as const;
 
+// VoiceOver announces tabs only inside "tabbar", a role that Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
 
 export function TabBar({ state, navigation }: TabBarProps): ReactNode {
@@ -25,7 +29,7 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
   const bottom = useTabBarOffset();
   const selectedRouteName = state.routes[state.index]?.name;
   return (
-    <FloatingSurface role="tablist" style={[styles.bar, { bottom }]}>
+    <FloatingSurface accessibilityRole={TAB_BAR_ROLE} style={[styles.bar, { bottom }]}>
       {TAB_DEFINITIONS.map(({ routeName, labelKey, icon }) => {
         const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'textSecondary';

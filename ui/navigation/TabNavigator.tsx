@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TAB_DEFINITIONS, TabBar } from './TabBar';

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { ApiError } from '../../services/api/apiError';
 import { usePushStatus } from '../../state/notifications/usePushStatus';
@@ -8,6 +8,7 @@ import { useTranslator } from '../../state/settings/preferences';
 import { usePalette } from '../../theme/theme';
 import { useFailureMessage } from '../account/useFailureMessage';
 import { ListRow } from '../components/ListRow';
+import { useAnnouncement } from '../components/useAnnouncement';
 
 export function TestPushRow(): ReactNode {
   const t = useTranslator();
@@ -19,11 +20,7 @@ export function TestPushRow(): ReactNode {
     reason: failureReason ?? t('notifications.test.noToken'),
   });
 
-  useEffect(() => {
-    if (status !== 'idle') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [status, message]);
+  useAnnouncement(status === 'idle' ? null : message);
 
   const title = t('notifications.test.title');
   if (pushStatus === 'undetermined' || pushStatus === 'denied') {

@@ -3,13 +3,14 @@ import { getDistanceKm, type Coordinates } from '@nordet/core/geo/coordinates';
 import { formatNumber } from '@nordet/core/locale/numberFormat';
 import { getCommunityName, getPlaceCommunity } from '@nordet/core/places/placeCommunity';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ErrorText } from '../components/ErrorText';
 import { Notice } from '../components/Notice';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { PlaceNameField, usePlaceNameInput } from '../places/PlaceNameField';
 import { usePlaceSubmission } from './usePlaceSubmission';
 
@@ -17,10 +18,12 @@ function PinCommunity({ point }: { point: Coordinates }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const community = getPlaceCommunity(point);
+  const title = t('places.forecastFrom', { community: getCommunityName(community, locale) });
+  useAnnouncement(title);
   return (
     <Notice
       icon="partly-sunny"
-      title={t('places.forecastFrom', { community: getCommunityName(community, locale) })}
+      title={title}
       message={t('search.pin.communityDistance', {
         province: t(`common.provinces.${community.province}`),
         distance: formatNumber(Math.max(1, getDistanceKm(point, community)), locale),
@@ -34,6 +37,7 @@ export function PinForm({ point }: { point: Coordinates }): ReactNode {
   const nameInput = usePlaceNameInput('');
   const { errorMessage, submitPlace } = usePlaceSubmission(point);
   const isCovered = isInCanada(point);
+  useAnnouncement(isCovered ? null : t('search.pin.outsideCanada'));
 
   function handleSubmit(): void {
     const name = nameInput.validateName();
@@ -44,18 +48,17 @@ export function PinForm({ point }: { point: Coordinates }): ReactNode {
 
   return (
     <>
-      <View aria-live="polite">
-        {isCovered ? (
-          <PinCommunity point={point} />
-        ) : (
-          <Notice
-            icon="alert-circle"
-            tone="danger"
-            title={t('search.pin.outsideCanada')}
-            message={t('common.canadaOnly')}
-          />
-        )}
-      </View>
+      {isCovered ? (
+        <PinCommunity point={point} />
+      ) : (
+        <Notice
+          icon="alert-circle"
+          tone="danger"
+          title={t('search.pin.outsideCanada')}
+          message={t('common.canadaOnly')}
+        />
+      )}
+
       <PlaceNameField input={nameInput} onSubmit={handleSubmit} />
       <ErrorText message={errorMessage} />
       <Button label={t('search.pin.save')} isDisabled={!isCovered} onPress={handleSubmit} />

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useTranslator } from '../../state/settings/preferences';
 import { usePalette } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { AppText, useTextStyle } from '../components/AppText';
+import { AppText, useInputTextStyle } from '../components/AppText';
 import { FloatingSurface } from '../components/FloatingSurface';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -21,7 +21,11 @@ interface SearchBarProps {
 export function SearchBar({ query, onChange }: SearchBarProps): ReactNode {
   const t = useTranslator();
   const palette = usePalette();
-  const textStyle = useTextStyle({ variant: 'label', weight: 'regular', maxScale: MAX_TEXT_SCALE });
+  const textStyle = useInputTextStyle({
+    variant: 'label',
+    weight: 'regular',
+    maxScale: MAX_TEXT_SCALE,
+  });
   return (
     <View style={styles.bar}>
       <FloatingSurface style={styles.field}>

@@ -10,6 +10,7 @@ import { Card } from '../components/Card';
 import { ListGroup } from '../components/ListGroup';
 import { Notice } from '../components/Notice';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { DropPinCard } from './DropPinCard';
 import { SearchBar } from './SearchBar';
 import { SearchResultRow } from './SearchResultRow';
@@ -33,11 +34,16 @@ export function SearchScreen(): ReactNode {
     [trimmedQuery, origin],
   );
   const hasResults = results.length > 0;
+  const noMatchTitle = t(hasResults ? 'search.noExactMatch' : 'search.notFound', {
+    query: trimmedQuery,
+  });
+  useAnnouncement(errorMessage);
+  useAnnouncement(match === 'none' ? noMatchTitle : null);
 
   return (
     <ScrollScreen header={<SearchBar query={query} onChange={setQuery} />}>
       {errorMessage !== null && (
-        <Card role="alert" aria-live="polite">
+        <Card role="alert">
           <Notice icon="alert-circle" tone="danger" title={errorMessage} />
         </Card>
       )}
@@ -54,13 +60,11 @@ export function SearchScreen(): ReactNode {
         </ListGroup>
       )}
       {match === 'none' && (
-        <Card role="alert" aria-live="polite">
+        <Card role="alert">
           <Notice
             icon="search"
             tone={hasResults ? 'neutral' : 'stale'}
-            title={t(hasResults ? 'search.noExactMatch' : 'search.notFound', {
-              query: trimmedQuery,
-            })}
+            title={noMatchTitle}
             message={t('common.canadaOnly')}
           />
         </Card>

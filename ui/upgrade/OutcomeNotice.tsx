@@ -1,11 +1,12 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import type { StoreFlowResult, StoreOutcome } from '../../state/billing/useStoreFlow';
 import { useTranslator } from '../../state/settings/preferences';
 import type { Tone } from '../../theme/theme';
 import type { IconName } from '../components/Icon';
 import { Notice } from '../components/Notice';
+import { useAnnouncement } from '../components/useAnnouncement';
 
 type NoticeName = StoreOutcome | 'restore-failed' | 'restore-cancelled';
 
@@ -33,7 +34,7 @@ export function OutcomeNotice({ result, style }: OutcomeNoticeProps): ReactNode 
   const t = useTranslator();
   const name = getNoticeName(result);
   const title = t(`upgrade.outcomes.${name}.title`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <View role="status" style={style}>
       <Notice

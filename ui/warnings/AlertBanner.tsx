@@ -39,7 +39,6 @@ export function AlertBanner({
   return (
     <Touchable
       role={role}
-      aria-live="polite"
       onPress={() => onPress()}
       style={[styles.banner, { backgroundColor: fill }]}
     >

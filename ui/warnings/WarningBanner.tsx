@@ -1,14 +1,16 @@
+import { getWarningTitle } from '@nordet/core/warnings/warningDisplay';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
-import { useTranslator } from '../../state/settings/preferences';
+import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { useNationalWarningStatus, useWarningStatus } from '../../state/warnings/useWarningStatus';
 import { usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { FloatingSurface } from '../components/FloatingSurface';
 import { Sheet } from '../components/Sheet';
+import { useAnnouncement } from '../components/useAnnouncement';
 import { openWarning } from './openWarning';
 import { TsunamiNotice } from './TsunamiNotice';
 import { UnavailableBanner } from './UnavailableBanner';
@@ -33,11 +35,14 @@ function NationalBanner(): ReactNode {
 
 function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
   const t = useTranslator();
+  const locale = useLocale();
   const { status, warnings, checkedAt, areTsunamiAlertsUnavailable } = useWarningStatus(
     place.point,
   );
   const [isListOpen, setIsListOpen] = useState(false);
   const [leadingWarning, ...otherWarnings] = warnings;
+  useAnnouncement(leadingWarning && getWarningTitle(leadingWarning, locale));
+  useAnnouncement(status === 'unavailable' ? t('warnings.unavailable') : null);
 
   function showDetail(warningId: string): void {
     setIsListOpen(false);
