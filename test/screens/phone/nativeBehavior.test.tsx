@@ -11,6 +11,7 @@ import { renderApp } from '../support/renderApp';
 import { installStubApi } from '../support/stubApi';
 
 jest.mock('expo-location', () => ({ getForegroundPermissionsAsync: jest.fn() }));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => ({}) }));
 
 it('closes an open sheet when a notification opens a warning', async () => {
