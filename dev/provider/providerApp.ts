@@ -43,17 +43,6 @@ function getQuery(request: Request): Record<string, string> {
   );
 }
 
-/** Returns the server settings that point every adapter at a sample provider on `origin`. */
-export function getProviderEnvironment(origin: string): Record<string, string> {
-  return {
-    ECCC_API_URL: origin,
-    ECCC_DATAMART_URL: `${origin}/datamart`,
-    ECCC_WMS_URL: `${origin}/geomet`,
-    CIFFC_WFS_URL: `${origin}/ciffc`,
-    CWFIF_WFS_URL: `${origin}/cwfif`,
-  };
-}
-
 /** Serves generated weather under the providers' own URL shapes and wire formats. */
 export function createProviderApp(getState: () => SampleState, clock: Clock): Express {
   function getContext(feedName: ProviderFeedName): SampleContext | null {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import pg from 'pg';
 
 import { createConnectionError } from '../../server/database/connection';
@@ -14,6 +16,10 @@ export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
   url.pathname = `/${databaseName}`;
   return url.href;
+}
+
+export function generateDatabaseName(purpose: 'test' | 'e2e' | 'benchmark'): string {
+  return `nordet_${purpose}_${randomUUID().replaceAll('-', '')}`;
 }
 
 async function runMaintenanceStatement(statement: string): Promise<void> {

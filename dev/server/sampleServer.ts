@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '../../server/clock';
 import type { Extent } from '../../server/wms/extent';
-import { createProviderApp, getProviderEnvironment } from '../provider/providerApp';
+import { createProviderApp } from '../provider/providerApp';
+import { getProviderEnvironment } from '../provider/providerEnvironment';
 import { createSampleState } from '../provider/sampleState';
 import { createBackdatingClock } from './backdatingClock';
 import { createDevServer, type DevServer } from './devServer';

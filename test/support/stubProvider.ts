@@ -1,7 +1,8 @@
 import express, { type Request, type RequestHandler } from 'express';
 import { onTestFinished } from 'vitest';
 
-import { startListener } from '../../server/http/httpListener';
+import { getProviderEnvironment } from '../../dev/provider/providerEnvironment';
+import { startLoopbackListener } from '../../dev/server/loopback';
 
 /** Starts a loopback provider for the current test. It answers 404 until a handler is set. */
 export async function startStubProvider() {
@@ -12,24 +13,17 @@ export async function startStubProvider() {
     const handleRequest = handlersByPath.get(request.path);
     return handleRequest ? handleRequest(request, response, next) : next();
   });
-  const listener = await startListener(app, 0, '127.0.0.1');
+  const listener = await startLoopbackListener(app, 0);
   onTestFinished(listener.closeListener);
-  const origin = `http://127.0.0.1:${listener.port}`;
 
   function setHandler(path: string, handleRequest: RequestHandler) {
     handlersByPath.set(path, handleRequest);
   }
 
   return {
-    origin,
+    origin: listener.url,
     requests,
-    environment: {
-      ECCC_API_URL: origin,
-      ECCC_DATAMART_URL: `${origin}/datamart`,
-      ECCC_WMS_URL: `${origin}/geomet`,
-      CIFFC_WFS_URL: `${origin}/ciffc`,
-      CWFIF_WFS_URL: `${origin}/cwfif`,
-    },
+    environment: getProviderEnvironment(listener.url),
     setHandler,
     setCollection(name: string, features: unknown[]) {
       setHandler(`/collections/${name}/items`, (_request, response) => {

@@ -1,11 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/server/databases';
+import {
+  createDatabase,
+  dropDatabase,
+  generateDatabaseName,
+  getDatabaseUrl,
+} from '../../dev/server/databases';
 
-const databaseName = `nordet_test_${randomUUID().replaceAll('-', '')}`;
+const databaseName = generateDatabaseName('test');
 
 /** Importing this module gives the test file its own database, emptied before each test. */
 export const TEST_DATABASE_URL = getDatabaseUrl(databaseName);

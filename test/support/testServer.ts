@@ -3,10 +3,10 @@ import { pino } from 'pino';
 import { afterAll, onTestFinished } from 'vitest';
 
 import { createFakePushSender, type FakePushSender } from '../../dev/server/fakePushSender';
+import { startLoopbackListener } from '../../dev/server/loopback';
 import { startMailInbox, type MailInbox } from '../../dev/server/mailInbox';
 import { createFakeReceiptVerifier } from '../../dev/store/fakeReceiptVerifier';
 import { parseConfig } from '../../server/config';
-import { startListener } from '../../server/http/httpListener';
 import { createServer, type ServerOptions } from '../../server/server';
 import { createWorkerPool } from '../../server/workers/workerPool';
 import { createFakeClock, type FakeClock } from './fakeClock';
@@ -59,13 +59,13 @@ export async function createTestServer(options: TestServerOptions = {}) {
     providerRetryDelayMs: 0,
     ...overrides,
   });
-  const listener = await startListener(server.app, 0, '127.0.0.1');
+  const listener = await startLoopbackListener(server.app, 0);
   onTestFinished(async () => {
     await listener.closeListener();
     await server.stopServer();
   });
 
-  const origin = `http://127.0.0.1:${listener.port}`;
+  const origin = listener.url;
   const api = axios.create({ baseURL: origin, validateStatus: null });
   const { feeds, database } = server.context;
   return {

@@ -1,12 +1,11 @@
 import { execFile, fork, type ChildProcess } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
 import express from 'express';
 
 import { EXPO_ENVIRONMENT } from '../../../dev/metro';
-import { createDatabase, dropDatabase } from '../../../dev/server/databases';
+import { createDatabase, dropDatabase, generateDatabaseName } from '../../../dev/server/databases';
 import { startLoopbackListener } from '../../../dev/server/loopback';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../..');
@@ -33,7 +32,7 @@ function waitForAddresses(backend: ChildProcess) {
 }
 
 export default async function startTestStack() {
-  const databaseName = `nordet_e2e_${randomUUID().replaceAll('-', '')}`;
+  const databaseName = generateDatabaseName('e2e');
   const backend = fork(resolve(import.meta.dirname, 'backendProcess.ts'), {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, DATABASE_URL: await createDatabase(databaseName) },

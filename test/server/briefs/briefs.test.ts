@@ -3,8 +3,8 @@ import express from 'express';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createBriefRoutes } from '../../../dev/server/briefRoutes';
+import { startLoopbackListener } from '../../../dev/server/loopback';
 import { BRIEF_LOOP_NAME, FEED_RECOVERY_TIMEOUT_MS } from '../../../server/briefs/briefsFeature';
-import { startListener } from '../../../server/http/httpListener';
 import {
   buildCityPage,
   buildForecastHour,
@@ -221,11 +221,11 @@ describe('sends once', () => {
 it('sends today’s brief again at the dev page’s request', async () => {
   const server = await createBriefServer();
   const routes = createBriefRoutes({ getContext: () => server.context });
-  const { port, closeListener } = await startListener(express().use(routes), 0, '127.0.0.1');
+  const { url, closeListener } = await startLoopbackListener(express().use(routes), 0);
   onTestFinished(closeListener);
   await server.sendPushesAt('07:00');
 
-  await axios.post(`http://127.0.0.1:${port}/due-briefs`);
+  await axios.post(`${url}/due-briefs`);
 
   expect(await server.sendPushesAt('07:00')).toHaveLength(1);
 });

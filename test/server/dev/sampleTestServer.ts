@@ -1,11 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
 import axios from 'axios';
 import { pino } from 'pino';
 import { afterAll } from 'vitest';
 
-import { createDatabase, dropDatabase } from '../../../dev/server/databases';
+import { createDatabase, dropDatabase, generateDatabaseName } from '../../../dev/server/databases';
 import { startLoopbackListener } from '../../../dev/server/loopback';
 import { createSampleServer } from '../../../dev/server/sampleServer';
 import { createFakeClock } from '../../support/fakeClock';
@@ -15,7 +13,7 @@ const RADAR_EXTENT = { west: -77, south: 44, east: -75, north: 46 };
 
 /** Starts the real server on the sample provider, for the whole test file. */
 export async function startSampleTestServer() {
-  const databaseName = `nordet_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseName = generateDatabaseName('test');
   const server = await createSampleServer({
     environment: { DATABASE_URL: await createDatabase(databaseName) },
     providerPort: 0,
