@@ -1,6 +1,7 @@
 import { feedNameSchema } from '@nordet/core/feeds/feedName';
 import { coordinatesSchema } from '@nordet/core/geo/coordinates';
 import { DAY_MS } from '@nordet/core/time/durations';
+import { severityColourSchema } from '@nordet/core/warnings/warning';
 import { z } from 'zod';
 
 export const scenarioNameSchema = z.enum(['summer', 'winter']);
@@ -45,14 +46,11 @@ export const alertKindSchema = z.enum([
 ]);
 export type AlertKind = z.infer<typeof alertKindSchema>;
 
-export const alertColorSchema = z.enum(['yellow', 'orange', 'red']);
-export type AlertColor = z.infer<typeof alertColorSchema>;
-
 export const alertRequestSchema = z.object({
   kind: alertKindSchema,
   position: coordinatesSchema,
   /** Overrides the usual color of `kind`. */
-  color: alertColorSchema.optional(),
+  color: severityColourSchema.optional(),
 });
 export type AlertRequest = z.infer<typeof alertRequestSchema>;
 
@@ -63,7 +61,7 @@ export const sampleStatusSchema = z.object({
     z.object({
       id: z.string(),
       kind: alertKindSchema,
-      color: alertColorSchema.nullable(),
+      color: severityColourSchema.nullable(),
       areaNames: z.array(z.string()),
     }),
   ),

@@ -34,10 +34,10 @@ function encodePastFrame({ scenarioName, startedAtMs }: SampleState, timeMs: num
   for (const span of listCircleSpans(view, system.center, RADIUS_KM)) {
     for (let offset = 0; offset < span.pixelCount; offset++) {
       const eastKm = span.eastKm + offset * span.columnWidthKm;
-      const rateMmH = interpolateRate(echoGrid, eastKm, span.northKm);
-      if (rateMmH > 0) {
+      const rateMmPerHour = interpolateRate(echoGrid, eastKm, span.northKm);
+      if (rateMmPerHour > 0) {
         const index = span.startIndex + offset;
-        raster.rates[index] = encodeRate(rateMmH);
+        raster.rates[index] = encodeRate(rateMmPerHour);
         raster.types[index] = TYPE_CODES[system.getType(eastKm, span.northKm, hours)];
       }
     }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS } from '@nordet/core/time/durations';
+import type { SeverityColour } from '@nordet/core/warnings/warning';
 import type { Feature } from 'geojson';
 
-import type { AlertColor } from '../../controls/weatherControls';
 import { floorToStep, type Bilingual } from '../wireFormat';
 import { ALERT_TEMPLATES } from './alertTemplates';
 import { ALERT_TEXTS } from './alertTexts';
@@ -14,13 +14,13 @@ interface Bulletin {
   status: Bilingual;
 }
 
-const FRENCH_COLORS: Record<AlertColor, string> = {
+const FRENCH_COLORS: Record<SeverityColour, string> = {
   yellow: 'jaune',
   orange: 'orange',
   red: 'rouge',
 };
 
-const IMPACTS: Record<AlertColor, Bilingual> = {
+const IMPACTS: Record<SeverityColour, Bilingual> = {
   yellow: { en: 'Moderate', fr: 'modéré' },
   orange: { en: 'High', fr: 'élevé' },
   red: { en: 'Extreme', fr: 'extrême' },

@@ -1,10 +1,12 @@
-import type { AlertColor, AlertKind } from '../../controls/weatherControls';
+import type { SeverityColour } from '@nordet/core/warnings/warning';
+
+import type { AlertKind } from '../../controls/weatherControls';
 import type { Bilingual } from '../wireFormat';
 
 interface AlertTemplate {
   code: string;
   type: 'warning' | 'watch' | 'advisory' | 'statement';
-  color: AlertColor | null;
+  color: SeverityColour | null;
   name: Bilingual;
   shortName: Bilingual;
   /** The time from publication to the start of the hazard. */

@@ -2,9 +2,10 @@ import type { Province } from '@nordet/core/communities/community';
 import { findNearestCommunity } from '@nordet/core/communities/communityList';
 import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
+import type { SeverityColour } from '@nordet/core/warnings/warning';
 import type { Position } from 'geojson';
 
-import type { AlertColor, AlertKind } from '../../controls/weatherControls';
+import type { AlertKind } from '../../controls/weatherControls';
 import type { Bilingual } from '../wireFormat';
 import { ALERT_TEMPLATES } from './alertTemplates';
 
@@ -20,7 +21,7 @@ export interface AlertArea {
 export interface SampleAlert {
   id: string;
   kind: AlertKind;
-  color: AlertColor | null;
+  color: SeverityColour | null;
   areas: AlertArea[];
   issuedAtMs: number;
   endedAtMs: number | null;
@@ -49,7 +50,7 @@ export function createZoneArea(center: Coordinates): AlertArea {
 
 export function createAlert(
   serialNumber: number,
-  fields: Pick<SampleAlert, 'kind' | 'areas' | 'issuedAtMs'> & { color?: AlertColor },
+  fields: Pick<SampleAlert, 'kind' | 'areas' | 'issuedAtMs'> & { color?: SeverityColour },
 ): SampleAlert {
   const { kind, areas, issuedAtMs, color = ALERT_TEMPLATES[kind].color } = fields;
   // The provider's ids have about 30 digits.

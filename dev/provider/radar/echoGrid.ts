@@ -4,7 +4,7 @@ import type { WeatherSystem } from './weatherSystem';
 
 // Evaluating a pattern costs far more than interpolating it, so the layers share one coarse grid.
 const CELL_SIZE_KM = 2;
-const LIGHTEST_RATE_MM_H = 0.1;
+const LIGHTEST_RATE_MM_PER_HOUR = 0.1;
 const EDGE_DECAY_LEVELS = 12;
 
 /** A square of echo levels around a system's center, in rows from south to north. */
@@ -72,7 +72,7 @@ export function interpolateRate(
   const southLevel = interpolateLinearly(levels[southIndex], levels[southIndex + 1], x - column);
   const northLevel = interpolateLinearly(levels[northIndex], levels[northIndex + 1], x - column);
   const level = interpolateLinearly(southLevel, northLevel, y - row);
-  return level < 0 ? 0 : LIGHTEST_RATE_MM_H * Math.exp(Math.LN2 * level);
+  return level < 0 ? 0 : LIGHTEST_RATE_MM_PER_HOUR * Math.exp(Math.LN2 * level);
 }
 
 function interpolateLinearly(start: number, end: number, fraction: number): number {

@@ -8,20 +8,20 @@ export const NO_COVERAGE_COLOR = 0x80808080;
 export const LIGHTNING_COLOR = 0x001aecff;
 
 const RATE_CLASSES = [
-  { minRateMmH: 0.1, color: 0x99ccffff },
-  { minRateMmH: 1, color: 0x0099ffff },
-  { minRateMmH: 2, color: 0x00ff66ff },
-  { minRateMmH: 4, color: 0x00cc00ff },
-  { minRateMmH: 8, color: 0x009900ff },
-  { minRateMmH: 12, color: 0x006600ff },
-  { minRateMmH: 16, color: 0xffff00ff },
-  { minRateMmH: 24, color: 0xffcc00ff },
-  { minRateMmH: 32, color: 0xff9900ff },
-  { minRateMmH: 50, color: 0xff6600ff },
-  { minRateMmH: 64, color: 0xff0000ff },
-  { minRateMmH: 100, color: 0xff0299ff },
-  { minRateMmH: 125, color: 0x9933ccff },
-  { minRateMmH: 200, color: 0x660099ff },
+  { minRateMmPerHour: 0.1, color: 0x99ccffff },
+  { minRateMmPerHour: 1, color: 0x0099ffff },
+  { minRateMmPerHour: 2, color: 0x00ff66ff },
+  { minRateMmPerHour: 4, color: 0x00cc00ff },
+  { minRateMmPerHour: 8, color: 0x009900ff },
+  { minRateMmPerHour: 12, color: 0x006600ff },
+  { minRateMmPerHour: 16, color: 0xffff00ff },
+  { minRateMmPerHour: 24, color: 0xffcc00ff },
+  { minRateMmPerHour: 32, color: 0xff9900ff },
+  { minRateMmPerHour: 50, color: 0xff6600ff },
+  { minRateMmPerHour: 64, color: 0xff0000ff },
+  { minRateMmPerHour: 100, color: 0xff0299ff },
+  { minRateMmPerHour: 125, color: 0x9933ccff },
+  { minRateMmPerHour: 200, color: 0x660099ff },
 ];
 
 const TYPE_COLORS = {
@@ -31,14 +31,17 @@ const TYPE_COLORS = {
   freezingRain: { light: 0xfecbc8ff, moderate: 0xfe1e0dff, heavy: 0xfe1e0dff },
 };
 
-export function getRateColor(rateMmH: number): number {
-  return RATE_CLASSES.findLast(({ minRateMmH }) => rateMmH >= minRateMmH)?.color ?? TRANSPARENT;
+export function getRateColor(rateMmPerHour: number): number {
+  return (
+    RATE_CLASSES.findLast(({ minRateMmPerHour }) => rateMmPerHour >= minRateMmPerHour)?.color ??
+    TRANSPARENT
+  );
 }
 
-export function getTypeColor(type: PrecipitationType, rateMmH: number): number {
+export function getTypeColor(type: PrecipitationType, rateMmPerHour: number): number {
   const { light, moderate, heavy } = TYPE_COLORS[type];
-  if (rateMmH <= 5) {
+  if (rateMmPerHour <= 5) {
     return light;
   }
-  return rateMmH <= 25 ? moderate : heavy;
+  return rateMmPerHour <= 25 ? moderate : heavy;
 }

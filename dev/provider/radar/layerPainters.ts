@@ -17,14 +17,14 @@ import type { WeatherSystem } from './weatherSystem';
 
 const BYTES_PER_PIXEL = 4;
 const LIGHTNING_CELL_KM = 2.5;
-const MIN_LIGHTNING_RATE_MM_H = 16;
+const MIN_LIGHTNING_RATE_MM_PER_HOUR = 16;
 
 /** Returns the RGBA pixels of `view`. */
 export type LayerPainter = (view: MapView, context: SampleContext) => Buffer;
 
 interface Echo {
   system: WeatherSystem;
-  rateMmH: number;
+  rateMmPerHour: number;
   eastKm: number;
   northKm: number;
   hours: number;
@@ -67,9 +67,9 @@ function paintEchoes(
     for (const { startIndex, pixelCount, northKm, columnWidthKm, eastKm: startKm } of spans) {
       for (let offset = 0; offset < pixelCount; offset++) {
         const eastKm = startKm + offset * columnWidthKm;
-        const rateMmH = interpolateRate(grid, eastKm, northKm);
-        if (rateMmH > 0 && coverageMask[startIndex + offset] === 1) {
-          const color = getColor({ system, rateMmH, eastKm, northKm, hours });
+        const rateMmPerHour = interpolateRate(grid, eastKm, northKm);
+        if (rateMmPerHour > 0 && coverageMask[startIndex + offset] === 1) {
+          const color = getColor({ system, rateMmPerHour, eastKm, northKm, hours });
           pixels.writeUInt32BE(color, (startIndex + offset) * BYTES_PER_PIXEL);
         }
       }
@@ -79,22 +79,23 @@ function paintEchoes(
 }
 
 export function paintRate(view: MapView, context: SampleContext): Buffer {
-  return paintEchoes(view, context, ({ rateMmH }) => getRateColor(rateMmH));
+  return paintEchoes(view, context, ({ rateMmPerHour }) => getRateColor(rateMmPerHour));
 }
 
 export function paintType(view: MapView, context: SampleContext): Buffer {
-  return paintEchoes(view, context, ({ system, rateMmH, eastKm, northKm, hours }) =>
-    getTypeColor(system.getType(eastKm, northKm, hours), rateMmH),
+  return paintEchoes(view, context, ({ system, rateMmPerHour, eastKm, northKm, hours }) =>
+    getTypeColor(system.getType(eastKm, northKm, hours), rateMmPerHour),
   );
 }
 
 /** Paints a changing minority of the grid cells in the cores of thunderstorms. */
 export function paintLightning(view: MapView, context: SampleContext): Buffer {
-  return paintEchoes(view, context, ({ rateMmH, eastKm, northKm, hours }) => {
+  return paintEchoes(view, context, ({ rateMmPerHour, eastKm, northKm, hours }) => {
     const column = Math.floor(eastKm / LIGHTNING_CELL_KM);
     const row = Math.floor(northKm / LIGHTNING_CELL_KM);
     const hasFlash =
-      rateMmH >= MIN_LIGHTNING_RATE_MM_H && sampleNoise(column, row, hours * 40) > 0.55;
+      rateMmPerHour >= MIN_LIGHTNING_RATE_MM_PER_HOUR &&
+      sampleNoise(column, row, hours * 40) > 0.55;
     return hasFlash ? LIGHTNING_COLOR : TRANSPARENT;
   });
 }
