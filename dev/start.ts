@@ -7,17 +7,17 @@ import { startListener } from '../server/http/httpListener';
 import { exitOnStartupError } from '../server/startupError';
 import { runMetro } from './metro';
 import { parseDevPorts, type DevPorts } from './ports';
-import { createBriefRoutes } from './server/briefRoutes';
 import { createControlApp } from './server/controlApp';
 import { createDatabase, DEV_DATABASE_NAME } from './server/databases';
 import { createDevServer, type DevServer } from './server/devServer';
-import { createInboxRoutes } from './server/inboxRoutes';
 import { getLoopbackUrl, startLoopbackListener } from './server/loopback';
-import { createPageRoutes } from './server/pageRoutes';
-import { OTTAWA_REGION_EXTENT, widenRadarExtent } from './server/radarExtents';
-import { createSampleRoutes } from './server/sampleRoutes';
-import { createSampleServer, type SampleServer } from './server/sampleServer';
-import { createSyncedPlaceRoutes } from './server/syncedPlaceRoutes';
+import { createBriefRoutes } from './server/routes/briefRoutes';
+import { createInboxRoutes } from './server/routes/inboxRoutes';
+import { createPageRoutes } from './server/routes/pageRoutes';
+import { createSampleRoutes } from './server/routes/sampleRoutes';
+import { createSyncedPlaceRoutes } from './server/routes/syncedPlaceRoutes';
+import { OTTAWA_REGION_EXTENT, widenRadarExtent } from './server/sample/radarExtents';
+import { createSampleServer, type SampleServer } from './server/sample/sampleServer';
 
 const logger = pino({ level: 'warn', base: null });
 

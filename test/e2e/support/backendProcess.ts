@@ -3,11 +3,11 @@ import { Router } from 'express';
 import { pino } from 'pino';
 
 import { createControlApp } from '../../../dev/server/controlApp';
-import { createInboxRoutes } from '../../../dev/server/inboxRoutes';
 import { startLoopbackListener } from '../../../dev/server/loopback';
-import { OTTAWA_REGION_EXTENT } from '../../../dev/server/radarExtents';
-import { createSampleRoutes } from '../../../dev/server/sampleRoutes';
-import { createSampleServer } from '../../../dev/server/sampleServer';
+import { createInboxRoutes } from '../../../dev/server/routes/inboxRoutes';
+import { createSampleRoutes } from '../../../dev/server/routes/sampleRoutes';
+import { OTTAWA_REGION_EXTENT } from '../../../dev/server/sample/radarExtents';
+import { createSampleServer } from '../../../dev/server/sample/sampleServer';
 import { createFakeClock, TEST_NOW } from '../../support/fakeClock';
 
 process.on('disconnect', () => process.exit());

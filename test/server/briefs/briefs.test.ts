@@ -2,8 +2,8 @@ import axios from 'axios';
 import express from 'express';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createBriefRoutes } from '../../../dev/server/briefRoutes';
 import { startLoopbackListener } from '../../../dev/server/loopback';
+import { createBriefRoutes } from '../../../dev/server/routes/briefRoutes';
 import { BRIEF_LOOP_NAME, FEED_RECOVERY_TIMEOUT_MS } from '../../../server/briefs/briefsFeature';
 import {
   buildCityPage,

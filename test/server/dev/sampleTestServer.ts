@@ -5,7 +5,7 @@ import { afterAll } from 'vitest';
 
 import { createDatabase, dropDatabase, generateDatabaseName } from '../../../dev/server/databases';
 import { startLoopbackListener } from '../../../dev/server/loopback';
-import { createSampleServer } from '../../../dev/server/sampleServer';
+import { createSampleServer } from '../../../dev/server/sample/sampleServer';
 import { createFakeClock } from '../../support/fakeClock';
 
 /** Four radar tiles, which hold Ottawa and Kingston. */

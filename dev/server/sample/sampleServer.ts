@@ -1,14 +1,14 @@
 import type { Logger } from 'pino';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../../server/clock';
-import type { Extent } from '../../server/wms/extent';
-import { createProviderApp } from '../provider/providerApp';
-import { getProviderEnvironment } from '../provider/providerEnvironment';
-import { createSampleState } from '../provider/sampleState';
+import type { Clock } from '../../../server/clock';
+import type { Extent } from '../../../server/wms/extent';
+import { createProviderApp } from '../../provider/providerApp';
+import { getProviderEnvironment } from '../../provider/providerEnvironment';
+import { createSampleState } from '../../provider/sampleState';
+import { createDevServer, type DevServer } from '../devServer';
+import { startLoopbackListener } from '../loopback';
 import { createBackdatingClock } from './backdatingClock';
-import { createDevServer, type DevServer } from './devServer';
-import { startLoopbackListener } from './loopback';
 import { createSampleControls, type SampleControls } from './sampleControls';
 import { createSampleStream } from './sampleStream';
 

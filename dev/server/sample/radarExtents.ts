@@ -1,5 +1,5 @@
-import type { Extent } from '../../server/wms/extent';
-import type { DevServer } from './devServer';
+import type { Extent } from '../../../server/wms/extent';
+import type { DevServer } from '../devServer';
 import { deleteFeedData, invalidateRadarFrames } from './feedData';
 
 /** Toronto to Québec. An hour of radar over it loads in seconds. */

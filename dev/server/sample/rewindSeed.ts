@@ -2,18 +2,18 @@ import { NOMINAL_STEP_MS, REWIND_DURATION_MS } from '@nordet/core/rewind/rewindS
 import { HOUR_MS } from '@nordet/core/time/durations';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 
-import { runInTransaction } from '../../server/database/transaction';
-import type { FeatureContext } from '../../server/feature';
-import { insertFrame, listRecentFrames } from '../../server/radar/frameRepository';
-import { encodeEchoBlocks, type Block } from '../../server/radar/raster/blocks';
-import { DRY_CODE, encodeRate, TYPE_CODES } from '../../server/radar/raster/pixelCodes';
-import { createRaster, getRadarGrid } from '../../server/radar/raster/raster';
-import { insertRaster } from '../../server/radar/raster/rasterRepository';
-import { getMercatorBounds } from '../../server/wms/pixelWindow';
-import { getEchoGrid, interpolateRate } from '../provider/radar/echoGrid';
-import { listCircleSpans, type MapView } from '../provider/radar/mapView';
-import { SCENARIO_SYSTEMS } from '../provider/radar/scenarioSystems';
-import type { SampleState } from '../provider/sampleState';
+import { runInTransaction } from '../../../server/database/transaction';
+import type { FeatureContext } from '../../../server/feature';
+import { insertFrame, listRecentFrames } from '../../../server/radar/frameRepository';
+import { encodeEchoBlocks, type Block } from '../../../server/radar/raster/blocks';
+import { DRY_CODE, encodeRate, TYPE_CODES } from '../../../server/radar/raster/pixelCodes';
+import { createRaster, getRadarGrid } from '../../../server/radar/raster/raster';
+import { insertRaster } from '../../../server/radar/raster/rasterRepository';
+import { getMercatorBounds } from '../../../server/wms/pixelWindow';
+import { getEchoGrid, interpolateRate } from '../../provider/radar/echoGrid';
+import { listCircleSpans, type MapView } from '../../provider/radar/mapView';
+import { SCENARIO_SYSTEMS } from '../../provider/radar/scenarioSystems';
+import type { SampleState } from '../../provider/sampleState';
 
 const RADIUS_KM = 230;
 /** Contains the circle of RADIUS_KM around Ottawa. */

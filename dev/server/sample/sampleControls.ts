@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { HttpError } from '../../server/http/httpError';
-import type { Extent } from '../../server/wms/extent';
+import { HttpError } from '../../../server/http/httpError';
+import type { Extent } from '../../../server/wms/extent';
 import {
   providerFeedNameSchema,
   type AlertRequest,
@@ -10,11 +10,11 @@ import {
   type ProviderFeedName,
   type SampleStatus,
   type ScenarioName,
-} from '../controls/weatherControls';
-import { createAlert, createZoneArea, type SampleAlert } from '../provider/alerts/sampleAlert';
-import { createSampleState, type SampleState } from '../provider/sampleState';
+} from '../../controls/weatherControls';
+import { createAlert, createZoneArea, type SampleAlert } from '../../provider/alerts/sampleAlert';
+import { createSampleState, type SampleState } from '../../provider/sampleState';
+import type { DevServer } from '../devServer';
 import type { BackdatingClock } from './backdatingClock';
-import type { DevServer } from './devServer';
 import { deleteFeedData, pollProviderFeed } from './feedData';
 import { seedHistory } from './historySeed';
 import { seedRewindFrames } from './rewindSeed';

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import type { DevServer } from './devServer';
+import type { DevServer } from '../devServer';
 
 /** Lists the most recently synced places, so that the dev page can issue an alert at one. */
 export function createSyncedPlaceRoutes(server: DevServer): Router {

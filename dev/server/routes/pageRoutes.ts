@@ -3,10 +3,10 @@ import { resolve } from 'node:path';
 import { build } from 'esbuild';
 import express, { Router } from 'express';
 
-import type { PageConfig } from '../controls/pageConfig';
+import type { PageConfig } from '../../controls/pageConfig';
 
-const SOURCE_DIRECTORY = resolve(import.meta.dirname, '../page');
-const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../build/dev-page');
+const SOURCE_DIRECTORY = resolve(import.meta.dirname, '../../page');
+const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../../build/dev-page');
 
 /** Serves the dev page, which is bundled again at each load. */
 export function createPageRoutes(config: PageConfig): Router {

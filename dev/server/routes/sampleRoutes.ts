@@ -1,14 +1,14 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { parseInput } from '../../server/http/requestInput';
+import { parseInput } from '../../../server/http/requestInput';
 import {
   alertRequestSchema,
   feedConditionSchema,
   providerFeedNameSchema,
   scenarioNameSchema,
-} from '../controls/weatherControls';
-import type { SampleControls } from './sampleControls';
+} from '../../controls/weatherControls';
+import type { SampleControls } from '../sample/sampleControls';
 
 const scenarioRequestSchema = z.object({ name: scenarioNameSchema });
 

@@ -1,14 +1,14 @@
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { DAY_MS, HOUR_MS } from '@nordet/core/time/durations';
 
-import type { Queryable } from '../../server/database/connection';
-import type { FeatureContext } from '../../server/feature';
-import { upsertAreas } from '../../server/warnings/alertChangeRepository';
-import { computeAlertChanges } from '../../server/warnings/alertChanges';
-import type { AlertKind } from '../controls/weatherControls';
-import { createAlertFeatures } from '../provider/alerts/alertFeatures';
-import { createAlert, createZoneArea, type SampleAlert } from '../provider/alerts/sampleAlert';
-import type { SampleState } from '../provider/sampleState';
+import type { Queryable } from '../../../server/database/connection';
+import type { FeatureContext } from '../../../server/feature';
+import { upsertAreas } from '../../../server/warnings/alertChangeRepository';
+import { computeAlertChanges } from '../../../server/warnings/alertChanges';
+import type { AlertKind } from '../../controls/weatherControls';
+import { createAlertFeatures } from '../../provider/alerts/alertFeatures';
+import { createAlert, createZoneArea, type SampleAlert } from '../../provider/alerts/sampleAlert';
+import type { SampleState } from '../../provider/sampleState';
 
 /** Less than the 30 days that History shows, so that its first days have no record. */
 const RECORDED_DURATION_MS = 27 * DAY_MS;

@@ -1,7 +1,7 @@
 import type { FeedName } from '@nordet/core/feeds/feedName';
 
-import type { FeatureContext } from '../../server/feature';
-import type { ProviderFeedName } from '../controls/weatherControls';
+import type { FeatureContext } from '../../../server/feature';
+import type { ProviderFeedName } from '../../controls/weatherControls';
 
 /** Each feed's tables, in deletion order. Rows that reference them are deleted by cascade. */
 const FEED_TABLES: Record<ProviderFeedName, string[]> = {

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 
-import { HttpError } from '../../server/http/httpError';
-import type { DevServer } from './devServer';
+import { HttpError } from '../../../server/http/httpError';
+import type { DevServer } from '../devServer';
 
 /** Makes today's brief of every Pro account due now, whether or not it was already sent. */
 export function createBriefRoutes(server: Pick<DevServer, 'getContext'>): Router {

@@ -1,6 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-import type { Clock } from '../../server/clock';
+import type { Clock } from '../../../server/clock';
 
 export interface BackdatingClock extends Clock {
   /** Runs `task` with the clock `ageMs` behind. Concurrent requests still read the true time. */

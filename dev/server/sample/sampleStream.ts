@@ -1,10 +1,10 @@
-import { DOWNLOAD_LOOP_NAME } from '../../server/alertStream/alertStreamFeature';
-import type { AnnouncementSource } from '../../server/alertStream/announcementSource';
-import type { FeatureContext } from '../../server/feature';
-import { formatCapPath } from '../provider/alerts/capXml';
-import { isStreamAlert } from '../provider/alerts/streamAlerts';
-import { isProviderUp, type SampleState } from '../provider/sampleState';
-import { createFakeAnnouncementSource } from './fakeAnnouncementSource';
+import { DOWNLOAD_LOOP_NAME } from '../../../server/alertStream/alertStreamFeature';
+import type { AnnouncementSource } from '../../../server/alertStream/announcementSource';
+import type { FeatureContext } from '../../../server/feature';
+import { formatCapPath } from '../../provider/alerts/capXml';
+import { isStreamAlert } from '../../provider/alerts/streamAlerts';
+import { isProviderUp, type SampleState } from '../../provider/sampleState';
+import { createFakeAnnouncementSource } from '../fakeAnnouncementSource';
 
 export interface SampleStream {
   source: AnnouncementSource;
