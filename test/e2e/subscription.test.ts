@@ -10,12 +10,9 @@ import {
 } from './support/accountActions';
 import { expect, test } from './support/fixtures';
 import { addPlaces, getPlaceCards } from './support/placeActions';
+import { pressButton } from './support/pressButton';
 
 const CAMP = buildSavedPlace({ ...BAKER_LAKE, name: 'Camp', sortOrder: 3 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function signInAndSubscribe(page: Page) {
   await pressButton(page, 'Sign in to subscribe');

@@ -1,10 +1,9 @@
 import { HOUR_MS } from '@nordet/core/time/durations';
 
-import { BAKER_LAKE, MONTREAL, SEATTLE } from '../builders/points';
+import { BAKER_LAKE, KELOWNA, MONTREAL, SEATTLE } from '../builders/points';
 import { addPlaces } from '../e2e/support/placeActions';
 import { captureState } from './support/captureState';
 
-const KELOWNA = { lat: 49.888, lon: -119.496 };
 const FULL_HEIGHT = 1850;
 const HUMIDITY_LABEL = /^Humidit[yé]$/;
 const SEARCH_LABEL = /Search for a place|Rechercher un lieu/;

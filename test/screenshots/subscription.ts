@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { BAKER_LAKE } from '../builders/points';
 import {
   completeSignIn,
   signInFromSettings,
   signInOtherPhone,
 } from '../e2e/support/accountActions';
+import { pressButton } from '../e2e/support/pressButton';
 import { captureState } from './support/captureState';
 
 const SETTINGS_BY_OUTCOME = {
@@ -14,10 +13,6 @@ const SETTINGS_BY_OUTCOME = {
   failed: { purchaseOutcome: 'failed' },
   unverified: { isVerificationAvailable: false },
 } as const;
-
-function pressButton(page: Page, name: RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 captureState('upgrade-offer', async ({ app, page }) => {
   await app.open('/upgrade?feature=places');

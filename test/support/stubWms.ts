@@ -1,6 +1,3 @@
-import { MINUTE_MS } from '@nordet/core/time/durations';
-import { formatTimestamp } from '@nordet/core/time/timestamp';
-
 import { OTTAWA } from '../builders/points';
 import {
   buildCapabilities,
@@ -9,7 +6,7 @@ import {
   WMS_EXCEPTION,
   type Disc,
 } from '../builders/wms';
-import { TEST_NOW, TEST_NOW_MS } from './fakeClock';
+import { formatTestTime, TEST_NOW } from './fakeClock';
 import type { StubProvider } from './stubProvider';
 
 /** Two zoom-7 tiles, which hold Ottawa and Montréal. Pass it as `radarExtent`. */
@@ -26,7 +23,7 @@ interface StubLayer {
 
 /** Returns the times that are each of `minuteOffsets` from TEST_NOW. */
 export function listTimes(...minuteOffsets: number[]) {
-  return minuteOffsets.map((minutes) => formatTimestamp(TEST_NOW_MS + minutes * MINUTE_MS));
+  return minuteOffsets.map(formatTestTime);
 }
 
 function createLayer(name: string, discs: Disc[]): StubLayer {

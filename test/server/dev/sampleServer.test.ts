@@ -2,10 +2,9 @@ import { getDistanceKm } from '@nordet/core/geo/coordinates';
 import { HOUR_MS, MINUTE_MS } from '@nordet/core/time/durations';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { BAKER_LAKE, MONTREAL, OTTAWA, VANCOUVER } from '../../builders/points';
+import { BAKER_LAKE, KELOWNA, MONTREAL, OTTAWA, VANCOUVER } from '../../builders/points';
 import { startSampleTestServer } from './sampleTestServer';
 
-const KELOWNA = { lat: 49.888, lon: -119.496 };
 const IQALUIT = { lat: 63.7467, lon: -68.517 };
 const BROCKVILLE = { lat: 44.59, lon: -75.69 };
 const SCENARIO_TIMEOUT_MS = 3 * MINUTE_MS;

@@ -3,8 +3,9 @@ import { MINUTE_MS } from '@nordet/core/time/durations';
 import { describe, expect, it } from 'vitest';
 
 import { OTTAWA } from '../../builders/points';
+import { formatTestTime } from '../../support/fakeClock';
 import { fetchTileAlpha, formatTileUrl } from '../radar/radarServer';
-import { createNowcastServer, formatTestTime, getPointEastOfOttawa } from './nowcastServer';
+import { createNowcastServer, getPointEastOfOttawa } from './nowcastServer';
 
 /** Starts a server with an echo that is centered on Ottawa in the frame `in30Minutes`. */
 async function createServerWithFrames(coveredWestKm?: number) {

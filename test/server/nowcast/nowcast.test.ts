@@ -5,8 +5,8 @@ import { describe, expect, it } from 'vitest';
 
 import { TYPE_CODES } from '../../../server/radar/raster/pixelCodes';
 import { BAKER_LAKE, SEATTLE } from '../../builders/points';
-import { TEST_NOW, TEST_NOW_MS } from '../../support/fakeClock';
-import { createNowcastServer, formatTestTime, getPointEastOfOttawa } from './nowcastServer';
+import { formatTestTime, TEST_NOW, TEST_NOW_MS } from '../../support/fakeClock';
+import { createNowcastServer, getPointEastOfOttawa } from './nowcastServer';
 
 /** Its leading edge is 20 km, and so 20 minutes, from Ottawa. */
 const APPROACHING_ECHO = { eastKm: -35, radiusKm: 15 };

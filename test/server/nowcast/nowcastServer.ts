@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
-import { MINUTE_MS } from '@nordet/core/time/durations';
-import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import { insertFrame } from '../../../server/radar/frameRepository';
 import { applyCoverage } from '../../../server/radar/ingestion/coverage';
@@ -18,7 +16,7 @@ import { insertRaster } from '../../../server/radar/raster/rasterRepository';
 import { getPixelSizeKm, projectToPixel, unprojectPixel } from '../../../server/wms/pixelWindow';
 import { buildDiscRaster } from '../../builders/movingEchoes';
 import { OTTAWA } from '../../builders/points';
-import { TEST_NOW_MS } from '../../support/fakeClock';
+import { formatTestTime } from '../../support/fakeClock';
 import { createTestServer } from '../../support/testServer';
 
 /** Three tiles by two, around Ottawa. */
@@ -43,10 +41,6 @@ interface RadarSequence {
   /** How far coverage reaches west of Ottawa. */
   coveredWestKm?: number;
   hasCoverageLayer?: boolean;
-}
-
-export function formatTestTime(minutes: number) {
-  return formatTimestamp(TEST_NOW_MS + minutes * MINUTE_MS);
 }
 
 export function getPointEastOfOttawa(eastKm: number): Coordinates {

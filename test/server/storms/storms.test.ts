@@ -4,11 +4,8 @@ import { MINUTE_MS } from '@nordet/core/time/durations';
 import { describe, expect, it } from 'vitest';
 
 import { BAKER_LAKE } from '../../builders/points';
-import {
-  createNowcastServer,
-  formatTestTime,
-  getPointEastOfOttawa,
-} from '../nowcast/nowcastServer';
+import { formatTestTime } from '../../support/fakeClock';
+import { createNowcastServer, getPointEastOfOttawa } from '../nowcast/nowcastServer';
 
 const STORM = { eastKm: -34, radiusKm: 8, rateMmPerHour: 60 };
 

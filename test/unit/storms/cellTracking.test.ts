@@ -1,21 +1,19 @@
 import { getDestination } from '@nordet/core/geo/bearing';
 import type { StormCell } from '@nordet/core/storms/stormCell';
-import { MINUTE_MS } from '@nordet/core/time/durations';
-import { formatTimestamp } from '@nordet/core/time/timestamp';
 import { describe, expect, it } from 'vitest';
 
 import { describeCell } from '../../../server/storms/cellDescription';
 import { linkCells } from '../../../server/storms/cellTracking';
 import { buildUniformMotion } from '../../builders/movingEchoes';
 import { OTTAWA } from '../../builders/points';
-import { TEST_NOW, TEST_NOW_MS } from '../../support/fakeClock';
+import { formatTestTime, TEST_NOW, TEST_NOW_MS } from '../../support/fakeClock';
 
 const DETECTED_CELL = { ...OTTAWA, areaKm2: 100, peakRateMmPerHour: 30 };
 const EASTWARD_MOTION = buildUniformMotion({ x: 1, y: 0 });
 
 /** A cell `eastKm` from Ottawa that moves east at 2 km per minute. */
 function buildCell(id: string, { eastKm = 0, ageMinutes = 0, radiusKm = 4 } = {}) {
-  const time = formatTimestamp(TEST_NOW_MS - ageMinutes * MINUTE_MS);
+  const time = formatTestTime(-ageMinutes);
   const cell = describeCell(DETECTED_CELL, EASTWARD_MOTION, time);
   return { ...cell, ...getDestination(OTTAWA, eastKm, 90), id, radiusKm, speedKmh: 120 };
 }
@@ -72,7 +70,7 @@ describe('linkCells', () => {
   });
 
   it('drops track positions older than an hour', () => {
-    const track = [{ ...OTTAWA, time: formatTimestamp(TEST_NOW_MS - 66 * MINUTE_MS) }];
+    const track = [{ ...OTTAWA, time: formatTestTime(-66) }];
 
     const [cell] = linkCells(
       [{ ...previous, track }],
