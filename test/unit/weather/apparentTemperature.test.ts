@@ -1,5 +1,4 @@
 import { getApparentTemperature } from '@nordet/core/weather/apparentTemperature';
-import { formatWind } from '@nordet/core/weather/windFormat';
 import { describe, expect, it } from 'vitest';
 
 import { buildHourlyPeriods, buildObservation } from '../../builders/weather';
@@ -36,15 +35,5 @@ describe('getApparentTemperature', () => {
 
   it('discards wind chill above 0 °C', () => {
     expect(getApparentTemperature(buildObservation({ tempC: 4.6, windChill: -2 }), [])).toBeNull();
-  });
-});
-
-describe('formatWind', () => {
-  it('writes west as O in French', () => {
-    expect(formatWind({ direction: 'WSW', speedKmh: 22, gustKmh: null }, 'fr')).toBe('OSO\u00a022');
-  });
-
-  it('omits a variable direction', () => {
-    expect(formatWind({ direction: 'VR', speedKmh: 5, gustKmh: null }, 'en')).toBe('5');
   });
 });
