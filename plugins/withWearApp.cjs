@@ -8,10 +8,18 @@ const {
   withPlugins,
   withSettingsGradle,
 } = require('expo/config-plugins');
+const { z } = require('zod');
 
 const INCLUDE_STATEMENT = "include ':wear'";
 // Google Play requires a version code that no phone build has used.
 const VERSION_CODE_OFFSET = 1_000_000;
+
+/** The fields of `expo.android` that the Wear module requires. */
+const androidConfigSchema = z.object({
+  package: z.string(),
+  versionCode: z.int(),
+  adaptiveIcon: z.object({ backgroundImage: z.string(), foregroundImage: z.string() }),
+});
 
 /** @type {import('expo/config-plugins').ConfigPlugin} */
 function withWearSources(config) {
@@ -19,7 +27,8 @@ function withWearSources(config) {
     'android',
     async (modConfig) => {
       const { projectRoot, platformProjectRoot } = modConfig.modRequest;
-      const { backgroundImage, foregroundImage } = modConfig.android.adaptiveIcon;
+      const android = androidConfigSchema.parse(modConfig.android);
+      const { backgroundImage, foregroundImage } = android.adaptiveIcon;
       const moduleDirectory = join(platformProjectRoot, 'wear');
       const imageDirectory = join(moduleDirectory, 'src/main/res/drawable-nodpi');
       await cp(join(projectRoot, 'targets/wear'), moduleDirectory, { recursive: true });
@@ -43,9 +52,10 @@ function withWearSettings(config) {
 /** @type {import('expo/config-plugins').ConfigPlugin} */
 function withWearProperties(config) {
   return withGradleProperties(config, (modConfig) => {
+    const android = androidConfigSchema.parse(modConfig.android);
     const properties = {
-      'wear.applicationId': modConfig.android.package,
-      'wear.versionCode': String(VERSION_CODE_OFFSET + modConfig.android.versionCode),
+      'wear.applicationId': android.package,
+      'wear.versionCode': String(VERSION_CODE_OFFSET + android.versionCode),
       'wear.versionName': modConfig.version,
     };
     for (const [name, value] of Object.entries(properties)) {
