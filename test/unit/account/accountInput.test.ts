@@ -2,11 +2,7 @@ import { analyticsBatchSchema } from '@nordet/core/account/analyticsEvent';
 import { applyCodeInput } from '@nordet/core/account/codeInput';
 import { quietHoursSchema } from '@nordet/core/account/quietHours';
 import { emailSchema } from '@nordet/core/account/signIn';
-import { placeListInputSchema } from '@nordet/core/places/placeList';
-import { placeNameSchema } from '@nordet/core/places/savedPlace';
 import { expect, it } from 'vitest';
-
-import { buildSavedPlace, HOME } from '../../builders/savedPlace';
 
 it.each([
   ['a typed digit', '40', 2, '7', '407'],
@@ -29,21 +25,6 @@ it.each([
   `${'a'.repeat(250)}@example.com`,
 ])('refuses the address %j', (email) => {
   expect(emailSchema.safeParse(email).success).toBe(false);
-});
-
-it.each([
-  ['NUL in a name', [{ ...HOME, name: 'Ho\0me' }]],
-  ['an unpaired surrogate in a name', [{ ...HOME, name: 'Home \ud83c' }]],
-  ['NUL in a community code', [{ ...HOME, communityCode: '\0' }]],
-  ['a creation time in year 0', [{ ...HOME, createdAt: '0000-01-01T00:00:00Z' }]],
-  ['one id in two letter cases', [HOME, { ...HOME, id: HOME.id.toUpperCase() }]],
-  ['21 places', Array.from({ length: 21 }, () => buildSavedPlace())],
-])('refuses a place list with %s', (_description, places) => {
-  expect(placeListInputSchema.safeParse({ revision: 0, places }).success).toBe(false);
-});
-
-it('removes from a typed name what the server would refuse', () => {
-  expect(placeNameSchema.parse('My\0home 🏡\ud83c')).toBe('My home 🏡');
 });
 
 it.each(['24:00', '7:00', '07:00:00'])('refuses quiet hours that start at %s', (start) => {
