@@ -70,6 +70,14 @@ captureState('account-read-only-sheet', async ({ app, page }) => {
   await page.getByRole('button', { name: /^(Edit|Modifier) Camp/ }).click();
 });
 
-captureState('account-deletion-page', async ({ page }) => {
-  await page.goto(`${process.env.E2E_API_URL}/account-deletion`);
+captureState('account-sign-in-offline', async ({ app, page }) => {
+  await app.open('/sign-in', { isOnline: false });
+  await page.getByRole('textbox').fill(EMAIL);
+  await page.keyboard.press('Enter');
+  await page.getByRole('alert').waitFor();
+});
+
+captureState('account-signed-out', async ({ app, page }) => {
+  await app.open('/account');
+  await page.getByRole('button', { name: /^(Sign in|Se connecter)$/ }).waitFor();
 });

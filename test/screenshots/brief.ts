@@ -13,7 +13,7 @@ const PLACES = [
 
 async function openInterests(page: Page) {
   await returnToTab(page, /Settings|Réglages/);
-  await page.getByRole('button', { name: /^(Interests|Intérêts)/ }).click();
+  await page.getByRole('button', { name: /^(Interests|Champs d’intérêt)/ }).click();
   await page.getByRole('radio', { name: /^(Driver|Automobiliste)/ }).click();
 }
 
@@ -45,3 +45,8 @@ captureState(
   },
   { height: 1300 },
 );
+
+captureState('interests-locked', async ({ app, page }) => {
+  await app.open(`/place-interests/${HOME.id}`);
+  await page.getByRole('button', { name: /Nordet Pro/ }).waitFor();
+});

@@ -1,7 +1,10 @@
+import { MINUTE_MS } from '@nordet/core/time/durations';
+
 import type { DeviceState } from '../../dev/controls/deviceControls';
 import { BAKER_LAKE } from '../builders/points';
 import { signInAsPro } from '../e2e/support/proActions';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 const DEVICE_STATES: Record<string, Partial<DeviceState>> = {
   dial: {},
@@ -9,6 +12,8 @@ const DEVICE_STATES: Record<string, Partial<DeviceState>> = {
   inaccurate: { compass: 'inaccurate' },
   'no-sensor': { compass: 'absent' },
   'no-location': { locationPermission: 'denied' },
+  'location-not-asked': { locationPermission: 'undetermined' },
+  offline: { isOnline: false },
   'no-storms': { position: { lat: 46.81, lon: -71.21 } },
   'no-radar': { position: BAKER_LAKE },
 };
@@ -20,3 +25,22 @@ for (const [stateName, device] of Object.entries(DEVICE_STATES)) {
     await context.page.getByRole('heading', { name: /Compass|Boussole/ }).waitFor();
   });
 }
+
+captureState('compass-stale', async (context) => {
+  await context.weather.ageFeed('radar', 25 * MINUTE_MS);
+  await signInAsPro(context);
+  await context.app.open('/compass');
+  await context.page.getByText(/^(Stale|Périmé)/).waitFor();
+});
+
+captureState('compass-locked', async ({ app, page }) => {
+  await app.open('/compass');
+  await page.getByRole('button', { name: /Nordet Pro/ }).waitFor();
+});
+
+captureState('compass-loading', async (context) => {
+  await signInAsPro(context);
+  await context.page.addInitScript(stallRequests);
+  await context.app.open('/compass');
+  await context.page.getByRole('heading', { name: /Compass|Boussole/ }).waitFor();
+});

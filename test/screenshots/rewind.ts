@@ -1,5 +1,6 @@
 import { scrubRewind, signInAsPro } from '../e2e/support/proActions';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 for (const [stateName, ageHours] of Object.entries({ frame: 23.2, gap: 31.5 })) {
   captureState(`rewind-${stateName}`, async (context) => {
@@ -20,4 +21,18 @@ captureState('rewind-offline', async (context) => {
 captureState('rewind-locked', async ({ app, page }) => {
   await app.open('/rewind');
   await page.getByRole('button', { name: /Nordet Pro/ }).waitFor();
+});
+
+captureState('rewind-loading', async (context) => {
+  await signInAsPro(context);
+  await context.page.addInitScript(stallRequests);
+  await context.app.open('/rewind');
+  await context.page.getByRole('heading', { name: /rewind|Revoir/ }).waitFor();
+});
+
+captureState('rewind-failed', async (context) => {
+  await signInAsPro(context);
+  await context.page.route('**/radar/rewind', (route) => route.abort());
+  await context.app.open('/rewind');
+  await context.page.getByRole('button', { name: /Try again|Réessayer/ }).waitFor();
 });

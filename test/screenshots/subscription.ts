@@ -1,11 +1,9 @@
 import { BAKER_LAKE } from '../builders/points';
-import {
-  completeSignIn,
-  signInFromSettings,
-  signInOtherPhone,
-} from '../e2e/support/accountActions';
+import { completeSignIn } from '../e2e/support/accountActions';
 import { pressButton } from '../e2e/support/pressButton';
+import { signInAsPro } from '../e2e/support/proActions';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 const SETTINGS_BY_OUTCOME = {
   pending: { purchaseOutcome: 'pending' },
@@ -41,22 +39,27 @@ for (const [outcome, settings] of Object.entries(SETTINGS_BY_OUTCOME)) {
   });
 }
 
-captureState('upgrade-subscriber', async ({ app, store, page }) => {
-  await store.purchasePro(await signInOtherPhone());
-  await app.open('/settings');
-  await signInFromSettings(page);
+captureState('upgrade-subscriber', async (context) => {
+  const { page } = context;
+  await signInAsPro(context);
   await pressButton(page, /^Nordet Pro/);
   await page.getByRole('link', { name: /Manage|Gérer/ }).waitFor();
 });
 
 for (const event of ['grace', 'lapse'] as const) {
-  captureState(`subscription-${event}`, async ({ app, store, page }) => {
-    await store.purchasePro(await signInOtherPhone());
+  captureState(`subscription-${event}`, async (context) => {
+    const { app, store, page } = context;
+    await signInAsPro(context);
     await store.applyEvent(event);
-    await app.open('/settings');
-    await signInFromSettings(page);
+    await app.returnToForeground();
     await pressButton(page, /@example.com/);
     await pressButton(page, /^(Restore|Restaurer)/);
     await page.getByRole('status').waitFor();
   });
 }
+
+captureState('upgrade-loading', async ({ app, page }) => {
+  await page.addInitScript(stallRequests);
+  await app.open('/upgrade');
+  await page.getByRole('progressbar').scrollIntoViewIfNeeded();
+});
