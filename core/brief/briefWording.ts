@@ -44,7 +44,7 @@ export const BRIEF_WORDING: Record<Locale, BriefWording> = {
       tsunamis: 'Alertes de tsunami indisponibles',
       wildfires: 'Données sur les feux indisponibles',
       forecast: 'Prévisions indisponibles',
-      interests: 'Impossible de vérifier vos intérêts',
+      interests: 'Impossible de vérifier vos champs d’intérêt',
     },
     checkOfficialSources: 'consultez les sources officielles',
     noAlerts: 'Aucune alerte {value}',

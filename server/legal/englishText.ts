@@ -20,7 +20,7 @@ export const ENGLISH_TEXT = {
           text: 'Apple or Google handles your payment. We store your plan, its expiry date and the store’s transaction identifier. We never see your card.',
         },
         {
-          heading: 'Analytics',
+          heading: 'Usage statistics',
           text: 'Usage statistics, including purchases, are off unless you turn them on in Account. They go only to our own server, hold no locations and are kept for 90\u00a0days. Turning them off deletes them.',
         },
         {
@@ -61,15 +61,15 @@ export const ENGLISH_TEXT = {
     },
     'account-deletion': {
       title: 'Delete your account',
-      summary: 'Do it here, or in the app under Settings, then Account.',
+      summary: 'Do it here, or tap your email address in the app’s Settings.',
       sections: [
         {
           heading: 'What is deleted',
-          text: 'Your email address, synced places, settings, notification records and analytics are deleted right away, and notifications stop. Places saved on your phone stay there.',
+          text: 'Your email address, synced places, settings, notification records and usage statistics are deleted right away, and notifications stop. Places saved on your phone stay there.',
         },
         {
           heading: 'If you have Nordet Pro',
-          text: 'Deleting your account does not cancel your subscription. Cancel it in the App Store or Google Play so you aren’t billed again.',
+          text: 'Deleting your account does not cancel your subscription. Cancel it in the App\u00a0Store or on Google\u00a0Play so you aren’t billed again.',
         },
       ],
     },
@@ -95,7 +95,7 @@ export const ENGLISH_TEXT = {
     errors: {
       email: 'Enter an email address like you@example.com.',
       code: 'That code isn’t right, or has expired.',
-      rateLimited: 'Too many tries. Please come back later.',
+      rateLimited: 'Too many tries. Try again later.',
       unavailable: 'Something went wrong on our side, and nothing was deleted. Try again shortly.',
     },
   },

@@ -15,7 +15,7 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
         },
         {
           heading: 'Si vous créez un compte',
-          text: 'Nous conservons votre adresse courriel, votre langue, vos intérêts, vos réglages de notification ainsi que le nom et les coordonnées de vos lieux, pour les synchroniser et vous envoyer leurs alertes. Nous gardons aussi les jetons de notification de vos téléphones et un relevé des notifications envoyées.',
+          text: 'Nous conservons votre adresse courriel, votre langue, vos champs d’intérêt, vos réglages de notification ainsi que le nom et les coordonnées de vos lieux, pour les synchroniser et vous envoyer leurs alertes. Nous gardons aussi les jetons de notification de vos téléphones et un relevé des notifications envoyées.',
         },
         {
           heading: 'Si vous vous abonnez',
@@ -23,11 +23,11 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
         },
         {
           heading: 'Statistiques d’utilisation',
-          text: 'Les statistiques, achats compris, sont désactivées tant que vous ne les activez pas dans Compte. Elles ne vont qu’à notre serveur, ne contiennent aucun lieu et sont conservées 90\u00a0jours. Les désactiver les supprime.',
+          text: 'Les statistiques, achats compris, sont désactivées tant que vous ne les activez pas dans Compte. Elles ne vont qu’à notre serveur, ne contiennent aucun lieu et sont conservées 90\u00a0jours. Si vous les désactivez, elles sont supprimées.',
         },
         {
           heading: 'Qui d’autre traite vos données',
-          text: 'Nos fournisseurs d’hébergement et de courriel ne traitent les données que pour faire fonctionner Nordet. Apple ou Google achemine vos notifications. Pour limiter les abus, nous gardons environ une journée une forme brouillée du courriel et de l’adresse IP ayant demandé un code.',
+          text: 'Nos fournisseurs d’hébergement et de courriel ne traitent les données que pour faire fonctionner Nordet. Apple ou Google achemine vos notifications. Pour limiter les abus, nous conservons pendant environ un jour, sous une forme brouillée, l’adresse courriel et l’adresse IP qui ont servi à demander un code.',
         },
         {
           heading: 'Vos choix',
@@ -40,7 +40,7 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
       summary: 'Ce que vous pouvez attendre de Nordet et ce que nous attendons de vous.',
       sections: [
         {
-          heading: 'Pas un service d’urgence',
+          heading: 'Nordet n’est pas un service d’urgence',
           text: 'Les prévisions, les alertes et les notifications peuvent être en retard, erronées ou absentes. Gardez les alertes d’urgence de votre téléphone activées et suivez les consignes des autorités locales.',
         },
         {
@@ -57,13 +57,14 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
         },
         {
           heading: 'Notre responsabilité',
-          text: 'Nordet est fourni tel quel, dans la mesure permise par la loi. Rien ici ne limite vos droits en vertu des lois sur la protection du consommateur de votre province ou territoire.',
+          text: 'Nordet est fourni tel quel, dans la mesure permise par la loi. Rien dans ces conditions ne limite vos droits en vertu des lois sur la protection du consommateur de votre province ou territoire.',
         },
       ],
     },
     'account-deletion': {
       title: 'Supprimer votre compte',
-      summary: 'Faites-le ici, ou dans l’application sous Réglages, puis Compte.',
+      summary:
+        'Faites-le ici, ou touchez votre adresse courriel dans les Réglages de l’application.',
       sections: [
         {
           heading: 'Ce qui est supprimé',
@@ -71,7 +72,7 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
         },
         {
           heading: 'Si vous avez Nordet Pro',
-          text: 'Supprimer votre compte n’annule pas votre abonnement. Annulez-le dans l’App Store ou Google Play pour éviter une nouvelle facturation.',
+          text: 'Supprimer votre compte n’annule pas votre abonnement. Annulez-le dans l’App\u00a0Store ou sur Google\u00a0Play pour éviter d’autres frais.',
         },
       ],
     },
@@ -79,12 +80,12 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
   deletionForm: {
     emailHeading: 'Confirmez votre identité',
     emailText:
-      'Entrez l’adresse courriel de votre compte. Nous vous enverrons un code à 6\u00a0chiffres.',
+      'Entrez l’adresse courriel de votre compte. Nous vous enverrons un code de 6\u00a0chiffres.',
     emailLabel: 'Courriel',
     sendCode: 'Envoyer un code',
     codeHeading: 'Vérifiez vos courriels',
     codeText: 'La suppression est définitive. Pour continuer, entrez le code envoyé à',
-    codeLabel: 'Code à 6\u00a0chiffres',
+    codeLabel: 'Code de 6\u00a0chiffres',
     confirm: 'Supprimer définitivement mon compte',
     restart: 'Obtenir un nouveau code',
     deleted: {

@@ -106,7 +106,7 @@ const FRENCH: typeof ENGLISH = {
     },
     falling: 'en cours',
     startingIn: 'dans',
-    dry: 'Sec pour 1\u00a0h',
+    dry: 'Sec pendant 1\u00a0h',
     noRadar: 'Aucun radar',
     unknown: 'Aucune estimation',
   },
@@ -120,7 +120,7 @@ const FRENCH: typeof ENGLISH = {
     paths: {
       approaching: 'S’approche',
       distant: 'S’approche',
-      overhead: 'Sur place',
+      overhead: 'Au-dessus',
       passing: 'Devrait passer à côté',
       receding: 'S’éloigne',
       stationary: 'Presque immobile',
