@@ -4,7 +4,7 @@ export const account = {
   sessionLost: 'You were signed out, so warning notifications are off.',
   tiers: { free: 'Free account', pro: 'Nordet Pro account' },
   sync: {
-    done: 'Places and settings synced',
+    done: 'All synced',
     running: 'Syncing…',
     failed: 'Couldn’t sync your account',
     failedMessage:
@@ -36,7 +36,7 @@ export const account = {
   },
   analytics: {
     title: 'Share usage statistics',
-    message: 'Screens you open and purchases. Never your location.',
+    message: 'Screens viewed and purchases. Never your location.',
   },
   signOut: {
     title: 'Sign out',
@@ -83,7 +83,7 @@ export const account = {
   },
   errors: {
     INVALID_CODE: 'That code isn’t right. Check the latest email and try again.',
-    CODE_EXPIRED: 'This code has expired or had too many tries. Send a new one.',
+    CODE_EXPIRED: 'This code has expired or was tried too often. Send a new one.',
     MAIL_UNAVAILABLE: 'We couldn’t send the email. Try again in a few minutes.',
     RATE_LIMITED: 'Too many tries. Try again in {{delay}}.',
     NETWORK: 'Can’t reach Nordet. Check your connection and try again.',

@@ -9,7 +9,7 @@ export const brief = {
   timeHint: 'Even during quiet hours',
   timeLabel: 'Time of the morning brief',
   onlyWhenNeeded: 'Only when needed',
-  onlyWhenNeededHint: 'Skip the days when nothing needs attention',
-  preview: 'If it were sent now',
+  onlyWhenNeededHint: 'Skip days when nothing needs attention',
+  preview: 'Preview',
   notNeeded: 'Nothing needs attention, so you wouldn’t get one.',
 };

@@ -23,12 +23,17 @@ export const compass = {
   sky: 'Sky view of the storm cells listed below',
   raiseHint: 'Raise your phone to see the storms in the sky.',
   lowerHint: 'Hold your phone flat to see the dial.',
+  location: {
+    title: 'Find the storms around you',
+    message: 'The compass needs your location to point to storms from where you stand.',
+  },
+  openForecast: 'See the forecast',
   noSensor: {
     title: 'No compass on this phone',
     message: 'Bearings are in degrees, clockwise from true north.',
   },
   inaccurate: {
-    title: 'The compass may be off',
+    title: 'The compass may be inaccurate',
     message:
       'Step away from metal and magnets, move your phone in a figure eight, then hold it straight.',
   },

@@ -1,8 +1,8 @@
 export const history = {
   title: 'History',
-  entry: '30 days of alerts and nearby wildfires',
+  entry: '30 days of alerts and wildfires',
   locked:
-    'See every official alert and nearby wildfire of the last 30 days, even for a place you saved today.',
+    'See every official alert and nearby wildfire from the last 30\u00a0days, even for a place you saved today.',
   period: 'Last 30 days',
   alertCount_one: '{{count}}\u00a0alert',
   alertCount_other: '{{count}}\u00a0alerts',
@@ -11,6 +11,7 @@ export const history = {
   overview: '30 days',
   alertDays_one: 'An alert was in effect on {{count}} of the last 30 days.',
   alertDays_other: 'Alerts were in effect on {{count}} of the last 30 days.',
+  wildfireLegend: 'Report of a nearby wildfire',
   unrecorded: 'Incomplete record: {{dates}}. Alerts or fires may be missing.',
   dateRange: '{{start}} to {{end}}',
   timeRange: '{{start}} to {{end}}',
@@ -27,7 +28,7 @@ export const history = {
   },
   emptyIncomplete: {
     title: 'Nothing on record',
-    message: 'The record has gaps, so this doesn’t mean that nothing happened.',
+    message: 'The record has gaps, so this doesn’t mean nothing happened.',
   },
   failed: { title: 'Couldn’t load the history', message: 'The service isn’t answering right now.' },
   updateFailed: 'Couldn’t update the history',

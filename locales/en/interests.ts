@@ -1,9 +1,9 @@
 export const interests = {
   title: 'Interests',
   notChosen: 'Choose what to watch for',
-  heading: 'What should we watch for?',
+  heading: 'What matters to you?',
   introduction:
-    'Pick one, and Places points out what matters to you in the next 24\u00a0hours. These tips aren’t official alerts, which always show.',
+    'Pick a profile to get tips for the next 24\u00a0hours in Places. Tips aren’t official alerts: you’ll always see those.',
   rulesTitle: 'When you’ll see a tip',
   clear: 'Turn off this profile',
   locked: 'Watch for frost at the cottage, or for rain at school drop-off.',

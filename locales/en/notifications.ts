@@ -4,7 +4,7 @@ export const notifications = {
   more: 'More',
   summary: {
     loading: 'Checking…',
-    'signed-out': 'They need a free account.',
+    'signed-out': 'Sign in to get them. It’s free.',
     undetermined: 'Turn them on to hear about warnings.',
     denied: 'Enable in system settings.',
     failed: 'Couldn’t connect this phone.',
@@ -14,8 +14,7 @@ export const notifications = {
   },
   signedOut: {
     title: 'Know when a warning is issued',
-    message:
-      'With a free account, Nordet watches your saved places and notifies you, even when the app is closed.',
+    message: 'With a free account, Nordet watches your saved places, even when the app is closed.',
     quietHours: 'Quiet hours, if you want them',
     privacy: 'No password, no tracking',
     privacyMessage: 'Notifications use your saved places, never your phone’s location.',
@@ -42,7 +41,7 @@ export const notifications = {
   },
   quietHours: {
     title: 'Quiet hours',
-    message: 'Most alerts arrive afterwards',
+    message: 'Holds most alerts for later',
     from: 'From',
     to: 'to',
     start: 'Start of quiet hours',

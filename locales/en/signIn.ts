@@ -7,12 +7,12 @@ export const signIn = {
   email: {
     title: 'Sign in to Nordet',
     message:
-      'Get notified of warnings for your places, and keep them on all your phones. It’s free, with no password.',
+      'Get warnings for your places, and keep your list on all your phones. It’s free, with no password.',
     label: 'Email',
     placeholder: 'you@example.com',
     invalid: 'Enter an email address like you@example.com.',
     submit: 'Send a code',
-    note: 'New here? Signing in creates your account, stores your places with it and accepts the terms of use.',
+    note: 'New here? We’ll create your account and store your places in it. By signing in, you accept the terms of use.',
   },
   code: {
     title: 'Check your email',

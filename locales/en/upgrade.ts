@@ -64,7 +64,7 @@ export const upgrade = {
     },
     'not-found': {
       title: 'No active subscription found',
-      message: 'Check that this phone uses the store account that you subscribed with.',
+      message: 'Check that this phone uses the store account you subscribed with.',
     },
     'restore-cancelled': { title: 'Restore cancelled', message: 'Your plan hasn’t changed.' },
     'restore-failed': {

@@ -6,13 +6,13 @@ export const account: typeof english = {
   sessionLost: 'Votre session a pris fin. Les notifications d’alerte sont désactivées.',
   tiers: { free: 'Compte gratuit', pro: 'Compte Nordet Pro' },
   sync: {
-    done: 'Lieux et réglages synchronisés',
+    done: 'Tout est synchronisé',
     running: 'Synchronisation…',
     failed: 'Synchronisation impossible',
     failedMessage:
-      'Vos changements sont gardés sur ce téléphone. Les notifications en tiendront compte après la synchronisation.',
+      'Vos modifications sont conservées sur ce téléphone. Les notifications en tiendront compte après la synchronisation.',
     offlineMessage:
-      'Vos changements sont gardés sur ce téléphone et seront synchronisés au retour de la connexion.',
+      'Vos modifications sont conservées sur ce téléphone et seront synchronisées au retour de la connexion.',
     retry: 'Synchroniser de nouveau',
   },
   subscription: {
@@ -33,13 +33,13 @@ export const account: typeof english = {
       renewing: 'Renouvellement le {{day}} {{year}}',
       renewalDue: 'Renouvellement à confirmer par la boutique',
       ending: 'Prend fin le {{day}} {{year}}, sans renouvellement',
-      grace: 'Problème de paiement. Sans correction, Pro prendra fin le {{day}} {{year}}.',
+      grace: 'Problème de paiement. S’il n’est pas réglé, Pro prendra fin le {{day}} {{year}}.',
       expired: 'Nordet Pro a pris fin le {{day}} {{year}}',
     },
   },
   analytics: {
     title: 'Partager des statistiques',
-    message: 'Écrans ouverts et achats. Jamais votre position.',
+    message: 'Écrans consultés et achats. Jamais votre position.',
   },
   signOut: {
     title: 'Se déconnecter',
@@ -60,8 +60,7 @@ export const account: typeof english = {
     },
     billing: {
       title: 'Votre abonnement n’est pas annulé',
-      message:
-        'Annulez Nordet Pro dans votre boutique d’applications pour éviter une nouvelle facturation.',
+      message: 'Annulez Nordet Pro dans votre boutique d’applications pour éviter d’autres frais.',
     },
     confirm: 'Supprimer mon compte',
     cancel: 'Garder mon compte',
@@ -76,18 +75,18 @@ export const account: typeof english = {
     message:
       'Ce lieu dépasse votre limite de {{limit}}. Il n’est pas modifiable et n’envoie aucune notification.',
     advice: {
-      free: 'Seuls les {{limit}}\u00a0premiers envoient des notifications. Réordonnez ou réduisez la liste, ou passez à Nordet Pro.',
-      pro: 'Seuls les {{limit}}\u00a0premiers envoient des notifications. Réordonnez ou réduisez la liste.',
+      free: 'Seuls les {{limit}}\u00a0premiers envoient des notifications. Réorganisez ou raccourcissez la liste, ou passez à Nordet Pro.',
+      pro: 'Seuls les {{limit}}\u00a0premiers envoient des notifications. Réorganisez ou raccourcissez la liste.',
     },
   },
   legal: {
-    terms: 'Conditions d’utilisation',
+    terms: 'Conditions',
     privacy: 'Confidentialité',
     openFailed: 'Impossible d’ouvrir cette page.',
   },
   errors: {
     INVALID_CODE: 'Ce code est incorrect. Vérifiez le dernier courriel reçu et réessayez.',
-    CODE_EXPIRED: 'Ce code est expiré ou a été essayé trop souvent. Demandez-en un nouveau.',
+    CODE_EXPIRED: 'Ce code a expiré ou a été essayé trop souvent. Demandez-en un nouveau.',
     MAIL_UNAVAILABLE: 'Impossible d’envoyer le courriel. Réessayez dans quelques minutes.',
     RATE_LIMITED: 'Trop de tentatives. Réessayez dans {{delay}}.',
     NETWORK: 'Impossible de joindre Nordet. Vérifiez votre connexion et réessayez.',

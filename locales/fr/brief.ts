@@ -12,6 +12,6 @@ export const brief: typeof english = {
   timeLabel: 'Heure du résumé du matin',
   onlyWhenNeeded: 'Seulement au besoin',
   onlyWhenNeededHint: 'Aucun résumé s’il n’y a rien à surveiller',
-  preview: 'Aperçu en ce moment',
+  preview: 'Aperçu',
   notNeeded: 'Rien à surveiller\u00a0: vous ne recevriez pas de résumé.',
 };

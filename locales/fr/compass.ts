@@ -27,14 +27,19 @@ export const compass: typeof english = {
   distance: '{{distance}}\u00a0km',
   dial: 'Cadran des cellules orageuses énumérées ci-dessous',
   sky: 'Vue du ciel des cellules orageuses énumérées ci-dessous',
-  raiseHint: 'Levez le téléphone pour voir les orages dans le ciel.',
+  raiseHint: 'Levez le téléphone pour voir l’horizon.',
   lowerHint: 'Tenez le téléphone à plat pour voir le cadran.',
+  location: {
+    title: 'Repérez les orages autour de\u00a0vous',
+    message: 'La boussole a besoin de votre position pour indiquer la direction des orages.',
+  },
+  openForecast: 'Voir les prévisions',
   noSensor: {
     title: 'Aucune boussole sur ce téléphone',
     message: 'Les directions sont en degrés, dans le sens horaire à partir du nord géographique.',
   },
   inaccurate: {
-    title: 'La boussole manque de précision',
+    title: 'Boussole imprécise',
     message:
       'Éloignez-vous du métal et des aimants, dessinez un huit avec le téléphone, puis tenez-le droit.',
   },

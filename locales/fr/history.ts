@@ -2,23 +2,24 @@ import type { history as english } from '../en/history';
 
 export const history: typeof english = {
   title: 'Historique',
-  entry: '30 jours d’alertes et de feux de forêt proches',
+  entry: '30 jours d’alertes et de feux',
   locked:
-    'Retrouvez les alertes officielles et les feux de forêt proches des 30 derniers jours, même pour un lieu enregistré aujourd’hui.',
+    'Consultez 30\u00a0jours d’alertes officielles et de feux de forêt à proximité, même pour un lieu enregistré aujourd’hui.',
   period: '30 derniers jours',
   alertCount_one: '{{count}}\u00a0alerte',
   alertCount_other: '{{count}}\u00a0alertes',
-  fireCount_one: '{{count}}\u00a0feu proche',
-  fireCount_other: '{{count}}\u00a0feux proches',
+  fireCount_one: '{{count}}\u00a0feu de forêt',
+  fireCount_other: '{{count}}\u00a0feux de forêt',
   overview: '30 jours',
   alertDays_one: 'Une alerte était en vigueur pendant {{count}} des 30 derniers jours.',
   alertDays_other: 'Des alertes étaient en vigueur pendant {{count}} des 30 derniers jours.',
+  wildfireLegend: 'Rapport sur un feu à proximité',
   unrecorded: 'Données incomplètes ({{dates}})\u00a0: des alertes ou des feux peuvent manquer.',
   dateRange: 'du {{start}} au {{end}}',
   timeRange: '{{start}} à {{end}}',
   timeRangeAcrossDays: '{{start}} – {{end}}',
   since: 'Début\u00a0: {{start}}',
-  wildfire: 'Feu de forêt à {{position}}',
+  wildfire: 'Feu à {{position}}',
   firstReported: 'Premier signalement',
   fireEnded: 'N’est plus répertorié',
   fireEndedMessage: 'Voici le dernier rapport officiel sur ce feu.',
@@ -30,7 +31,7 @@ export const history: typeof english = {
   },
   emptyIncomplete: {
     title: 'Rien d’enregistré',
-    message: 'Les données sont incomplètes\u00a0: cela ne signifie pas qu’il ne s’est rien passé.',
+    message: 'Les données sont incomplètes\u00a0: il a pu y avoir des alertes ou des feux.',
   },
   failed: {
     title: 'Impossible de charger l’historique',

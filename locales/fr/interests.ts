@@ -1,11 +1,11 @@
 import type { interests as english } from '../en/interests';
 
 export const interests: typeof english = {
-  title: 'Intérêts',
+  title: 'Champs d’intérêt',
   notChosen: 'Choisissez quoi surveiller',
   heading: 'Que faut-il surveiller?',
   introduction:
-    'Choisissez un profil et l’onglet Lieux signalera ce qui compte pour vous d’ici 24\u00a0heures. Ces conseils ne sont pas des alertes officielles, qui s’affichent toujours.',
+    'Choisissez un profil pour voir dans Lieux des conseils sur les 24\u00a0prochaines heures. Les alertes officielles, elles, s’affichent toujours.',
   rulesTitle: 'Quand un conseil s’affiche',
   clear: 'Désactiver ce profil',
   locked: 'Surveillez le gel au chalet ou la pluie au départ pour l’école.',
@@ -13,7 +13,7 @@ export const interests: typeof english = {
     groupTitle: 'Pour chaque lieu',
     none: 'Ajoutez le gel, le vent et plus',
     paused: 'En pause · {{names}}',
-    noPlaces: 'Avec Pro, chaque lieu a ses propres intérêts',
+    noPlaces: 'Avec Pro, chaque lieu a ses champs d’intérêt',
     introduction:
       'Choisissez quoi surveiller ici. Les conseils s’affichent dans Lieux et dans votre résumé du matin.',
     introductionWithProfile:

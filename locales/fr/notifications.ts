@@ -6,9 +6,9 @@ export const notifications: typeof english = {
   more: 'Autres options',
   summary: {
     loading: 'Vérification…',
-    'signed-out': 'Un compte gratuit est requis.',
+    'signed-out': 'Connectez-vous, c’est gratuit.',
     undetermined: 'Activez-les pour recevoir les alertes.',
-    denied: 'À activer dans les réglages du système.',
+    denied: 'À activer dans les réglages système.',
     failed: 'Impossible de connecter ce téléphone.',
     on_zero: 'Aucun lieu choisi',
     on_one: 'Activées pour {{count}}\u00a0lieu',
@@ -46,7 +46,7 @@ export const notifications: typeof english = {
   },
   quietHours: {
     title: 'Heures calmes',
-    message: 'La plupart des alertes sont reportées',
+    message: 'Reporte la plupart des alertes',
     from: 'De',
     to: 'à',
     start: 'Début des heures calmes',

@@ -47,7 +47,7 @@ export const places: typeof english = {
     failures: {
       tsunamis: 'Alertes de tsunami indisponibles',
       wildfires: 'Données sur les feux indisponibles',
-      interests: 'Impossible de vérifier vos intérêts',
+      interests: 'Impossible de vérifier vos champs d’intérêt',
     },
   },
   editTitle: 'Modifier le lieu',

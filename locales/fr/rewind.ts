@@ -17,5 +17,8 @@ export const rewind: typeof english = {
     title: 'Images radar indisponibles',
     message: 'Une carte vide ne signifie pas que le temps était sec.',
   },
-  offline: { title: '$t(common.offline)', message: 'Le radar reviendra avec la connexion.' },
+  offline: {
+    title: '$t(common.offline)',
+    message: 'Le radar s’affichera au retour de la connexion.',
+  },
 };

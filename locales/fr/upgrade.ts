@@ -3,7 +3,7 @@ import type { upgrade as english } from '../en/upgrade';
 export const upgrade: typeof english = {
   name: 'Nordet Pro',
   summary: 'Plus de lieux, 48\u00a0h de radar et l’historique',
-  headline: 'Votre météo, plus en détail',
+  headline: 'Allez plus loin avec\u00a0votre\u00a0météo',
   subscriberHeadline: 'Merci de soutenir\u00a0Nordet',
   subscribe: 'S’abonner',
   signIn: 'Se connecter pour s’abonner',
@@ -13,27 +13,28 @@ export const upgrade: typeof english = {
   done: 'Terminé',
   staysFree: 'Le radar, les prévisions et les alertes restent gratuits.',
   loadingPrices: 'Chargement des prix',
-  pricesUnavailable: 'Les prix sont indisponibles',
+  pricesUnavailable: 'Prix indisponibles',
   pricesUnavailableMessage: 'La boutique ne répond pas. Vérifiez votre connexion et réessayez.',
   plansLabel: 'Forfaits',
   savings: '−{{savingsPct}}\u00a0%',
   plans: {
     yearly: {
       name: 'Annuel',
-      period: 'par année',
+      period: 'par an',
       subscribe: 'S’abonner pour {{price}} par\u00a0an',
-      terms: '{{price}} par année, renouvelé jusqu’à annulation.',
+      terms: 'Renouvelé à {{price}} par an, sauf annulation.',
     },
     monthly: {
       name: 'Mensuel',
       period: 'par mois',
       subscribe: 'S’abonner pour {{price}} par\u00a0mois',
-      terms: '{{price}} par mois, renouvelé jusqu’à annulation.',
+      terms: 'Renouvelé à {{price}} par mois, sauf annulation.',
     },
   },
   noRadar: {
-    title: 'Hors de portée des radars\u00a0: {{names}}',
-    message: 'Le radar à revoir, la boussole et les orages sur la montre n’y afficheront rien.',
+    title: 'Aucune couverture radar\u00a0: {{names}}',
+    message:
+      'Impossible d’y revoir le radar ou d’y suivre les orages avec la boussole ou la montre.',
   },
   outcomes: {
     subscribed: { title: 'Nordet Pro est activé', message: 'Votre achat est lié à ce compte.' },
@@ -49,9 +50,9 @@ export const upgrade: typeof english = {
     },
     cancelled: { title: 'Achat annulé', message: 'Rien ne vous a été facturé.' },
     failed: {
-      title: 'L’achat n’a pas fonctionné',
+      title: 'L’achat a échoué',
       message:
-        'Vous gardez le forfait gratuit. Vérifiez votre connexion et votre mode de paiement, puis réessayez.',
+        'Vous gardez le forfait gratuit. Vérifiez votre connexion et votre mode de paiement.',
     },
     refused: {
       title: 'Impossible de valider cet achat',
@@ -78,11 +79,11 @@ export const upgrade: typeof english = {
   features: {
     places: {
       headline: 'Surveillez jusqu’à 10\u00a0lieux',
-      label: '10 lieux, chacun avec ses intérêts',
+      label: '10 lieux, conseils sur mesure',
     },
     interests: {
       headline: 'Surveillez ce qui compte à\u00a0chaque endroit',
-      label: 'Des intérêts distincts pour 10 lieux',
+      label: 'Conseils adaptés à 10 lieux',
     },
     brief: {
       headline: 'Commencez la journée par\u00a0un\u00a0résumé',
@@ -94,14 +95,14 @@ export const upgrade: typeof english = {
     },
     history: {
       headline: 'Retrouvez 30\u00a0jours d’alertes',
-      label: '30 jours d’alertes et de feux de forêt',
+      label: '30 jours d’alertes et de feux',
     },
     compass: {
       headline: 'Pointez votre téléphone vers\u00a0l’orage',
       label: 'Boussole des orages',
     },
     watch: {
-      headline: 'Voyez venir les orages à\u00a0votre\u00a0poignet',
+      headline: 'Voyez venir l’orage sur\u00a0votre\u00a0montre',
       label: 'Les orages sur votre montre',
     },
   },

@@ -36,7 +36,7 @@ test.describe('on the code step', () => {
     await page.keyboard.press('Backspace');
     await page.keyboard.type(code.slice(2));
 
-    await expect(page.getByText('Places and settings synced')).toBeVisible();
+    await expect(page.getByText('All synced')).toBeVisible();
   });
 
   test('signs in with a pasted code that has spaces', async ({ page }) => {
@@ -44,7 +44,7 @@ test.describe('on the code step', () => {
 
     await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)} `);
 
-    await expect(page.getByText('Places and settings synced')).toBeVisible();
+    await expect(page.getByText('All synced')).toBeVisible();
   });
 });
 

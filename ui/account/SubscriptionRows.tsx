@@ -82,13 +82,13 @@ export function SubscriptionRows({ account }: { account: Account }): ReactNode {
       {store !== null && <ManagementRow store={store} />}
       {runningType === null ? (
         <ListRow
-          icon="refresh"
+          icon="refresh-circle"
           title={t('upgrade.restore')}
           trailingIcon={null}
           onPress={() => runRequest({ type: 'restore' })}
         />
       ) : (
-        <ListRow icon="refresh" title={t('upgrade.restoring')}>
+        <ListRow icon="refresh-circle" title={t('upgrade.restoring')}>
           <ActivityIndicator color={palette.accent} />
         </ListRow>
       )}

@@ -18,6 +18,7 @@ export function LockedBriefRow(): ReactNode {
       icon="sunny"
       title={t('brief.title')}
       subtitle={isPaused ? t('brief.paused') : t('brief.locked', { time })}
+      trailingIcon={null}
       onPress={() => router.push('/upgrade?feature=brief')}
     >
       <ProBadge />

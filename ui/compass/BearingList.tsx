@@ -5,11 +5,15 @@ import { estimateArrival } from '@nordet/core/storms/stormArrival';
 import type { StormCell } from '@nordet/core/storms/stormCell';
 import { getIntensityName } from '@nordet/core/storms/stormTitle';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useHazardLayers } from '../../state/radar/useHazardLayers';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { useNowMs } from '../../state/time/useNow';
+import { STORM_INTENSITY_COLORS } from '../../theme/compassColors';
+import { useIsLargeText } from '../../theme/theme';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
@@ -23,6 +27,18 @@ interface BearingListProps {
   place: SelectablePlace;
 }
 
+/** The dot has the color of the cell's marker on the dial. */
+function Bearing({ cell: { item, bearingDeg } }: { cell: Located<StormCell> }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const backgroundColor = STORM_INTENSITY_COLORS[getIntensityName(item)];
+  return (
+    <View style={[styles.bearing, isLargeText && styles.fullWidth]}>
+      <AppText variant="label">{`${normalizeAngle(Math.round(bearingDeg))}°`}</AppText>
+      <View style={[styles.dot, { backgroundColor }]} />
+    </View>
+  );
+}
+
 export function BearingList({ cells, place }: BearingListProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
@@ -33,7 +49,7 @@ export function BearingList({ cells, place }: BearingListProps): ReactNode {
     <>
       <ListGroup>
         {cells.length === 0 && (
-          <ListRow icon="radio-outline" iconTone="estimate" title={t('compass.empty.message')} />
+          <ListRow icon="radio" iconTone="estimate" title={t('compass.empty.message')} />
         )}
         {cells.map((cell) => (
           <ListRow
@@ -48,7 +64,7 @@ export function BearingList({ cells, place }: BearingListProps): ReactNode {
             trailingIcon={null}
             onPress={() => setSelection({ kind: 'storm', item: cell.item })}
           >
-            <AppText variant="label">{`${normalizeAngle(Math.round(cell.bearingDeg))}°`}</AppText>
+            <Bearing cell={cell} />
           </ListRow>
         ))}
       </ListGroup>
@@ -63,3 +79,9 @@ export function BearingList({ cells, place }: BearingListProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bearing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  fullWidth: { width: '100%' },
+  dot: { width: 10, height: 10, borderRadius: RADIUS.pill },
+});

@@ -42,7 +42,7 @@ export function CompassDisplay({ storms, place }: CompassDisplayProps): ReactNod
         {summary}
         <Card>
           <Notice
-            icon="compass-outline"
+            icon="compass"
             title={t('compass.noSensor.title')}
             message={t('compass.noSensor.message')}
           />

@@ -1,11 +1,12 @@
 import { resolveCompassView } from '@nordet/core/compass/compassView';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { STORMS } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
+import { useDeviceLocation } from '../../state/location/useDeviceLocation';
 import { usePlaceSelection, type SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useTranslator } from '../../state/settings/preferences';
@@ -13,13 +14,13 @@ import { useNowMs } from '../../state/time/useNow';
 import { AppearanceContext } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
+import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { RetryButton } from '../components/RetryButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Skeleton } from '../components/Skeleton';
-import { LocationPrompt } from '../location/LocationPrompt';
+import { useLocationAction } from '../location/useLocationAction';
 import { ProGate } from '../pro/ProGate';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { BearingList } from './BearingList';
@@ -38,6 +39,38 @@ function CompassSkeleton(): ReactNode {
   );
 }
 
+function MissingLocation(): ReactNode {
+  const t = useTranslator();
+  const { status } = useDeviceLocation();
+  const action = useLocationAction();
+  if (status === 'loading' || status === 'ready') {
+    return <CompassSkeleton />;
+  }
+  return (
+    <EmptyState
+      icon="compass"
+      title={t(
+        status === 'undetermined' ? 'compass.location.title' : `forecast.location.${status}.title`,
+      )}
+      message={t(status === 'outside-canada' ? 'common.canadaOnly' : 'compass.location.message')}
+    >
+      {action && <Button label={action.label} onPress={action.onPress} />}
+    </EmptyState>
+  );
+}
+
+function ForecastButton({ place }: { place: SelectablePlace }): ReactNode {
+  const t = useTranslator();
+  const { selectPlace } = usePlaceSelection();
+
+  function openForecast(): void {
+    selectPlace(place.id);
+    router.dismissTo('/forecast');
+  }
+
+  return <Button label={t('compass.openForecast')} onPress={openForecast} />;
+}
+
 function StormCompass({ place }: { place: SelectablePlace }): ReactNode {
   const t = useTranslator();
   const nowMs = useNowMs();
@@ -52,11 +85,11 @@ function StormCompass({ place }: { place: SelectablePlace }): ReactNode {
       <>
         <WarningBanner place={place} />
         <EmptyState
-          icon={isOnline ? 'radio-outline' : 'cloud-offline-outline'}
+          icon={isOnline ? 'radio' : 'cloud-offline'}
           title={isOnline ? t(`compass.${reason}.title`) : t('common.offline')}
           message={t(`compass.${reason}.message`)}
         >
-          {reason === 'unavailable' && <RetryButton />}
+          {reason === 'unavailable' ? <RetryButton /> : <ForecastButton place={place} />}
         </EmptyState>
       </>
     );
@@ -84,13 +117,7 @@ export function CompassScreen(): ReactNode {
       <AppearanceContext value="dark">
         {isFocused && <StatusBar style="light" />}
         <ScrollScreen header={<ScreenHeader title={t('compass.title')} />}>
-          {place ? (
-            <StormCompass place={place} />
-          ) : (
-            <Card>
-              <LocationPrompt hasSearch={false} />
-            </Card>
-          )}
+          {place ? <StormCompass place={place} /> : <MissingLocation />}
         </ScrollScreen>
       </AppearanceContext>
     </ProGate>

@@ -38,7 +38,7 @@ export function ListRow({
     <>
       {icon && !isLargeText && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.content}>
-        <View style={[styles.text, isLargeText && styles.fullWidthText]}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
           <AppText variant="label">{title}</AppText>
           {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
         </View>
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
-  fullWidthText: { flexBasis: '100%' },
+  // Leaves room for a toggle on a regular phone. Anything wider wraps below.
+  largeText: { flexBasis: 250 },
 });

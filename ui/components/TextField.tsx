@@ -15,7 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const textStyle = useInputTextStyle({ variant: 'label' });
+  const textStyle = useInputTextStyle({ variant: 'label', weight: 'regular' });
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>

@@ -28,6 +28,7 @@ export function HistoryLink({ placeId, onNavigate }: HistoryLinkProps): ReactNod
         icon="calendar"
         title={t('history.title')}
         subtitle={t('history.entry')}
+        trailingIcon={isLocked ? null : 'chevron-forward'}
         onPress={openHistory}
       >
         {isLocked && <ProBadge />}

@@ -107,7 +107,7 @@ export function HistoryList({ place, days, fetchedAt, isStale }: HistoryListProp
             />
             {entries.length === 0 && (
               <EmptyState
-                icon="calendar-clear-outline"
+                icon="calendar"
                 title={t(`history.${emptyKey}.title`)}
                 message={t(`history.${emptyKey}.message`)}
               />
@@ -130,7 +130,7 @@ export function HistoryList({ place, days, fetchedAt, isStale }: HistoryListProp
           {!selectedFire.isActive && (
             <Card>
               <Notice
-                icon="time-outline"
+                icon="time"
                 title={t('history.fireEnded')}
                 message={t('history.fireEndedMessage')}
               />

@@ -44,6 +44,14 @@ export function PastWildfireRow({
   const t = useTranslator();
   const timeFormat = useTimeFormat(place.timeZone);
   const { locale } = timeFormat;
+
+  function describeChange(): string {
+    if (changeKind === 'reported') {
+      return t('history.firstReported');
+    }
+    return changeKind === 'ended' ? t('history.fireEnded') : t(`hazards.wildfire.stages.${stage}`);
+  }
+
   return (
     <ListRow
       icon="flame"
@@ -51,9 +59,8 @@ export function PastWildfireRow({
         position: formatPosition(locateItem(item, place.point), locale),
       })}
       subtitle={joinDetails(
-        changeKind === 'reported' && t('history.firstReported'),
         hectares !== null && formatFireSize(hectares, locale),
-        changeKind === 'ended' ? t('history.fireEnded') : t(`hazards.wildfire.stages.${stage}`),
+        describeChange(),
         formatTime(Date.parse(time), timeFormat),
       )}
       onPress={onPress}

@@ -21,7 +21,7 @@ function HistoryFailure(): ReactNode {
   const isOnline = useIsOnline();
   return (
     <EmptyState
-      icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      icon={isOnline ? 'alert-circle' : 'cloud-offline'}
       title={t(isOnline ? 'history.failed.title' : 'common.offline')}
       message={t(isOnline ? 'history.failed.message' : 'history.offlineMessage')}
     >

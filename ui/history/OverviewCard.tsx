@@ -22,17 +22,25 @@ interface OverviewCardProps {
   staleTime: Timestamp | null;
 }
 
+function hasWildfire({ entries }: HistoryDay): boolean {
+  return entries.some(({ kind }) => kind === 'wildfire');
+}
+
 /** A bar in the day's alert color, hollow if the day has no full record, with a dot for a fire. */
-function DayBar({ day: { tone, isFullyRecorded, entries } }: { day: HistoryDay }): ReactNode {
+function DayBar({ day }: { day: HistoryDay }): ReactNode {
   const styles = useStyles();
-  const hasWildfire = entries.some(({ kind }) => kind === 'wildfire');
+  const { tone, isFullyRecorded } = day;
   const quietStyle = isFullyRecorded ? styles.quietBar : styles.unrecordedBar;
   return (
     <View style={styles.day}>
       <View
-        style={[styles.bar, tone ? { backgroundColor: ALERT_COLORS[tone].fill } : quietStyle]}
+        style={[
+          styles.bar,
+          tone ? { backgroundColor: ALERT_COLORS[tone].fill } : quietStyle,
+          tone === 'statement' && styles.statementBar,
+        ]}
       />
-      {hasWildfire && <View style={styles.wildfireDot} />}
+      {hasWildfire(day) && <View style={styles.wildfireDot} />}
     </View>
   );
 }
@@ -65,9 +73,19 @@ export function OverviewCard({ days, timeZone, staleTime }: OverviewCardProps): 
           ))}
         </View>
       </View>
+      {days.some(hasWildfire) && (
+        <View style={styles.legend}>
+          <View style={styles.legendSymbol}>
+            <View style={styles.wildfireDot} />
+          </View>
+          <AppText variant="caption" style={styles.legendText}>
+            {t('history.wildfireLegend')}
+          </AppText>
+        </View>
+      )}
       {unrecordedDates.length > 0 && (
         <View style={styles.legend}>
-          <View style={[styles.legendBar, styles.unrecordedBar]} />
+          <View style={[styles.legendSymbol, styles.unrecordedBar]} />
           <AppText variant="caption" style={styles.legendText}>
             {t('history.unrecorded', { dates: unrecordedDates.join(', ') })}
           </AppText>
@@ -82,6 +100,8 @@ const useStyles = createStylesHook((palette) => ({
   day: { flex: 1, gap: SPACING.tiny },
   bar: { height: 30, borderRadius: RADIUS.pill },
   quietBar: { backgroundColor: palette.divider },
+  // In dark, the statement's own gray is too close to a quiet day's.
+  statementBar: { backgroundColor: palette.textSecondary },
   unrecordedBar: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.textSecondary },
   wildfireDot: {
     alignSelf: 'center',
@@ -92,6 +112,6 @@ const useStyles = createStylesHook((palette) => ({
   },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 6 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  legendBar: { width: 8, height: 22, borderRadius: RADIUS.pill },
+  legendSymbol: { width: 8, height: 17, justifyContent: 'center', borderRadius: RADIUS.pill },
   legendText: { flex: 1 },
 }));

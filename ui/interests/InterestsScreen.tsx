@@ -38,7 +38,6 @@ export function InterestsScreen(): ReactNode {
           ))}
         </ListGroup>
       </View>
-      <PlaceInterestsGroup />
       {selectedProfile && (
         <>
           <ProfileRules profile={selectedProfile} />
@@ -49,6 +48,7 @@ export function InterestsScreen(): ReactNode {
           />
         </>
       )}
+      <PlaceInterestsGroup />
     </ScrollScreen>
   );
 }

@@ -13,7 +13,7 @@ export function Introduction({
 }): ReactNode {
   return (
     <View style={styles.introduction}>
-      <AppText variant="headline" role="heading">
+      <AppText variant="title" role="heading">
         {heading}
       </AppText>
       <AppText>{message}</AppText>
@@ -21,4 +21,6 @@ export function Introduction({
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: SPACING.tiny, margin: 6 } });
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.tiny, marginBottom: SPACING.tiny },
+});

@@ -45,7 +45,13 @@ export function PlaceInterestsRow({
   }
 
   return (
-    <ListRow icon={icon} title={title} subtitle={getSubtitle()} onPress={openInterests}>
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={getSubtitle()}
+      trailingIcon={isLocked ? null : 'chevron-forward'}
+      onPress={openInterests}
+    >
       {isLocked && <ProBadge />}
     </ListRow>
   );

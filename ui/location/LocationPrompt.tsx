@@ -3,19 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDeviceLocation, type LocationState } from '../../state/location/useDeviceLocation';
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { Notice } from '../components/Notice';
+import { useLocationAction } from './useLocationAction';
 
 type PromptStatus = Exclude<LocationState['status'], 'ready'>;
-
-interface PromptAction {
-  label: string;
-  onPress(): void;
-}
 
 const ICONS: Record<PromptStatus, IconName> = {
   loading: 'locate-outline',
@@ -28,18 +23,11 @@ const ICONS: Record<PromptStatus, IconName> = {
 /** Card content that says why there is no current location, and offers the next action. */
 export function LocationPrompt({ hasSearch = true }: { hasSearch?: boolean }): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
-  const { status, requestLocation } = useDeviceLocation();
+  const { status } = useDeviceLocation();
+  const action = useLocationAction();
   if (status === 'ready') {
     return null;
   }
-
-  const actions: Partial<Record<PromptStatus, PromptAction>> = {
-    undetermined: { label: t('forecast.location.continue'), onPress: requestLocation },
-    denied: { label: t('forecast.location.openSettings'), onPress: system.openSettings },
-    unavailable: { label: t('common.retry'), onPress: requestLocation },
-  };
-  const action = actions[status];
   return (
     <View style={styles.prompt}>
       <Notice

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useQuietHours } from '../../state/account/useQuietHours';
 import { useTranslator } from '../../state/settings/preferences';
+import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { ErrorText } from '../components/ErrorText';
@@ -16,6 +17,7 @@ import { Toggle } from '../components/Toggle';
 export function QuietHoursGroup(): ReactNode {
   const t = useTranslator();
   const showToast = useToast();
+  const isLargeText = useIsLargeText();
   const [{ enabled, start, end }, changeQuietHours] = useQuietHours();
 
   function saveChanges(changes: Parameters<typeof changeQuietHours>[0]): void {
@@ -38,7 +40,7 @@ export function QuietHoursGroup(): ReactNode {
       {enabled && (
         <View style={styles.rangeRow}>
           <View style={styles.range}>
-            <View style={[styles.field, styles.startField]}>
+            <View style={[styles.field, styles.wideField]}>
               <AppText variant="label">{t('notifications.quietHours.from')}</AppText>
               <TimeField
                 label={t('notifications.quietHours.start')}
@@ -46,7 +48,7 @@ export function QuietHoursGroup(): ReactNode {
                 onChange={(time) => saveChanges({ start: time })}
               />
             </View>
-            <View style={styles.field}>
+            <View style={[styles.field, isLargeText && styles.wideField]}>
               <AppText>{t('notifications.quietHours.to')}</AppText>
               <TimeField
                 label={t('notifications.quietHours.end')}
@@ -59,7 +61,7 @@ export function QuietHoursGroup(): ReactNode {
         </View>
       )}
       <View style={styles.explanation}>
-        <Icon name="information-circle" color="accent" />
+        {!isLargeText && <Icon name="information-circle" color="accent" />}
         <AppText variant="caption" style={styles.explanationText}>
           {t('notifications.quietHours.override')}
         </AppText>
@@ -72,7 +74,7 @@ const styles = StyleSheet.create({
   rangeRow: { gap: SPACING.tiny, paddingVertical: SPACING.small },
   range: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.gap },
   field: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  startField: { flexGrow: 1, justifyContent: 'space-between' },
+  wideField: { flexGrow: 1, justifyContent: 'space-between' },
   explanation: { flexDirection: 'row', gap: SPACING.gap, paddingVertical: SPACING.gap },
   explanationText: { flex: 1 },
 });

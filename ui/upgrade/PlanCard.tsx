@@ -10,6 +10,7 @@ import { AppText } from '../components/AppText';
 import { Chip } from '../components/Chip';
 import { Skeleton } from '../components/Skeleton';
 import { Touchable } from '../components/Touchable';
+import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
 
 interface PlanCardProps {
   product: Product;
@@ -22,6 +23,7 @@ export function PlanCard({ product, savingsPct, isSelected, onSelect }: PlanCard
   const t = useTranslator();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrowCard = useIsNarrowScreen() && !isLargeText;
   return (
     <Touchable
       role="radio"
@@ -32,7 +34,9 @@ export function PlanCard({ product, savingsPct, isSelected, onSelect }: PlanCard
       <View style={styles.heading}>
         <AppText variant="label">{t(`upgrade.plans.${product.plan}.name`)}</AppText>
         {savingsPct !== null && (
-          <Chip size="small" tone="accent" label={t('upgrade.savings', { savingsPct })} />
+          <View style={isNarrowCard && styles.cornerChip}>
+            <Chip size="small" tone="accent" label={t('upgrade.savings', { savingsPct })} />
+          </View>
         )}
       </View>
       <AppText variant="title">{product.displayPrice}</AppText>
@@ -65,6 +69,7 @@ const useStyles = createStylesHook((palette) => ({
   },
   halfWidth: { flex: 1 },
   selected: { borderColor: palette.accent },
+  cornerChip: { position: 'absolute', top: -26, right: 0 },
   heading: {
     flexGrow: 1,
     flexDirection: 'row',

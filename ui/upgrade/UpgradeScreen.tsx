@@ -8,17 +8,16 @@ import { useAccount, useTier } from '../../state/account/useAccount';
 import { useStoreFlow } from '../../state/billing/useStoreFlow';
 import { useTranslator } from '../../state/settings/preferences';
 import { PALETTES } from '../../theme/palettes';
-import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { SubscriptionRows } from '../account/SubscriptionRows';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { NavyPanel } from '../components/NavyPanel';
-import { Notice } from '../components/Notice';
 import { navigateBack } from '../navigation/navigateBack';
+import { BenefitList } from './BenefitList';
 import { Checkout } from './Checkout';
 import { OutlinedCard } from './OutlinedCard';
-import { listProBenefits, PRO_FEATURE_ICONS, proFeatureSchema } from './proFeatures';
+import { proFeatureSchema } from './proFeatures';
 import { RadarCoverageCard } from './RadarCoverageCard';
 import { useReturnAfterUpgrade } from './useReturnAfterUpgrade';
 
@@ -36,7 +35,6 @@ export function UpgradeScreen(): ReactNode {
   const t = useTranslator();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isLargeText = useIsLargeText();
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const feature = proFeatureSchema.safeParse(useLocalSearchParams().feature).data;
@@ -74,15 +72,7 @@ export function UpgradeScreen(): ReactNode {
             {hasBeenFree ? offerHeadline : t('upgrade.subscriberHeadline')}
           </AppText>
         </View>
-        <View style={[styles.benefits, isLargeText && styles.largeTextBenefits]}>
-          {listProBenefits(feature).map((benefit) => (
-            <Notice
-              key={benefit}
-              icon={PRO_FEATURE_ICONS[benefit]}
-              title={t(`upgrade.features.${benefit}.label`)}
-            />
-          ))}
-        </View>
+        <BenefitList feature={feature} />
         {hasBeenFree || account === null ? (
           <>
             <RadarCoverageCard />
@@ -104,7 +94,5 @@ const styles = StyleSheet.create({
   scrolledHeader: { boxShadow: `0 1px 0 ${PALETTES.dark.divider}` },
   content: { flexGrow: 1, gap: SPACING.gutter, paddingHorizontal: SPACING.gutter },
   heading: { gap: 6, marginTop: SPACING.tiny },
-  benefits: { flexGrow: 1, gap: 10 },
-  largeTextBenefits: { gap: SPACING.large },
   subscription: { paddingVertical: 2 },
 });

@@ -128,7 +128,7 @@ it('says on the Places tab that notifications need an account after a sign-out',
 
   act(() => router.navigate('/places'));
 
-  expect(await screen.findByText('They need a free account.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in to get them. It’s free.')).toBeOnTheScreen();
 });
 
 it('opens Warning Detail above Today when a tap launches the app', async () => {

@@ -106,7 +106,7 @@ describe('Storm Compass', () => {
 
     await reportHeading({ isAccurate: false });
 
-    expect(screen.getByText('The compass may be off')).toBeOnTheScreen();
+    expect(screen.getByText('The compass may be inaccurate')).toBeOnTheScreen();
     expect(screen.getByText('1 storm nearby')).toBeOnTheScreen();
   });
 
@@ -127,6 +127,14 @@ describe('Storm Compass', () => {
     await renderCompass({ storms: buildEnvelope([], { status: 'stale' }) });
 
     expect(screen.getByText('Radar unavailable')).toBeOnTheScreen();
+  });
+
+  it('leads to the forecast where there is no radar', async () => {
+    await renderCompass({ storms: buildEnvelope(null, { status: 'not-covered' }) });
+
+    pressButton('See the forecast');
+
+    expect(screen).toHavePathname('/forecast');
   });
 
   it('points to the system settings without location', async () => {
