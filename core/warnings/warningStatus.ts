@@ -32,12 +32,15 @@ export function getWarningAvailability(
   return status === 'fresh' && isRecent && data !== null ? 'available' : 'unavailable';
 }
 
-/** Returns true once both the bulletin's expiry and the end of its hazard have passed. */
-export function hasWarningLapsed(
-  { expiresAt, hazardEndsAt }: Pick<Warning, 'expiresAt' | 'hazardEndsAt'>,
-  nowMs: number,
-): boolean {
-  return nowMs >= Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt));
+type WarningEndTimes = Pick<Warning, 'expiresAt' | 'hazardEndsAt'>;
+
+/** Returns the later of the bulletin's expiry and the end of its hazard. */
+export function getWarningLapseMs({ expiresAt, hazardEndsAt }: WarningEndTimes): number {
+  return Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt));
+}
+
+export function hasWarningLapsed(warning: WarningEndTimes, nowMs: number): boolean {
+  return nowMs >= getWarningLapseMs(warning);
 }
 
 /** Returns what is known about the alerts at the precise `point`. */

@@ -47,7 +47,7 @@ function parseParameter<Value>(
 
 function serializeAreas({ area: areas }: CapInfo): string {
   return areas
-    .map(({ polygon, geocode }) => JSON.stringify([polygon, findNamedValue(geocode, 'CLC')]))
+    .map((area) => JSON.stringify([area.polygon, findZoneId(area)]))
     .sort()
     .join();
 }

@@ -7,13 +7,10 @@ import { getPlaceName } from '@nordet/core/places/placeCommunity';
 import { formatTimestamp } from '@nordet/core/time/timestamp';
 import { isCriticalWarning } from '@nordet/core/warnings/severity';
 import type { Warning } from '@nordet/core/warnings/warning';
+import { getWarningLapseMs } from '@nordet/core/warnings/warningStatus';
 
 import { truncatePushBody } from '../push/pushText';
 import type { Recipient } from './recipientRepository';
-
-function getExpiryMs({ expiresAt, hazardEndsAt }: Warning): number {
-  return Math.max(Date.parse(expiresAt), Date.parse(hazardEndsAt ?? expiresAt));
-}
 
 export function createWarningPayload(
   warning: Warning,
@@ -26,6 +23,6 @@ export function createWarningPayload(
     data: { kind: 'warning', placeId, warningId: warning.id, upgradeCount: notifiedLevels.length },
     channel: isCriticalWarning(warning) ? 'critical' : 'warnings',
     collapseId: createHash('sha256').update(`${placeId}_${warning.id}`).digest('base64url'),
-    expiresAt: formatTimestamp(getExpiryMs(warning)),
+    expiresAt: formatTimestamp(getWarningLapseMs(warning)),
   };
 }
