@@ -3,7 +3,11 @@ import type { Logger } from 'pino';
 
 import type { Clock } from '../clock';
 import { parseAnnouncedPath } from './announcementParser';
-import type { Announcement, AnnouncementSource, Subscription } from './announcementSource';
+import type {
+  Announcement,
+  AnnouncementSource,
+  AnnouncementSubscription,
+} from './announcementSource';
 import { insertDownload } from './downloadRepository';
 
 const MAX_LOGGED_BODY_LENGTH = 400;
@@ -19,7 +23,7 @@ export function createAlertStream(
   source: AnnouncementSource | undefined,
   { database, clock, logger }: { database: Pool; clock: Clock; logger: Logger },
 ): AlertStream {
-  let subscription: Subscription | undefined;
+  let subscription: AnnouncementSubscription | undefined;
 
   async function enqueueDownload(announcement: Announcement): Promise<void> {
     const path = parseAnnouncedPath(announcement);

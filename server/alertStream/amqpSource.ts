@@ -3,7 +3,11 @@ import { connect, type ChannelModel, type ConsumeMessage } from 'amqplib';
 import type { Logger } from 'pino';
 
 import type { Config } from '../config';
-import type { AnnouncementHandler, AnnouncementSource, Subscription } from './announcementSource';
+import type {
+  AnnouncementHandler,
+  AnnouncementSource,
+  AnnouncementSubscription,
+} from './announcementSource';
 
 const EXCHANGE_NAME = 'xpublic';
 const BINDING_KEY = 'v02.post.*.WXO-DD.alerts.cap.#';
@@ -21,7 +25,7 @@ interface AmqpOptions {
 function openAmqpSubscription(
   { url, queueName, logger }: AmqpOptions,
   handleAnnouncement: AnnouncementHandler,
-): Subscription {
+): AnnouncementSubscription {
   let isConnected = false;
 
   function logFailure(error: unknown): void {

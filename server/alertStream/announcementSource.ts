@@ -7,12 +7,12 @@ export interface Announcement {
 /** The announcement is acknowledged if this resolves, and delivered again if it rejects. */
 export type AnnouncementHandler = (announcement: Announcement) => Promise<void>;
 
-export interface Subscription {
+export interface AnnouncementSubscription {
   isConnected(): boolean;
   closeSubscription(): Promise<void>;
 }
 
 export interface AnnouncementSource {
   /** Does not wait for a connection. The subscription reconnects until it is closed. */
-  openSubscription(handleAnnouncement: AnnouncementHandler): Subscription;
+  openSubscription(handleAnnouncement: AnnouncementHandler): AnnouncementSubscription;
 }

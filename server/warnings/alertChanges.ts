@@ -2,9 +2,9 @@ import type { WorkerTask } from '../workers/workerPool';
 import { parseAlerts, type AlertRecord, type UnreadableAlert } from './alertParser';
 import {
   computeHash,
-  formatKey,
+  formatAreaKey,
   indexRecords,
-  serializeRow,
+  serializeAreaRow,
   type AreaKey,
   type AreaRow,
 } from './areaRows';
@@ -75,12 +75,12 @@ function indexIssueTimes(records: AlertRecord[]): Map<string, number> {
 export function computeAlertChanges({ body, areaStates }: AlertChangesInput): AlertChanges {
   const { records, unreadableAlerts } = parseAlerts(body);
   const recordsByKey = indexRecords(records);
-  const statesByKey = new Map(areaStates.map((state) => [formatKey(state), state]));
+  const statesByKey = new Map(areaStates.map((state) => [formatAreaKey(state), state]));
   const unreadableIds = new Set(unreadableAlerts.map(({ warningId }) => warningId));
 
   const changedRows = [...recordsByKey]
     .filter(([key, record]) => !isStored(record, statesByKey.get(key)))
-    .map(([, record]) => serializeRow(record, 'collection'));
+    .map(([, record]) => serializeAreaRow(record, 'collection'));
 
   const drawingTimesMsById = indexIssueTimes(
     records.filter(({ area }) => area.zoneId === null && area.status === 'active'),
@@ -88,7 +88,7 @@ export function computeAlertChanges({ body, areaStates }: AlertChangesInput): Al
   const presences: AreaPresence[] = [];
   for (const state of areaStates.filter(({ isActive }) => isActive)) {
     // An alert whose record has become unreadable is still listed, so it must not end.
-    const isListed = recordsByKey.has(formatKey(state)) || unreadableIds.has(state.warningId);
+    const isListed = recordsByKey.has(formatAreaKey(state)) || unreadableIds.has(state.warningId);
     if (!isListed) {
       presences.push(countMissedPoll(state, drawingTimesMsById));
     } else if (state.missedPollCount > 0) {

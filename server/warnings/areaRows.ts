@@ -27,7 +27,7 @@ function getAreaKey({ identity, area }: AlertRecord): AreaKey {
   return { warningId: identity.id, areaKey: area.zoneId ?? computeHash(area.polygon) };
 }
 
-export function formatKey({ warningId, areaKey }: AreaKey): string {
+export function formatAreaKey({ warningId, areaKey }: AreaKey): string {
   return `${warningId}_${areaKey}`;
 }
 
@@ -38,10 +38,10 @@ export function indexRecords(records: AlertRecord[]): Map<string, AlertRecord> {
       Date.parse(left.issuedAt) - Date.parse(right.issuedAt) ||
       Number(left.status === 'active') - Number(right.status === 'active'),
   );
-  return new Map(oldestFirst.map((record) => [formatKey(getAreaKey(record)), record]));
+  return new Map(oldestFirst.map((record) => [formatAreaKey(getAreaKey(record)), record]));
 }
 
-export function serializeRow(record: AlertRecord, channel: AlertChannel): AreaRow {
+export function serializeAreaRow(record: AlertRecord, channel: AlertChannel): AreaRow {
   const { identity, area } = record;
   const [west, south, east, north] = bbox(area.polygon);
   const { areaKey } = getAreaKey(record);

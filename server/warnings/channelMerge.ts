@@ -8,7 +8,7 @@ import { acquireTransactionLock } from '../database/transaction';
 import { updateAreaPresences, upsertAreas } from './alertChangeRepository';
 import type { AlertChanges } from './alertChanges';
 import type { AlertRecord } from './alertParser';
-import { indexRecords, serializeRow, type AlertChannel } from './areaRows';
+import { indexRecords, serializeAreaRow, type AlertChannel } from './areaRows';
 import { endAreas, endLapsedStreamAreas, listIssueTimes } from './channelRepository';
 
 const LOCK_NAME = 'warning-areas';
@@ -31,7 +31,9 @@ export async function mergeStreamBulletin(
   if (storedTimes.some((stored) => stored.issuedAt.getTime() > Date.parse(issuedAt))) {
     return;
   }
-  const rows = [...indexRecords(records).values()].map((record) => serializeRow(record, 'stream'));
+  const rows = [...indexRecords(records).values()].map((record) =>
+    serializeAreaRow(record, 'stream'),
+  );
   await endAreas(client, { warningIds: [warningId], channels: ALL_CHANNELS }, now);
   await upsertAreas(client, rows, now);
   // A bulletin from a backlog may have lapsed already, and must not cause a push.

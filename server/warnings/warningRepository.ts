@@ -10,7 +10,7 @@ export interface StoredAlertRecord extends AlertRecord {
   simplifiedPolygon: MultiPolygon;
 }
 
-interface AreaRow {
+interface StoredAreaRow {
   warning_id: string;
   code: string;
   type: WarningType;
@@ -36,7 +36,7 @@ const AREA_COLUMNS = `
   text_en, text_fr, issued_at, expires_at, hazard_starts_at, hazard_ends_at,
   polygon, simplified_polygon, ended_at`;
 
-function convertRow(row: AreaRow): StoredAlertRecord {
+function convertRow(row: StoredAreaRow): StoredAlertRecord {
   return {
     identity: {
       id: row.warning_id,
@@ -64,7 +64,7 @@ function convertRow(row: AreaRow): StoredAlertRecord {
 }
 
 export async function listActiveRecords(database: Queryable): Promise<StoredAlertRecord[]> {
-  const { rows } = await database.query<AreaRow>(
+  const { rows } = await database.query<StoredAreaRow>(
     `SELECT ${AREA_COLUMNS}
      FROM warning_areas
      WHERE ended_at IS NULL
@@ -79,7 +79,7 @@ export async function listActiveRecordsNear(
   points: Coordinates[],
   warningIds: string[] | null,
 ): Promise<StoredAlertRecord[]> {
-  const { rows } = await database.query<AreaRow>(
+  const { rows } = await database.query<StoredAreaRow>(
     `SELECT ${AREA_COLUMNS}
      FROM warning_areas
      WHERE ended_at IS NULL
@@ -95,7 +95,7 @@ export async function listWarningRecords(
   database: Queryable,
   warningId: string,
 ): Promise<StoredAlertRecord[]> {
-  const { rows } = await database.query<AreaRow>(
+  const { rows } = await database.query<StoredAreaRow>(
     `SELECT ${AREA_COLUMNS}
      FROM warning_areas
      WHERE warning_id = $1

@@ -105,7 +105,7 @@ function getRecentTempsC({
   return tempsC;
 }
 
-function serializeRow(weather: CommunityWeather): string {
+function serializeWeatherRow(weather: CommunityWeather): string {
   const { community, hourly, daily } = weather;
   return JSON.stringify({
     code: community.code,
@@ -131,7 +131,7 @@ export function parseCityPages(body: Uint8Array): ParsedCityPages {
     if (weather === null) {
       unreadableCount++;
     } else {
-      rowsByCode.set(weather.community.code, serializeRow(weather));
+      rowsByCode.set(weather.community.code, serializeWeatherRow(weather));
     }
   }
   if (rowsByCode.size === 0) {

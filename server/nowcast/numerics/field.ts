@@ -10,7 +10,7 @@ export function createField(width: number, height: number): Field {
 }
 
 /** Interpolates bilinearly at (`x`, `y`). A position outside the field takes the nearest edge. */
-export function sampleField({ width, height, values }: Field, x: number, y: number): number {
+export function interpolateField({ width, height, values }: Field, x: number, y: number): number {
   const clampedX = x < 0 ? 0 : x > width - 1 ? width - 1 : x;
   const clampedY = y < 0 ? 0 : y > height - 1 ? height - 1 : y;
   const column = clampedX | 0;

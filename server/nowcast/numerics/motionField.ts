@@ -1,5 +1,5 @@
 import type { PixelWindow } from '../../wms/pixelWindow';
-import { createField, sampleField, type Field } from './field';
+import { createField, interpolateField, type Field } from './field';
 
 /** The side of the square of full-resolution pixels that shares one velocity. */
 export const MOTION_CELL_SIZE_PX = 16;
@@ -42,7 +42,10 @@ export function createMotionField(window: PixelBounds): MotionField {
 export function sampleVelocity(motion: MotionField, x: number, y: number): Vector {
   const cellX = (x - motion.left) / motion.cellSizePx - 0.5;
   const cellY = (y - motion.top) / motion.cellSizePx - 0.5;
-  return { x: sampleField(motion.x, cellX, cellY), y: sampleField(motion.y, cellX, cellY) };
+  return {
+    x: interpolateField(motion.x, cellX, cellY),
+    y: interpolateField(motion.y, cellX, cellY),
+  };
 }
 
 /** Returns the present position of the air that reaches (`x`, `y`) after `leadMinutes`. */

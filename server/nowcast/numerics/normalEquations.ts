@@ -1,4 +1,4 @@
-import { createField, sampleField, type Field } from './field';
+import { createField, interpolateField, type Field } from './field';
 import { MOTION_CELL_SIZE_PX, sampleVelocity, type MotionField } from './motionField';
 
 /** Keeps the previous velocity along a direction in which the echoes have no gradient. */
@@ -52,7 +52,7 @@ export function warpEarlierFrame(
       const x = column - (velocity.x * intervalMinutes) / scale;
       const y = row - (velocity.y * intervalMinutes) / scale;
       const isInside = x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
-      warped.values[row * width + column] = isInside ? sampleField(earlier, x, y) : NaN;
+      warped.values[row * width + column] = isInside ? interpolateField(earlier, x, y) : NaN;
     }
   }
   return warped;

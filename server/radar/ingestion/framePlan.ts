@@ -46,7 +46,7 @@ function hasNearerLayer({ time, typeTime, coverageTime }: FramePlan, other: Fram
 }
 
 /** Returns the advertised frames that are missing or can be improved, newest first. */
-export function planFrames(
+export function listFramePlans(
   advertisedTimes: Record<RadarLayerKey, Timestamp[]>,
   storedFrames: FramePlan[],
 ): FramePlan[] {

@@ -6,7 +6,7 @@ import type { Feed } from '../../feeds/feedRunner';
 import { createStepBackoff } from '../../wms/stepBackoff';
 import { deleteExpiredFrames, listRecentFrames } from '../frameRepository';
 import { PUBLIC_TILES_DURATION_MS, RETENTION_MS } from '../radarDurations';
-import { planFrames, type FramePlan } from './framePlan';
+import { listFramePlans, type FramePlan } from './framePlan';
 import { storeFrame } from './frameStorage';
 import { createRadarProvider } from './radarProvider';
 
@@ -41,7 +41,7 @@ export function createRadarPoller(context: FeatureContext): Feed['pollProvider']
       replacedVersion: new Date(startMs - PUBLIC_TILES_DURATION_MS),
     });
     const storedFrames = await listRecentFrames(database, RETENTION_MS);
-    const plans = planFrames(advertisedTimes, storedFrames)
+    const plans = listFramePlans(advertisedTimes, storedFrames)
       .filter(({ time }) => Date.parse(time) >= startMs - RETENTION_MS && backoff.isStepDue(time))
       .slice(0, MAX_FRAMES_PER_POLL);
 

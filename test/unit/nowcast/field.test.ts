@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { blurField, createField, sampleField } from '../../../server/nowcast/numerics/field';
+import { blurField, createField, interpolateField } from '../../../server/nowcast/numerics/field';
 import {
   downsampleRates,
   DRY_LOG_RATE,
@@ -13,18 +13,18 @@ function buildField(rows: number[][]) {
   return { width: rows[0].length, height: rows.length, values: Float32Array.from(rows.flat()) };
 }
 
-describe('sampleField', () => {
+describe('interpolateField', () => {
   const field = buildField([
     [0, 10],
     [20, 30],
   ]);
 
   it('interpolates along both axes', () => {
-    expect(sampleField(field, 0.5, 0.25)).toBe(10);
+    expect(interpolateField(field, 0.5, 0.25)).toBe(10);
   });
 
   it('takes the nearest edge outside the field', () => {
-    expect(sampleField(field, -3, 7)).toBe(20);
+    expect(interpolateField(field, -3, 7)).toBe(20);
   });
 });
 
@@ -36,7 +36,7 @@ describe('blurField', () => {
     const blurred = blurField(impulse, 2);
 
     const densityAtOneSigma = Math.exp(-0.5) / (2 * Math.PI * 2 ** 2);
-    expect(sampleField(blurred, 12, 7)).toBeCloseTo(densityAtOneSigma, 3);
+    expect(interpolateField(blurred, 12, 7)).toBeCloseTo(densityAtOneSigma, 3);
   });
 });
 
