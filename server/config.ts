@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { certificateSchema } from './billing/stores/certificate';
-import { serviceAccountSchema } from './google/serviceAccount';
-import { privateKeySchema } from './privateKey';
+import { certificateSchema } from './credentials/certificate';
+import { serviceAccountSchema } from './credentials/googleServiceAccount';
+import { privateKeySchema } from './credentials/privateKey';
 import { StartupError } from './startupError';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));

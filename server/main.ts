@@ -4,7 +4,7 @@ import { createAmqpSource } from './alertStream/amqpSource';
 import { createStoreVerifier } from './billing/stores/storeVerifier';
 import { systemClock } from './clock';
 import { parseConfig } from './config';
-import { CREDENTIAL_GROUPS, listMissingCredentials } from './credentialGroups';
+import { CREDENTIAL_GROUPS, listMissingCredentials } from './credentials/credentialGroups';
 import { startListener } from './http/httpListener';
 import { createPlatformSender } from './push/platformSender';
 import { createServer } from './server';

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@nordet/core/time/durations';
 import { getAgeMs } from '@nordet/core/time/timestamp';
 import pTimeout from 'p-timeout';
 
-import { listMissingCredentials } from '../credentialGroups';
+import { listMissingCredentials } from '../credentials/credentialGroups';
 import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { FeedFreshness } from '../feeds/feedRunner';

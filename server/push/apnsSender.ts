@@ -6,7 +6,7 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { Clock } from '../clock';
-import { createTokenSource, type TokenSource } from '../tokenSource';
+import { createTokenSource, type TokenSource } from '../credentials/tokenSource';
 import { createHttp2Client, type Http2Response } from './http2Client';
 import type { PushSender, SendResult } from './pushSender';
 import { truncatePushBody } from './pushText';

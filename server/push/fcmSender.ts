@@ -3,8 +3,8 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import { z } from 'zod';
 
 import type { Clock } from '../clock';
-import { createAccessTokenSource } from '../google/accessTokenSource';
-import type { ServiceAccount } from '../google/serviceAccount';
+import { createAccessTokenSource } from '../credentials/googleAccessToken';
+import type { ServiceAccount } from '../credentials/googleServiceAccount';
 import { createHttp2Client, type Http2Response } from './http2Client';
 import type { PushSender, SendResult } from './pushSender';
 import { truncatePushBody } from './pushText';

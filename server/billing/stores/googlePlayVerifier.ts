@@ -2,8 +2,8 @@ import { APPLICATION_ID, GOOGLE_PLAY_PRODUCT_ID } from '@nordet/core/billing/pro
 import axios, { type AxiosRequestConfig } from 'axios';
 
 import type { Clock } from '../../clock';
-import { createAccessTokenSource } from '../../google/accessTokenSource';
-import type { ServiceAccount } from '../../google/serviceAccount';
+import { createAccessTokenSource } from '../../credentials/googleAccessToken';
+import type { ServiceAccount } from '../../credentials/googleServiceAccount';
 import { InvalidReceiptError, type ReceiptVerifier } from '../receiptVerifier';
 import { parseGooglePlaySubscription } from './googlePlaySubscription';
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { parseConfig } from '../../../server/config';
-import { listMissingCredentials } from '../../../server/credentialGroups';
+import { listMissingCredentials } from '../../../server/credentials/credentialGroups';
 import { createPlatformSender } from '../../../server/push/platformSender';
 import { buildPushPayload } from '../../builders/pushPayload';
 import { createFakeClock } from '../../support/fakeClock';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { serviceAccountSchema } from '../../../server/google/serviceAccount';
+import { serviceAccountSchema } from '../../../server/credentials/googleServiceAccount';
 import { createFcmSender } from '../../../server/push/fcmSender';
 import { buildPushPayload } from '../../builders/pushPayload';
 import { createFakeClock } from '../../support/fakeClock';

@@ -4,7 +4,7 @@ import { createAppStoreVerifier } from '../../../../server/billing/stores/appSto
 import { createGooglePlayVerifier } from '../../../../server/billing/stores/googlePlayVerifier';
 import { combineVerifiers } from '../../../../server/billing/stores/storeVerifier';
 import { checkDueSubscriptions } from '../../../../server/billing/subscriptionChecks';
-import { serviceAccountSchema } from '../../../../server/google/serviceAccount';
+import { serviceAccountSchema } from '../../../../server/credentials/googleServiceAccount';
 import { createFakeClock } from '../../../support/fakeClock';
 import { signInUser, type SignedInUser } from '../../../support/signInUser';
 import { startStubGoogleOAuth } from '../../../support/stubGoogleOAuth';

@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import type { Clock } from '../clock';
 
 /** A cached bearer token for another service. */
 export interface TokenSource {

@@ -1,4 +1,4 @@
-import type { Config } from './config';
+import type { Config } from '../config';
 
 /** The optional settings. Without all settings of a group, the group's operations fail. */
 export const CREDENTIAL_GROUPS: Record<string, (keyof Config)[]> = {

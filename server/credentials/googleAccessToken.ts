@@ -4,8 +4,8 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 
 import type { Clock } from '../clock';
-import { createTokenSource, type TokenSource } from '../tokenSource';
-import type { ServiceAccount } from './serviceAccount';
+import type { ServiceAccount } from './googleServiceAccount';
+import { createTokenSource, type TokenSource } from './tokenSource';
 
 const GRANT_TYPE = 'urn:ietf:params:oauth:grant-type:jwt-bearer';
 const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { privateKeySchema } from '../privateKey';
+import { privateKeySchema } from './privateKey';
 
 function parseJson(text: string): unknown {
   try {

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import { runWithAdvisoryLock } from './database/transaction';
+import { runWithAdvisoryLock } from '../database/transaction';
 
 /** Every process schedules the task and one runs it at a time, so it must be idempotent. */
 export interface PeriodicTask {
