@@ -62,9 +62,9 @@ function findFrenchInfo(document: CapDocument, info: CapInfo): CapInfo | undefin
 }
 
 /** A storm polygon's `areaDesc`, such as "new active threat area", is not a place name. */
-function findZoneName(info: CapInfo, zoneId: string | null): string | null {
-  const zone = info.area.find((area) => zoneId !== null && findZoneId(area) === zoneId);
-  return zone?.areaDesc ?? null;
+function indexZoneNames(info: CapInfo): Map<string | null, string | null> {
+  const zones = info.area.filter((area) => findZoneId(area) !== null);
+  return new Map(zones.map((zone) => [findZoneId(zone), zone.areaDesc]));
 }
 
 function convertInfo(document: CapDocument, info: CapInfo): AlertRecord[] {
@@ -82,14 +82,21 @@ function convertInfo(document: CapDocument, info: CapInfo): AlertRecord[] {
   if (expiresAt === null && isInfoActive(document, info)) {
     throw new FeedError(`CAP identifier=${document.identifier} has no expiry`);
   }
+  const namesEn = indexZoneNames(info);
+  const namesFr = indexZoneNames(frenchInfo);
+  const severityColour = parseParameter(
+    info,
+    'Colour',
+    wireKeywordSchema.pipe(severityColourSchema),
+  );
   return selectAreas(document, info).map(({ zoneId, isActive, polygon }) => ({
     identity,
     area: {
       zoneId,
-      nameEn: findZoneName(info, zoneId),
-      nameFr: findZoneName(frenchInfo, zoneId),
+      nameEn: namesEn.get(zoneId) ?? null,
+      nameFr: namesFr.get(zoneId) ?? null,
       status: isActive ? 'active' : 'ended',
-      severityColour: parseParameter(info, 'Colour', wireKeywordSchema.pipe(severityColourSchema)),
+      severityColour,
       textEn: formatAlertText(info),
       textFr: formatAlertText(frenchInfo),
       issuedAt: document.sent,
