@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 
+import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
 import { FeedError } from '../feeds/feedError';
 import { incrementFeedRevision } from '../feeds/feedStateRepository';
-import { runWorkTransaction } from '../jobs/workTransaction';
 import { mergeStreamBulletin } from '../warnings/channelMerge';
 import { upsertUnlistedAlert } from '../warnings/unlistedAlertRepository';
 import { parseCapBulletins, type CapBulletin } from './capBulletins';
@@ -50,7 +50,7 @@ async function storeBulletins(
   if (futureBulletin !== undefined) {
     throw new FeedError(`CAP document has sent=${futureBulletin.issuedAt}, which is in the future`);
   }
-  await runWorkTransaction(database, async (client) => {
+  await runInTransaction(database, async (client) => {
     for (const { records, isExpectedInCollection, ...bulletin } of bulletins) {
       if (records !== null) {
         await mergeStreamBulletin(client, { ...bulletin, records }, now);

@@ -3,8 +3,8 @@ import { setImmediate } from 'node:timers/promises';
 import { PLACE_LIMITS } from '@nordet/core/places/placeLimits';
 
 import { splitIntoBatches } from '../database/batches';
+import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
-import { runWorkTransaction } from '../jobs/workTransaction';
 import { listPlacesByUser } from '../places/placeRepository';
 import type { UserPush } from '../push/pushRepository';
 import { createBriefPayload, type BriefReaders } from './briefPayload';
@@ -30,7 +30,7 @@ export function runBriefStep(
   { database, clock, pushQueue }: FeatureContext,
   readers: BriefReaders,
 ): Promise<boolean> {
-  return runWorkTransaction(database, async (client) => {
+  return runInTransaction(database, async (client) => {
     const nowMs = clock.getTimeMs();
     const briefs = await claimDueBriefs(client, nowMs, BRIEFS_PER_STEP);
     if (briefs.length === 0) {

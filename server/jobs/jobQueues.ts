@@ -3,7 +3,6 @@ import PgBoss from 'pg-boss';
 
 import type { Queryable } from '../database/connection';
 import { acquireTransactionLock, runInTransaction } from '../database/transaction';
-import { runWorkTransaction } from './workTransaction';
 import type { WorkLoops } from './workLoops';
 
 const POLL_INTERVAL_MS = 250;
@@ -59,7 +58,7 @@ export function createJobQueues(database: Pool, loops: WorkLoops): JobQueues {
     const boss = await getBoss();
     let jobId: string | undefined;
     try {
-      await runWorkTransaction(database, async (client) => {
+      await runInTransaction(database, async (client) => {
         jobId = (await boss.fetch(name, adaptConnection(client))).at(0)?.id;
         if (jobId !== undefined) {
           await handleJob(client, jobId);

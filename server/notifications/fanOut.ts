@@ -1,9 +1,8 @@
 import { compareSeverity, isCriticalWarning } from '@nordet/core/warnings/severity';
 
 import type { Queryable } from '../database/connection';
-import { acquireTransactionLock } from '../database/transaction';
+import { acquireTransactionLock, runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
-import { runWorkTransaction } from '../jobs/workTransaction';
 import { notifyPlaces } from './placeNotification';
 import { listPositionsByUser } from './recipientRepository';
 import {
@@ -56,7 +55,7 @@ async function checkNextUsers(
  * Returns false if there was no work.
  */
 export function runFanOutStep(context: FeatureContext): Promise<boolean> {
-  return runWorkTransaction(context.database, async (client) => {
+  return runInTransaction(context.database, async (client) => {
     // Steps run one at a time across processes, so each sees every earlier log row.
     await acquireTransactionLock(client, 'fan-out');
     const scan = await findMostSevereScan(client);

@@ -6,9 +6,9 @@ import type { Pool } from 'pg';
 
 import { splitIntoBatches } from '../database/batches';
 import type { Queryable } from '../database/connection';
+import { runInTransaction } from '../database/transaction';
 import type { JobQueues } from '../jobs/jobQueues';
 import type { WorkLoops } from '../jobs/workLoops';
-import { runWorkTransaction } from '../jobs/workTransaction';
 import { sendBatch, type PushValidator } from './pushBatch';
 import type { DeliveryContext } from './pushDelivery';
 import { claimDueRetries, insertBatch, type UserPush } from './pushRepository';
@@ -46,7 +46,7 @@ export function createPushQueue(options: PushQueueOptions): PushQueue {
   const validatorsByKind = new Map<PushData['kind'], PushValidator>();
 
   function enqueueDueRetries(queueName: string): Promise<boolean> {
-    return runWorkTransaction(database, async (client) => {
+    return runInTransaction(database, async (client) => {
       const batch = { batchId: randomUUID(), queueName };
       const pushCount = await claimDueRetries(client, batch, clock.getTimeMs(), PUSH_BATCH_SIZE);
       if (pushCount > 0) {

@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { DAY_MS, SECOND_MS } from '@nordet/core/time/durations';
 
+import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
 import type { PollResult } from '../feeds/feedRunner';
 import { recordCompletePoll } from '../history/recordedPeriodRepository';
-import { runWorkTransaction } from '../jobs/workTransaction';
 import { deleteEndedAreas, listAreaStates, replaceUnreadableAlerts } from './alertChangeRepository';
 import { ALERT_CHANGES_TASK, type AlertChanges } from './alertChanges';
 import { mergeCollectionChanges } from './channelMerge';
@@ -42,7 +42,7 @@ export async function pollAlerts(context: FeatureContext): Promise<PollResult> {
   );
 
   const now = new Date(clock.getTimeMs());
-  return runWorkTransaction(database, async (client) => {
+  return runInTransaction(database, async (client) => {
     const hasAreaChanged = await mergeCollectionChanges(client, changes, now);
     if (hasUnreadableChanged) {
       await replaceUnreadableAlerts(client, unreadableAlerts);
