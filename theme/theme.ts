@@ -25,7 +25,7 @@ export function useIsLargeText(): boolean {
   return useFontScale() >= LARGE_TEXT_MIN_SCALE;
 }
 
-export type AlertTone = keyof typeof ALERT_COLORS;
+type AlertTone = keyof typeof ALERT_COLORS;
 export type Tone = keyof typeof TONES | AlertTone;
 
 function isAlertTone(tone: Tone): tone is AlertTone {

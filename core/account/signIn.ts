@@ -5,7 +5,7 @@ import { userSchema } from './user';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z
   .string()
@@ -14,7 +14,7 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email('expected an email address'));
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .overwrite((code) => code.replace(/\s/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `expected ${CODE_LENGTH} digits`);

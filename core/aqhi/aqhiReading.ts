@@ -5,7 +5,7 @@ import { timestampSchema } from '../time/timestamp';
 /** A whole number from 1. Any value above 10 is displayed as "10+". */
 const aqhiValueSchema = z.int().min(1);
 
-export const aqhiForecastPeriodSchema = z.object({
+const aqhiForecastPeriodSchema = z.object({
   /** The issuer's name, relative to the issue time, such as "Tonight". */
   nameEn: z.string(),
   nameFr: z.string(),

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 
 /** A renewing subscription stays Pro this long past its expiry, until the store has answered. */
-export const RENEWAL_MARGIN_MS = 3 * DAY_MS;
+const RENEWAL_MARGIN_MS = 3 * DAY_MS;
 export const RECHECK_DELAY_MS = 5 * MINUTE_MS;
 /** Both stores stop retrying a failed payment within this time of the expiry. */
 const RECOVERY_PERIOD_MS = 60 * DAY_MS;

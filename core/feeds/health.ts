@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timestampSchema } from '../time/timestamp';
 import { feedStatusSchema } from './envelope';
 
-export const feedHealthSchema = z.object({
+const feedHealthSchema = z.object({
   status: feedStatusSchema,
   fetchedAt: timestampSchema.nullable(),
   ageSeconds: z.number().nullable(),

@@ -7,7 +7,7 @@ import { wildfireSchema } from '../wildfires/wildfire';
 export const HISTORY_DAY_COUNT = 30;
 
 /** An alert as it applied to one place. `severityColour` is the highest that it reached there. */
-export const pastWarningSchema = warningSchema
+const pastWarningSchema = warningSchema
   .pick({ id: true, type: true, event: true, eventFr: true, severityColour: true })
   .extend({
     startedAt: timestampSchema,
@@ -16,14 +16,14 @@ export const pastWarningSchema = warningSchema
   });
 export type PastWarning = z.infer<typeof pastWarningSchema>;
 
-export const fireChangeSchema = wildfireSchema.pick({ hectares: true, stage: true }).extend({
+const fireChangeSchema = wildfireSchema.pick({ hectares: true, stage: true }).extend({
   kind: z.enum(['reported', 'updated', 'ended']),
   changedAt: timestampSchema,
 });
 export type FireChange = z.infer<typeof fireChangeSchema>;
 
 /** A fire's last report, and its changes, oldest first. */
-export const pastWildfireSchema = wildfireSchema.extend({
+const pastWildfireSchema = wildfireSchema.extend({
   isActive: z.boolean(),
   lastSeenAt: timestampSchema,
   changes: z.array(fireChangeSchema),

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { timestampSchema } from '../time/timestamp';
 
-export const precipitationIntensitySchema = z.enum(['none', 'light', 'moderate', 'heavy']);
+const precipitationIntensitySchema = z.enum(['none', 'light', 'moderate', 'heavy']);
 export type PrecipitationIntensity = z.infer<typeof precipitationIntensitySchema>;
 
-export const nowcastMinuteSchema = z.object({
+const nowcastMinuteSchema = z.object({
   /** Minutes after the nowcast's `startsAt`. */
   offsetMin: z.int(),
   intensity: precipitationIntensitySchema,

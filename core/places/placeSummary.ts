@@ -26,7 +26,7 @@ export interface PlaceFeeds {
 }
 
 export type CheckName = 'warnings' | 'tsunamis' | 'wildfires' | 'interests';
-export type CheckStatus = 'loading' | 'unavailable' | 'available';
+type CheckStatus = 'loading' | 'unavailable' | 'available';
 
 /** What the Places tab knows about one place. */
 export interface PlaceSummary {

@@ -25,7 +25,7 @@ const bulletinSchema = z.object({
   hazardEndsAt: timestampSchema.nullable(),
 });
 
-export const warningAreaSchema = bulletinSchema.extend({
+const warningAreaSchema = bulletinSchema.extend({
   /** The zone id and names are null for a polygon drawn by a forecaster. */
   zoneId: z.string().nullable(),
   nameEn: z.string().nullable(),

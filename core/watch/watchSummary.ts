@@ -5,7 +5,7 @@ import { timestampSchema } from '../time/timestamp';
 const colorSchema = z.string().regex(/^#[0-9A-F]{6}$/);
 
 /** One reading's text in every size, which a watch shows unchanged. */
-export const watchDisplaySchema = z.object({
+const watchDisplaySchema = z.object({
   /**
    * "alert" is filled with `color`. "stale" is grey with a stale mark. "unknown" is grey and has no
    * value. "failure" has a dashed outline, and means that warnings are unavailable.
@@ -29,7 +29,7 @@ export const watchDisplaySchema = z.object({
 export type WatchDisplay = z.infer<typeof watchDisplaySchema>;
 
 /** A watch shows `current` before `staleAt` and `stale` from then on, without a request. */
-export const watchReadingSchema = z.object({
+const watchReadingSchema = z.object({
   source: z.enum(['official', 'estimate']),
   /** The reading's name and its source, such as "Storm · Estimate". */
   title: z.string(),

@@ -23,7 +23,7 @@ const conditionsSchema = z.object({
   summaryFr: z.string().nullable(),
 });
 
-export const observationSchema = conditionsSchema.extend({
+const observationSchema = conditionsSchema.extend({
   humidityPct: z.number().nullable(),
   pressureKpa: z.number().nullable(),
   dewPointC: z.number().nullable(),
@@ -43,11 +43,11 @@ const forecastPeriodSchema = conditionsSchema.extend({
   issuedAt: timestampSchema,
 });
 
-export const hourlyPeriodSchema = forecastPeriodSchema.extend({ kind: z.literal('hourly') });
+const hourlyPeriodSchema = forecastPeriodSchema.extend({ kind: z.literal('hourly') });
 export type HourlyPeriod = z.infer<typeof hourlyPeriodSchema>;
 
 /** A day (from 06:00, `tempC` is the high) or a night (from 18:00, `tempC` is the low). */
-export const dailyPeriodSchema = forecastPeriodSchema.extend({
+const dailyPeriodSchema = forecastPeriodSchema.extend({
   kind: z.literal('daily'),
   /** The local date on which the period starts. */
   date: z.iso.date(),

@@ -17,7 +17,7 @@ export type ProviderFeedName = z.infer<typeof providerFeedNameSchema>;
  * - delayed: fetches succeed, but the provider's data is `ageMs` old.
  * - unavailable: the provider answers 503, and the server has no data.
  */
-export const feedModeSchema = z.enum(['healthy', 'failing', 'aged', 'delayed', 'unavailable']);
+const feedModeSchema = z.enum(['healthy', 'failing', 'aged', 'delayed', 'unavailable']);
 export type FeedMode = z.infer<typeof feedModeSchema>;
 
 const MAX_AGE_MS = 30 * DAY_MS;

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import { createConnectionError } from '../../server/database/connection';
 
-export const DEV_DATABASE_URL =
+const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://nordet:nordet@127.0.0.1:5432/nordet_dev';
 
 export const DEV_DATABASE_NAME = new pg.Client(DEV_DATABASE_URL).database ?? 'nordet_dev';

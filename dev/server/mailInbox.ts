@@ -11,7 +11,7 @@ import { LOOPBACK_HOST } from './loopback';
 const MAX_MESSAGE_COUNT = 50;
 
 /** "refusing" answers each connection with an error, and "hanging" never greets it. */
-export type InboxMode = 'healthy' | 'refusing' | 'hanging';
+type InboxMode = 'healthy' | 'refusing' | 'hanging';
 
 export interface MailInbox {
   /** The settings that sign-in needs, with this inbox as the SMTP server. */

@@ -2,14 +2,14 @@ import type { AqhiForecastPeriod } from '@nordet/core/aqhi/aqhiReading';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 
-export interface AqhiObservation {
+interface AqhiObservation {
   value: number;
   observedAt: Timestamp;
   specialNoteEn: string | null;
   specialNoteFr: string | null;
 }
 
-export interface AqhiForecast {
+interface AqhiForecast {
   issuedAt: Timestamp;
   periods: AqhiForecastPeriod[];
 }

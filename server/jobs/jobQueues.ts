@@ -9,7 +9,7 @@ const POLL_INTERVAL_MS = 250;
 /** Applies to a job whose handler throws. */
 const RETRY_OPTIONS = { retryLimit: 1000, retryDelay: 5 };
 
-export interface JobQueue {
+interface JobQueue {
   name: string;
   concurrency: number;
   /** `client` is in the transaction that holds the job. The job is deleted when it commits. */

@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { runWithAdvisoryLock } from '../database/transaction';
 
 /** Every process schedules the task and one runs it at a time, so it must be idempotent. */
-export interface PeriodicTask {
+interface PeriodicTask {
   name: string;
   intervalMs: number;
   runTask(): Promise<void>;

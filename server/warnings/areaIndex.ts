@@ -20,7 +20,7 @@ function getCellBounds({ lat, lon }: Coordinates): Bounds {
 }
 
 /** Returns true if `polygon` contains `point`, or its outline enters the cell centered on `point`. */
-export function isTouchingCell(polygon: MultiPolygon, point: Coordinates): boolean {
+function isTouchingCell(polygon: MultiPolygon, point: Coordinates): boolean {
   if (isPointInArea(point, { polygon })) {
     return true;
   }

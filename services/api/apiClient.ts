@@ -10,7 +10,7 @@ const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Matches only a response without a body, so a captive portal's page never confirms a request. */
 export const emptyBodySchema = z.literal('').nullish();
 
-export interface ApiRequest<Body> {
+interface ApiRequest<Body> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   /** Sent as `lat` and `lon`, always rounded to 0.01°. */

@@ -29,7 +29,7 @@ export interface GeoJsonSource {
   clusterMaxZoom?: number;
 }
 
-export interface RasterSource {
+interface RasterSource {
   type: 'raster';
   tiles: string[];
   tileSize: number;

@@ -3,7 +3,7 @@ import type { PushChannel, PushData } from '@nordet/core/notifications/pushPaylo
 
 import type { PermissionStatus } from '../system/permissionStatus';
 
-export interface ChannelText {
+interface ChannelText {
   name: string;
   description: string;
 }

@@ -15,7 +15,7 @@ import {
 } from '../../services/account/accountStorage';
 import type { TokenStore } from '../../services/account/tokenStore';
 
-export interface Session extends StoredAccount {
+interface Session extends StoredAccount {
   token: string;
 }
 

@@ -10,7 +10,7 @@ export const STORE_FLOW_KEY = ['store-flow'];
 export type StoreOutcome = VerificationOutcome | 'pending' | 'cancelled' | 'failed';
 
 /** "verification" sends the phone's purchases again, without a store prompt. */
-export type StoreRequest =
+type StoreRequest =
   { type: 'purchase'; plan: Plan; userId: string } | { type: 'restore' | 'verification' };
 
 export interface StoreFlowResult {

@@ -10,7 +10,7 @@ export const REGISTRATION_QUERY_KEY = 'pushRegistration';
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** "on" means that the server has this phone's token, and that the phone may display pushes. */
-export type PushStatus = 'loading' | 'signed-out' | 'undetermined' | 'denied' | 'failed' | 'on';
+type PushStatus = 'loading' | 'signed-out' | 'undetermined' | 'denied' | 'failed' | 'on';
 
 export interface PushState {
   status: PushStatus;

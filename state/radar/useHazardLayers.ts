@@ -17,7 +17,7 @@ import { useIsOnline } from '../runtime/lifecycle';
 import { useRuntime } from '../runtime/runtimeContext';
 import { useSetting } from '../settings/useSetting';
 
-export type LayerStatus = FeedResult<unknown>['status'] | 'needs-place';
+type LayerStatus = FeedResult<unknown>['status'] | 'needs-place';
 
 export interface HazardLayer<Item> {
   /** The items that are recent enough to draw. The array changes only when they do. */

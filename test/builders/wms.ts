@@ -33,7 +33,7 @@ export function buildCapabilities(layerName: string, timeDimension: string) {
 }
 
 /** Encodes one color per pixel, in row-major order. */
-export function buildPng(colors: string[], width: number) {
+function buildPng(colors: string[], width: number) {
   const rgba = Buffer.from(colors.map((color) => color.slice(1).padEnd(8, 'f')).join(''), 'hex');
   return sharp(rgba, { raw: { width, height: colors.length / width, channels: 4 } })
     .png()

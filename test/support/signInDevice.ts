@@ -9,5 +9,3 @@ export async function signInDevice(...parameters: Parameters<typeof signInUser>)
   await phone.api.post('/devices', { token: deviceToken, platform: 'ios' });
   return { ...phone, deviceToken };
 }
-
-export type SignedInDevice = Awaited<ReturnType<typeof signInDevice>>;

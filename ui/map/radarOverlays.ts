@@ -7,7 +7,7 @@ import { ANCHOR_IDS } from './mapStyle';
 const RADAR_OPACITY = 0.85;
 
 /** A mounted source ignores a new URL, so each template and each retry has its own id. */
-export function getTileOverlayId(tileTemplate: string, retryCount: number): string {
+function getTileOverlayId(tileTemplate: string, retryCount: number): string {
   return `tiles-${retryCount}-${tileTemplate.replace(/\W+/g, '-')}`;
 }
 

@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 /** Maps tag names, or parameter names, to their text. A null value is omitted. */
 type TextFields = Record<string, string | null>;
 
-export interface CapAreaFields {
+interface CapAreaFields {
   areaDesc: string;
   polygon: string;
   geocodes: TextFields;

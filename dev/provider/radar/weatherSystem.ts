@@ -6,7 +6,7 @@ export type PrecipitationType = 'rain' | 'snow' | 'mix' | 'freezingRain';
  * Returns the echo level at a point that moves with the wind, `hours` after the scenario starts.
  * Level 0 is the lightest echo, each level doubles the rate, and a negative level is dry.
  */
-export type EchoPattern = (eastKm: number, northKm: number, hours: number) => number;
+type EchoPattern = (eastKm: number, northKm: number, hours: number) => number;
 
 /** A fixed region through which an endless pattern moves, growing on entry and decaying on exit. */
 export interface WeatherSystem {

@@ -10,7 +10,7 @@ interface Vertex {
   position: Position;
 }
 
-export interface WaterLink {
+interface WaterLink {
   from: Vertex;
   to: Vertex;
   lengthMeters: number;

@@ -20,7 +20,7 @@ interface UploadHooks {
 export const LOST_RESPONSE_ERROR = new Error('The response to PUT /places was lost');
 
 /** The app's own store, SQLite storage and sync, connected to `server`. */
-export async function createTestPhone(server: TestServer, places: SavedPlace[] = []) {
+async function createTestPhone(server: TestServer, places: SavedPlace[] = []) {
   const api = createApiClient({
     baseUrl: server.origin,
     onServerTime: vi.fn(),
@@ -56,8 +56,6 @@ export async function createTestPhone(server: TestServer, places: SavedPlace[] =
     },
   };
 }
-
-export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
 export async function createSyncedPhone(
   server: TestServer,
