@@ -83,7 +83,7 @@ test.describe('signed in with a synced place', () => {
     await expect.poll(otherPhone.listPlaceNames).toEqual(['Work']);
   });
 
-  test('signs out after a 401 and keeps the place', async ({ app, page }) => {
+  test('keeps the place when a 401 signs the user out', async ({ app, page }) => {
     await otherPhone.api.delete('/account');
 
     await app.returnToForeground();
@@ -109,7 +109,7 @@ test.describe('signed in with a synced place', () => {
     await expect(page.getByText(/Sign in again to delete your account/)).toBeVisible();
   });
 
-  test('signs out after a deletion and keeps the place', async ({ app, page }) => {
+  test('keeps the place on the phone after the account is deleted', async ({ app, page }) => {
     await confirmDeletion(page);
 
     await expect(page.getByText('Sign in for warning notifications')).toBeVisible();

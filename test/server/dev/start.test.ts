@@ -3,13 +3,7 @@ import { promisify } from 'node:util';
 
 import { expect, it } from 'vitest';
 
-import { startLoopbackListener } from '../../../dev/server/loopback';
-
-async function findClosedPort() {
-  const listener = await startLoopbackListener(() => undefined, 0);
-  await listener.closeListener();
-  return listener.port;
-}
+import { findClosedPort } from '../../support/closedPort';
 
 it('reports an unreachable database in one line', async () => {
   const DATABASE_URL = `postgres://nordet@127.0.0.1:${await findClosedPort()}/nordet_dev`;

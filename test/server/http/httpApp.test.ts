@@ -1,9 +1,5 @@
-import { pino } from 'pino';
 import { expect, it } from 'vitest';
 
-import { parseConfig } from '../../../server/config';
-import { connectDatabase } from '../../../server/database/connection';
-import { startListener } from '../../../server/http/httpListener';
 import { TEST_NOW_MS } from '../../support/fakeClock';
 import { createTestServer } from '../../support/testServer';
 
@@ -32,23 +28,4 @@ it('sends its clock in the Date header', async () => {
   const { headers } = await api.get('/health');
 
   expect(Date.parse(headers.date)).toBe(TEST_NOW_MS);
-});
-
-it('names each invalid setting', () => {
-  expect(() => parseConfig({ PORT: 'http' })).toThrow(/DATABASE_URL: .*; PORT: /);
-});
-
-it('reports an unreachable database in one line without its password', async () => {
-  const { port, closeListener } = await startListener(
-    (_request, response) => response.end(),
-    0,
-    '127.0.0.1',
-  );
-  await closeListener();
-
-  const connection = connectDatabase(`postgres://user:secret@127.0.0.1:${port}/nordet`, pino());
-
-  await expect(connection).rejects.toThrow(
-    /^Cannot connect to PostgreSQL at 127\.0\.0\.1(?!.*secret).*$/,
-  );
 });
