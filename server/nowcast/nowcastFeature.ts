@@ -4,6 +4,7 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import type { Nowcast } from '@nordet/core/nowcast/nowcast';
 import { SECOND_MS } from '@nordet/core/time/durations';
 
+import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { PointReader } from '../feeds/pointReader';
 import { sendComputedEnvelope } from '../http/envelopeResponse';
@@ -13,7 +14,7 @@ import { getPublicUrl } from '../http/publicUrl';
 import { getNoDataStatus, loadAnalysis, type Analysis } from './analysis';
 import { listEstimatedFrames } from './frames/estimatedFrames';
 import { addEstimatedTileRoute } from './frames/estimatedTileRoute';
-import { forecastPoint } from './pointNowcast';
+import { createPointForecaster, type PointForecaster } from './pointNowcast';
 import { findLatestRunId, findRun, type NowcastRun } from './runRepository';
 import { updateRun } from './runUpdate';
 
@@ -23,6 +24,12 @@ const POLL_INTERVAL_MS = 20 * SECOND_MS;
 interface Snapshot {
   run: NowcastRun;
   analysis: Analysis;
+  forecastPoint: PointForecaster;
+}
+
+async function readSnapshot(database: Queryable, run: NowcastRun): Promise<Snapshot> {
+  const analysis = await loadAnalysis(database, run.frame, run.grid);
+  return { run, analysis, forecastPoint: createPointForecaster(run, analysis.raster) };
 }
 
 function stringifyNowcast({ minutes, ...metadata }: Nowcast): string {
@@ -53,9 +60,7 @@ export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
     if (noDataStatus !== null) {
       return { ...feeds.getFreshness('nowcast'), status: noDataStatus, data: null };
     }
-    return createEnvelope(({ run, analysis }, nowMs) =>
-      forecastPoint(run, analysis.raster, point, nowMs),
-    );
+    return createEnvelope(({ forecastPoint }, nowMs) => forecastPoint(point, nowMs));
   }
 
   feeds.addFeed({
@@ -67,7 +72,7 @@ export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
       const runId = await findLatestRunId(database);
       if (runId !== snapshot?.run.id) {
         const run = runId === null ? null : await findRun(database, runId);
-        snapshot = run && { run, analysis: await loadAnalysis(database, run.frame, run.grid) };
+        snapshot = run && (await readSnapshot(database, run));
       }
     },
   });

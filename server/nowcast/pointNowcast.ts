@@ -14,6 +14,10 @@ import type { NowcastRun } from './runRepository';
 
 export const HORIZON_MINUTES = 60;
 
+const MAX_CACHED_POINT_COUNT = 2000;
+
+export type PointForecaster = (point: Coordinates, nowMs: number) => Nowcast;
+
 /** Creating an hour's kernels costs more than applying them, and a band of latitude shares them. */
 const kernelCache = new LRUCache<string, Kernel[]>({ max: 64 });
 
@@ -30,14 +34,13 @@ function listKernels({ analysis, kmPerPixel }: ForecastInput, firstLeadMinutes: 
   return kernels;
 }
 
-/** Forecasts each minute of the hour after `nowMs`, up to the first that is unknown. */
+/** Forecasts each minute of the hour after `startsAtMs`, up to the first that is unknown. */
 export function forecastPoint(
   run: NowcastRun,
   analysis: Raster,
   point: Coordinates,
-  nowMs: number,
+  startsAtMs: number,
 ): Nowcast {
-  const startsAtMs = Math.floor(nowMs / MINUTE_MS) * MINUTE_MS;
   const radarAgeMinutes = Math.max(0, getAgeMs(run.frame.time, startsAtMs) / MINUTE_MS);
   const position = projectToPixel(point, analysis.zoom);
   const kmPerPixel = Math.round(100 * getPixelSizeKm(point.lat, analysis.zoom)) / 100;
@@ -57,5 +60,17 @@ export function forecastPoint(
     radarTime: run.frame.time,
     generatedAt: run.generatedAt,
     estimate: true,
+  };
+}
+
+/** Forecasts from the start of the current minute, so requests within it share a point's result. */
+export function createPointForecaster(run: NowcastRun, analysis: Raster): PointForecaster {
+  const cache = new LRUCache<string, Nowcast>({ max: MAX_CACHED_POINT_COUNT });
+  return (point, nowMs) => {
+    const minute = Math.floor(nowMs / MINUTE_MS);
+    const key = `${minute}/${point.lat}/${point.lon}`;
+    const nowcast = cache.get(key) ?? forecastPoint(run, analysis, point, minute * MINUTE_MS);
+    cache.set(key, nowcast);
+    return nowcast;
   };
 }

@@ -33,6 +33,16 @@ describe('GET /nowcast', () => {
     });
   });
 
+  it('forecasts a cached point again in the next minute', async () => {
+    const { clock, ingestRadar, fetchEnvelope } = await createNowcastServer();
+    await ingestRadar();
+    await fetchEnvelope('/nowcast');
+
+    clock.advanceTime(MINUTE_MS);
+
+    expect((await fetchEnvelope('/nowcast')).data.startsAt).toBe(formatTestTime(1));
+  });
+
   it.each([
     { radarAgeMinutes: 0, frameMinutes: [-12, -6, 0] },
     { radarAgeMinutes: 18, frameMinutes: [-30, -24, -18] },
