@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { authenticatePro } from '../billing/proGuard';
 import type { FeatureContext } from '../feature';
+import { sendComputedEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { parseInput } from '../http/requestInput';
 import { listPlaces } from '../places/placeRepository';
@@ -34,7 +35,7 @@ export function registerHistory(context: FeatureContext): void {
       fetchedAt: formatTimestamp(clock.getTimeMs()),
       data: await loadPlaceHistory(database, place, getHistoryStart()),
     };
-    response.json(envelope);
+    sendComputedEnvelope(response, envelope, JSON.stringify);
   });
 
   tasks.addTask({

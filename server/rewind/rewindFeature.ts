@@ -2,6 +2,7 @@ import { REWIND_DURATION_MS, REWIND_PATH } from '@nordet/core/rewind/rewindSteps
 
 import { authenticatePro } from '../billing/proGuard';
 import type { FeatureContext } from '../feature';
+import { sendComputedEnvelope } from '../http/envelopeResponse';
 import { HttpError } from '../http/httpError';
 import { getPublicUrl } from '../http/publicUrl';
 import { createFramesEnvelope } from '../radar/frameEnvelope';
@@ -38,7 +39,7 @@ export function registerRewind(context: FeatureContext): void {
     await authenticatePro(context, request);
     const frames = await listRecentFrames(database, REWIND_DURATION_MS);
     const baseUrl = getPublicUrl(config, request) + REWIND_PATH;
-    response.json(createFramesEnvelope(context, frames, baseUrl));
+    sendComputedEnvelope(response, createFramesEnvelope(context, frames, baseUrl), JSON.stringify);
   });
   addProTileRoute(`${REWIND_PATH}/tiles`, 'observed', paintPrecipitationTile);
   addProTileRoute(`${REWIND_PATH}/coverage`, 'coverage', paintCoverageTile);
