@@ -2,6 +2,7 @@ import { DAY_MS, SECOND_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
 import { FeedError } from '../feeds/feedError';
+import type { PollResult } from '../feeds/feedRunner';
 import { AQHI_FORECASTS_TASK, AQHI_OBSERVATIONS_TASK, type AqhiParseTask } from './aqhiParser';
 import { deleteLocationsBefore, upsertAqhiLocations } from './aqhiRepository';
 
@@ -48,7 +49,7 @@ async function pollCollection(
 }
 
 /** Stores each collection even if the other fails, and then reports the failure. */
-export async function pollAqhi(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+export async function pollAqhi(context: FeatureContext): Promise<PollResult> {
   const failures: unknown[] = [];
   let locationCount = 0;
   // One at a time, because both write the same rows.

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import { getDistanceKm, type Coordinates } from '@nordet/core/geo/coordinates';
 import type { LightningCell } from '@nordet/core/lightning/lightningCell';
 import { around } from 'geokdbush';
@@ -28,7 +29,7 @@ export function createLightningIndex(steps: LightningStep[]): LightningIndex {
   function searchRadius(point: Coordinates): number[] {
     const { lat, lon } = point;
     const north = lat + SEARCH_RADIUS_DEG;
-    const lonRadiusDeg = SEARCH_RADIUS_DEG / Math.cos((north * Math.PI) / 180);
+    const lonRadiusDeg = SEARCH_RADIUS_DEG / Math.cos(north * RADIANS_PER_DEGREE);
     return tree
       .range(lon - lonRadiusDeg, lat - SEARCH_RADIUS_DEG, lon + lonRadiusDeg, north)
       .filter((index) => getDistanceKm(point, cells[index]) <= SEARCH_RADIUS_KM);

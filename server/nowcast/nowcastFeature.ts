@@ -21,13 +21,13 @@ import { updateRun } from './runUpdate';
 /** A poll reads only PostgreSQL, and computes only when the radar frames have changed. */
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 
-interface Snapshot {
+interface NowcastSnapshot {
   run: NowcastRun;
   analysis: Analysis;
   forecastPoint: PointForecaster;
 }
 
-async function readSnapshot(database: Queryable, run: NowcastRun): Promise<Snapshot> {
+async function readSnapshot(database: Queryable, run: NowcastRun): Promise<NowcastSnapshot> {
   const analysis = await loadAnalysis(database, run.frame, run.grid);
   return { run, analysis, forecastPoint: createPointForecaster(run, analysis.raster) };
 }
@@ -38,11 +38,11 @@ function stringifyNowcast({ minutes, ...metadata }: Nowcast): string {
 
 export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {
   const { clock, config, database, feeds, router } = context;
-  let snapshot: Snapshot | null = null;
+  let snapshot: NowcastSnapshot | null = null;
 
   /** Stale radar gives no data, because an extrapolation of it could wrongly show a dry hour. */
   function createEnvelope<Data>(
-    createData: (snapshot: Snapshot, nowMs: number) => Data,
+    createData: (snapshot: NowcastSnapshot, nowMs: number) => Data,
   ): FeedEnvelope<Data> {
     const { status, fetchedAt } = feeds.getFreshness('nowcast');
     const nowMs = clock.getTimeMs();

@@ -6,6 +6,7 @@ import { formatTimestamp } from '@nordet/core/time/timestamp';
 
 import type { FeatureContext } from '../feature';
 import { FeedError } from '../feeds/feedError';
+import type { PollResult } from '../feeds/feedRunner';
 import { listFrameBlocks, listRecentFrames, type StoredFrame } from '../radar/frameRepository';
 import { getRadarGrid } from '../radar/raster/raster';
 import { MOTION_TASK } from './motionTask';
@@ -34,7 +35,7 @@ async function listInputFrames({ database, clock }: FeatureContext): Promise<Sto
 }
 
 /** Estimates and stores the motion of the newest radar frames, unless it is already stored. */
-export async function updateRun(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+export async function updateRun(context: FeatureContext): Promise<PollResult> {
   const { clock, database, radarExtent, workers } = context;
   const inputFrames = await listInputFrames(context);
   const id = hash('sha256', inputFrames.map(({ rasterId }) => rasterId).join()).slice(0, 32);

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@nordet/core/time/durations';
 
 import type { FeatureContext } from '../feature';
 import { FeedError } from '../feeds/feedError';
+import type { PollResult } from '../feeds/feedRunner';
 import { findLatestRun } from '../nowcast/runRepository';
 import { listRecentFrames } from '../radar/frameRepository';
 import { listBlocks } from '../radar/raster/rasterRepository';
@@ -17,7 +18,7 @@ export async function updateStorms({
   clock,
   database,
   workers,
-}: FeatureContext): Promise<{ hasChanged: boolean }> {
+}: FeatureContext): Promise<PollResult> {
   const run = await findLatestRun(database);
   if (run === null || isReadingStale('radar', run.frame.time, clock.getTimeMs())) {
     throw new FeedError('No nowcast run holds the motion of a current radar frame');

@@ -22,14 +22,17 @@ import { updateStorms } from './stormUpdate';
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 const SEARCH_RADIUS_KM = 300;
 
-interface Snapshot {
+interface StormSnapshot {
   time: Timestamp;
   cellIndex: PointIndex<StormCell>;
   /** The tracked frame at a quarter of its resolution, which is enough to tell its coverage. */
   overview: Analysis;
 }
 
-async function readSnapshot({ database, radarExtent }: FeatureContext): Promise<Snapshot | null> {
+async function readSnapshot({
+  database,
+  radarExtent,
+}: FeatureContext): Promise<StormSnapshot | null> {
   const stormFrame = await findStormFrame(database);
   const radarFrames = await listRecentFrames(database, LOOP_DURATION_MS);
   const radarFrame = radarFrames.find(({ time }) => time === stormFrame?.time);
@@ -46,7 +49,7 @@ async function readSnapshot({ database, radarExtent }: FeatureContext): Promise<
 
 export function registerStorms(context: FeatureContext): PointReader<StormCell[]> {
   const { clock, feeds, router } = context;
-  let snapshot: Snapshot | null = null;
+  let snapshot: StormSnapshot | null = null;
 
   function createStormsEnvelope(point: Coordinates): FeedEnvelope<StormCell[]> {
     const { status, fetchedAt } = feeds.getFreshness('storms');

@@ -6,6 +6,7 @@ import type { Weather } from '@nordet/core/weather/weather';
 import { splitIntoBatches } from '../database/batches';
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import type { PollResult } from '../feeds/feedRunner';
 import { createCachingDeserializer, type PointReader } from '../feeds/pointReader';
 import { sendEnvelope } from '../http/envelopeResponse';
 import { parsePointQuery } from '../http/pointQuery';
@@ -13,7 +14,7 @@ import { CITY_PAGES_TASK } from './cityPageParser';
 import { deleteAbandonedWeather, listWeather, upsertWeather } from './weatherRepository';
 import { createWeatherSnapshot } from './weatherSnapshot';
 
-async function pollWeather(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+async function pollWeather(context: FeatureContext): Promise<PollResult> {
   const { config, clock, database, logger, provider, workers } = context;
   const { rows, unreadableCount } = await provider.fetchDocument({
     url: `${config.ECCC_API_URL}/collections/citypageweather-realtime/items`,

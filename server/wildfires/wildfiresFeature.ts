@@ -7,6 +7,7 @@ import { NEARBY_WILDFIRE_RADIUS_KM, type Wildfire } from '@nordet/core/wildfires
 
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
+import type { PollResult } from '../feeds/feedRunner';
 import { recordCompletePoll } from '../history/recordedPeriodRepository';
 import type { PointReader } from '../feeds/pointReader';
 import { sendComputedEnvelope, sendEnvelope } from '../http/envelopeResponse';
@@ -37,7 +38,7 @@ function createWildfireSnapshot(fires: Wildfire[]): WildfireSnapshot {
   };
 }
 
-async function pollWildfires(context: FeatureContext): Promise<{ hasChanged: boolean }> {
+async function pollWildfires(context: FeatureContext): Promise<PollResult> {
   const listing = await fetchWildfires(context);
   const now = new Date(context.clock.getTimeMs());
   await runInTransaction(context.database, async (client) => {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../database/batches';
 import type { Queryable } from '../../database/connection';
 import type { PixelWindow } from '../../wms/pixelWindow';
 import { getBlockRange, type Block, type TileAddress } from './blocks';
@@ -26,8 +27,7 @@ export async function insertRaster(
   if (rowCount === 0) {
     return;
   }
-  for (let start = 0; start < blocks.length; start += INSERT_BATCH_SIZE) {
-    const batch = blocks.slice(start, start + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoBatches(blocks, INSERT_BATCH_SIZE)) {
     await database.query(
       `INSERT INTO radar_blocks (raster_id, zoom, x, y, data)
        SELECT $1, * FROM unnest($2::smallint[], $3::smallint[], $4::smallint[], $5::bytea[])`,
