@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@nordet/core/time/durations';
 import {
   useMutation,
   useQuery,
@@ -5,6 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import axios from 'axios';
+import type { z } from 'zod';
 
 import { sampleStatusSchema, type SampleStatus } from '../controls/weatherControls';
 import { setDevice } from './previewDevice';
@@ -22,6 +24,15 @@ export function useSampleStatus(): SampleStatus | undefined {
     queryKey: ['sample'],
     queryFn: async () => sampleStatusSchema.parse((await axios.get('/sample')).data),
   }).data;
+}
+
+export function usePolledList<Item>(url: string, itemSchema: z.ZodType<Item>): Item[] {
+  const { data = [] } = useQuery({
+    queryKey: [url],
+    queryFn: async () => itemSchema.array().parse((await axios.get(url)).data),
+    refetchInterval: SECOND_MS,
+  });
+  return data;
 }
 
 /** Sends a request to the controls, then refreshes this page and the app. */

@@ -1,4 +1,4 @@
-/** Returns the server settings that point every adapter at a sample provider on `origin`. */
+/** Returns the server settings that point every adapter at a local provider on `origin`. */
 export function getProviderEnvironment(origin: string): Record<string, string> {
   return {
     ECCC_API_URL: origin,

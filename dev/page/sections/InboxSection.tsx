@@ -1,11 +1,9 @@
-import { SECOND_MS } from '@nordet/core/time/durations';
-import { useQuery } from '@tanstack/react-query';
-import axios from 'axios';
 import type { ReactNode } from 'react';
 
 import { receivedMailSchema } from '../../controls/mailControls';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
+import { usePolledList } from '../controlRequests';
 
 const VISIBLE_MESSAGE_COUNT = 4;
 
@@ -14,11 +12,7 @@ function openMessage(html: string): void {
 }
 
 export function InboxSection(): ReactNode {
-  const { data: messages = [] } = useQuery({
-    queryKey: ['inbox'],
-    queryFn: async () => receivedMailSchema.array().parse((await axios.get('/inbox')).data),
-    refetchInterval: SECOND_MS,
-  });
+  const messages = usePolledList('/inbox', receivedMailSchema);
   return (
     <Section title="Inbox">
       {messages.length === 0 && (

@@ -1,14 +1,10 @@
-import { SECOND_MS } from '@nordet/core/time/durations';
-import { useQuery } from '@tanstack/react-query';
-import axios from 'axios';
 import type { ReactNode } from 'react';
-import type { z } from 'zod';
 
 import { SENT_PUSHES_PATH, sentPushSchema, syncedPlaceSchema } from '../../controls/pushControls';
 import type { AlertKind, AlertRequest } from '../../controls/weatherControls';
 import { Row } from '../components/Row';
 import { Section } from '../components/Section';
-import { useControlMutation } from '../controlRequests';
+import { useControlMutation, usePolledList } from '../controlRequests';
 
 const VISIBLE_PUSH_COUNT = 5;
 
@@ -16,15 +12,6 @@ const ALERT_BUTTONS: { label: string; kind: AlertKind }[] = [
   { label: 'Tornado', kind: 'tornado-warning' },
   { label: 'Fog', kind: 'fog-advisory' },
 ];
-
-function usePolledList<Item>(url: string, itemSchema: z.ZodType<Item>): Item[] {
-  const { data = [] } = useQuery({
-    queryKey: [url],
-    queryFn: async () => itemSchema.array().parse((await axios.get(url)).data),
-    refetchInterval: SECOND_MS,
-  });
-  return data;
-}
 
 export function PushesSection({ apiUrl, isLive }: { apiUrl: string; isLive: boolean }): ReactNode {
   const places = usePolledList('/synced-places', syncedPlaceSchema);

@@ -1,7 +1,7 @@
 import type { Province } from '@nordet/core/communities/community';
-import { findNearestCommunity } from '@nordet/core/communities/communityList';
 import { RADIANS_PER_DEGREE } from '@nordet/core/geo/angles';
 import type { Coordinates } from '@nordet/core/geo/coordinates';
+import { getPlaceCommunity } from '@nordet/core/places/placeCommunity';
 import type { SeverityColour } from '@nordet/core/warnings/warning';
 import type { Position } from 'geojson';
 
@@ -32,11 +32,7 @@ const ZONE_RADII_DEG = [0.27, 0.3, 0.22, 0.25, 0.31, 0.26, 0.29, 0.21, 0.24, 0.3
 
 /** Returns a forecast zone about 60 km wide around `center`, named after the nearest community. */
 export function createZoneArea(center: Coordinates): AlertArea {
-  const nearest = findNearestCommunity(center);
-  if (nearest === null) {
-    throw new Error('The community list is empty');
-  }
-  const { code, nameEn, nameFr, province } = nearest.community;
+  const { code, nameEn, nameFr, province } = getPlaceCommunity(center);
   const longitudeScale = Math.cos(center.lat * RADIANS_PER_DEGREE);
   const vertices = ZONE_RADII_DEG.map((radiusDeg, index) => {
     const angle = (2 * Math.PI * index) / ZONE_RADII_DEG.length;

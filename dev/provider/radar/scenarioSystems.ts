@@ -1,14 +1,8 @@
 import type { ScenarioName } from '../../controls/weatherControls';
+import { BRANDON, EDMONTON, OTTAWA, ST_JOHNS, VANCOUVER, WINNIPEG } from '../cities';
 import { sampleNoise } from '../noise';
 import { getBandedLevel, getScatteredCellLevel, getSquallLineLevel } from './echoPatterns';
 import type { PrecipitationType, WeatherSystem } from './weatherSystem';
-
-const OTTAWA = { lat: 45.42, lon: -75.7 };
-const BRANDON = { lat: 49.85, lon: -99.95 };
-const EDMONTON = { lat: 53.55, lon: -113.49 };
-const ST_JOHNS = { lat: 47.56, lon: -52.71 };
-const VANCOUVER = { lat: 49.28, lon: -123.12 };
-const WINNIPEG = { lat: 49.9, lon: -97.14 };
 
 /** Snow changes to mix, freezing rain and rain toward a warm front south of the center. */
 function getWinterStormType(eastKm: number, northKm: number, hours: number): PrecipitationType {

@@ -8,14 +8,11 @@ import { computeAlertChanges } from '../../../server/warnings/alertChanges';
 import type { AlertKind } from '../../controls/weatherControls';
 import { createAlertFeatures } from '../../provider/alerts/alertFeatures';
 import { createAlert, createZoneArea, type SampleAlert } from '../../provider/alerts/sampleAlert';
+import { KELOWNA, OTTAWA, TORONTO } from '../../provider/cities';
 import type { SampleState } from '../../provider/sampleState';
 
 /** Less than the 30 days that History shows, so that its first days have no record. */
 const RECORDED_DURATION_MS = 27 * DAY_MS;
-
-const OTTAWA = { lat: 45.42, lon: -75.7 };
-const KELOWNA = { lat: 49.89, lon: -119.5 };
-const TORONTO = { lat: 43.65, lon: -79.38 };
 
 interface PastAlert {
   kind: AlertKind;
