@@ -12,17 +12,17 @@ interface MarkColors {
   rings: string;
 }
 
-const ON_NAVY: MarkColors = {
+const DARK_BACKGROUND_COLORS: MarkColors = {
   leftFace: PALETTES.dark.textPrimary,
   rightFace: PALETTES.dark.accent,
   rings: PALETTES.dark.accent,
 };
-const ON_PAPER: MarkColors = {
+const LIGHT_BACKGROUND_COLORS: MarkColors = {
   leftFace: PALETTES.light.accent,
   rightFace: PALETTES.light.textPrimary,
   rings: PALETTES.light.accent,
 };
-const MONOCHROME: MarkColors = { leftFace: 'white', rightFace: 'white', rings: 'white' };
+const MONOCHROME_COLORS: MarkColors = { leftFace: 'white', rightFace: 'white', rings: 'white' };
 
 const BACKGROUND = `
   <linearGradient id="navy" x1="0" y1="1" x2="1" y2="0">
@@ -61,10 +61,10 @@ async function writeImage(fileName: string, content: string, sizePx = 1024): Pro
 // Android masks an adaptive icon to as little as its central 61%.
 const ADAPTIVE_ICON_SCALE = 0.66;
 
-await writeImage('icon.png', BACKGROUND + drawMark(ON_NAVY, 1));
+await writeImage('icon.png', BACKGROUND + drawMark(DARK_BACKGROUND_COLORS, 1));
 await writeImage('adaptive-background.png', BACKGROUND);
-await writeImage('adaptive-foreground.png', drawMark(ON_NAVY, ADAPTIVE_ICON_SCALE));
-await writeImage('adaptive-monochrome.png', drawMark(MONOCHROME, ADAPTIVE_ICON_SCALE));
-await writeImage('notification.png', drawMark(MONOCHROME, 1.25), 96);
-await writeImage('splash-light.png', drawMark(ON_PAPER, 1));
-await writeImage('splash-dark.png', drawMark(ON_NAVY, 1));
+await writeImage('adaptive-foreground.png', drawMark(DARK_BACKGROUND_COLORS, ADAPTIVE_ICON_SCALE));
+await writeImage('adaptive-monochrome.png', drawMark(MONOCHROME_COLORS, ADAPTIVE_ICON_SCALE));
+await writeImage('notification.png', drawMark(MONOCHROME_COLORS, 1.25), 96);
+await writeImage('splash-light.png', drawMark(LIGHT_BACKGROUND_COLORS, 1));
+await writeImage('splash-dark.png', drawMark(DARK_BACKGROUND_COLORS, 1));

@@ -15,7 +15,7 @@ import {
   getWindDirection,
   roundForForecast,
 } from './cityPageFields';
-import { CONDITIONS, getSummary } from './conditions';
+import { CONDITIONS, getConditionSummary } from './conditions';
 import { createForecastPeriods } from './forecastPeriods';
 import { getLocalWeather, type LocalWeather } from './localWeather';
 import { getSunTimes } from './solarPosition';
@@ -43,7 +43,7 @@ function createObservedSky({ nameEn }: Community, { condition, isNight }: LocalW
     : condition;
   return {
     iconCode: createIcon(observed, isNight),
-    condition: getSummary(observed, isNight),
+    condition: getConditionSummary(observed, isNight),
     visibility: createMeasurement(observed.visibilityKm ?? CLEAR_VISIBILITY_KM, 'km'),
   };
 }
@@ -79,7 +79,7 @@ function createHourlyRow(community: Community, context: SampleContext): object {
   const weather = roundForForecast(getLocalWeather(community, context));
   return {
     timestamp: formatTimestamp(context.timeMs),
-    condition: getSummary(weather.condition, weather.isNight),
+    condition: getConditionSummary(weather.condition, weather.isNight),
     iconCode: createIcon(weather.condition, weather.isNight),
     temperature: createMeasurement(weather.tempC, 'C'),
     lop: createMeasurement(weather.condition.popPct, '%'),

@@ -164,6 +164,9 @@ export const CONDITIONS: Record<ConditionName, Condition> = {
   },
 };
 
-export function getSummary({ summary, nightSummary }: Condition, isNight: boolean): Bilingual {
+export function getConditionSummary(
+  { summary, nightSummary }: Condition,
+  isNight: boolean,
+): Bilingual {
   return isNight && nightSummary ? nightSummary : summary;
 }

@@ -12,7 +12,7 @@ import {
   getWindDirection,
   roundForForecast,
 } from './cityPageFields';
-import { getSummary } from './conditions';
+import { getConditionSummary } from './conditions';
 import { getLocalWeather, type LocalWeather } from './localWeather';
 import { composePeriodText } from './periodText';
 
@@ -71,7 +71,7 @@ function createPeriodFields(weather: LocalWeather): object {
     textSummary: composePeriodText(weather),
     abbreviatedForecast: {
       icon: createIcon(condition, isNight),
-      textSummary: getSummary(condition, isNight),
+      textSummary: getConditionSummary(condition, isNight),
     },
     temperatures: { temperature: [temperature] },
     winds: { periods: [wind] },

@@ -6,7 +6,7 @@ import { sampleNoise } from '../noise';
 import type { SampleContext } from '../sampleState';
 import { CONDITIONS, type Condition, type ConditionName } from './conditions';
 import { getConditionName } from './conditionTimeline';
-import { getElevationSine, getHourAngle } from './solarPosition';
+import { getElevationSine, getHourAngleRad } from './solarPosition';
 
 export interface LocalWeather {
   condition: Condition;
@@ -66,7 +66,7 @@ export function getLocalWeather(community: Community, context: SampleContext): L
   const meanC = getSeasonalMeanC(community, scenarioName) + anomalyC;
   const amplitudeC = scenarioName === 'summer' ? 5.5 : 2.5;
   const tempC =
-    meanC + amplitudeC * Math.cos(getHourAngle(lon, timeMs - WARMEST_TIME_AFTER_NOON_MS));
+    meanC + amplitudeC * Math.cos(getHourAngleRad(lon, timeMs - WARMEST_TIME_AFTER_NOON_MS));
   const dewpointC = Math.min(tempC - 1, meanC - 0.7 * amplitudeC);
 
   const name = getConditionName(community, context);

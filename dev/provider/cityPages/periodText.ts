@@ -1,6 +1,6 @@
 import type { Bilingual } from '../wireFormat';
 import { getWindDirection } from './cityPageFields';
-import { getSummary } from './conditions';
+import { getConditionSummary } from './conditions';
 import type { LocalWeather } from './localWeather';
 
 const MIN_REPORTED_WIND_KMH = 20;
@@ -48,7 +48,7 @@ export function composePeriodText(weather: LocalWeather): Bilingual {
   const { condition, isNight } = weather;
   const temperatureLabel = isNight ? { en: 'Low', fr: 'Minimum' } : { en: 'High', fr: 'Maximum' };
   const sentences = [
-    condition.description ?? getSummary(condition, isNight),
+    condition.description ?? getConditionSummary(condition, isNight),
     describeWind(weather),
     describeValue(temperatureLabel, weather.tempC),
     describeValue({ en: 'Humidex', fr: 'Humidex' }, weather.humidex),

@@ -6,23 +6,23 @@ import type { ScenarioName } from '../../controls/weatherControls';
 import type { SampleContext } from '../sampleState';
 
 /** The sun follows the scenario's season, whatever the date. */
-const DECLINATIONS: Record<ScenarioName, number> = {
+const DECLINATIONS_RAD: Record<ScenarioName, number> = {
   summer: 22 * RADIANS_PER_DEGREE,
   winter: -21 * RADIANS_PER_DEGREE,
 };
 
 /** Returns the angle in radians through which the Earth has turned since solar noon at `lon`. */
-export function getHourAngle(lon: number, timeMs: number): number {
+export function getHourAngleRad(lon: number, timeMs: number): number {
   return 2 * Math.PI * ((timeMs % DAY_MS) / DAY_MS - 0.5) + lon * RADIANS_PER_DEGREE;
 }
 
 /** Returns the sine of the sun's elevation, which is negative at night. */
 export function getElevationSine({ lat, lon }: Coordinates, context: SampleContext): number {
-  const latitude = lat * RADIANS_PER_DEGREE;
-  const declination = DECLINATIONS[context.scenarioName];
+  const latRad = lat * RADIANS_PER_DEGREE;
+  const declinationRad = DECLINATIONS_RAD[context.scenarioName];
   return (
-    Math.sin(latitude) * Math.sin(declination) +
-    Math.cos(latitude) * Math.cos(declination) * Math.cos(getHourAngle(lon, context.timeMs))
+    Math.sin(latRad) * Math.sin(declinationRad) +
+    Math.cos(latRad) * Math.cos(declinationRad) * Math.cos(getHourAngleRad(lon, context.timeMs))
   );
 }
 
@@ -32,7 +32,8 @@ export function getSunTimes(
   date: string,
   scenarioName: ScenarioName,
 ): { sunriseMs: number; sunsetMs: number } | null {
-  const sunsetCosine = -Math.tan(lat * RADIANS_PER_DEGREE) * Math.tan(DECLINATIONS[scenarioName]);
+  const sunsetCosine =
+    -Math.tan(lat * RADIANS_PER_DEGREE) * Math.tan(DECLINATIONS_RAD[scenarioName]);
   if (Math.abs(sunsetCosine) >= 1) {
     return null;
   }

@@ -20,7 +20,7 @@ function computeLevel(
   system: WeatherSystem,
   eastKm: number,
   northKm: number,
-  hours: number,
+  elapsedHours: number,
 ): number {
   const { radiusKm, velocityKmh, getLevel } = system;
   const squaredRadiusRatio = (eastKm * eastKm + northKm * northKm) / (radiusKm * radiusKm);
@@ -28,14 +28,14 @@ function computeLevel(
     return -EDGE_DECAY_LEVELS;
   }
   const level = getLevel(
-    eastKm - velocityKmh.east * hours,
-    northKm - velocityKmh.north * hours,
-    hours,
+    eastKm - velocityKmh.east * elapsedHours,
+    northKm - velocityKmh.north * elapsedHours,
+    elapsedHours,
   );
   return level - EDGE_DECAY_LEVELS * squaredRadiusRatio * squaredRadiusRatio;
 }
 
-function computeGrid(system: WeatherSystem, hours: number): EchoGrid {
+function computeGrid(system: WeatherSystem, elapsedHours: number): EchoGrid {
   // The margin gives every point of the system four neighbors.
   const radiusKm = system.radiusKm + CELL_SIZE_KM;
   const size = Math.ceil((2 * radiusKm) / CELL_SIZE_KM) + 1;
@@ -44,15 +44,15 @@ function computeGrid(system: WeatherSystem, hours: number): EchoGrid {
     for (let column = 0; column < size; column++) {
       const eastKm = column * CELL_SIZE_KM - radiusKm;
       const northKm = row * CELL_SIZE_KM - radiusKm;
-      levels[row * size + column] = computeLevel(system, eastKm, northKm, hours);
+      levels[row * size + column] = computeLevel(system, eastKm, northKm, elapsedHours);
     }
   }
   return { radiusKm, size, levels };
 }
 
-export function getEchoGrid(system: WeatherSystem, hours: number): EchoGrid {
-  const cacheKey = JSON.stringify([system, system.getLevel.name, hours]);
-  const grid = gridCache.get(cacheKey) ?? computeGrid(system, hours);
+export function getEchoGrid(system: WeatherSystem, elapsedHours: number): EchoGrid {
+  const cacheKey = JSON.stringify([system, system.getLevel.name, elapsedHours]);
+  const grid = gridCache.get(cacheKey) ?? computeGrid(system, elapsedHours);
   gridCache.set(cacheKey, grid);
   return grid;
 }

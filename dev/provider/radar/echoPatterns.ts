@@ -21,7 +21,7 @@ function getGaussianWeight(offset: number, width: number): number {
 }
 
 /** Parallel lines of thunderstorm cells, each followed by a wide area of lighter rain. */
-export function getSquallLineLevel(eastKm: number, northKm: number, hours: number): number {
+export function getSquallLineLevel(eastKm: number, northKm: number, elapsedHours: number): number {
   const { normal, startDistanceKm, spacingKm, widthKm, coreDepthKm } = SQUALL_LINE;
   const acrossKm = eastKm * normal.east + northKm * normal.north;
   const alongKm = northKm * normal.east - eastKm * normal.north;
@@ -32,33 +32,41 @@ export function getSquallLineLevel(eastKm: number, northKm: number, hours: numbe
     return DRY_LEVEL;
   }
 
-  const raggednessKm = 5 * sampleFractalNoise(alongKm / 34, acrossKm / 30, 30 + hours / 5);
-  const coreOffsetKm = depthKm + raggednessKm - coreDepthKm;
+  const edgeNoiseKm = 5 * sampleFractalNoise(alongKm / 34, acrossKm / 30, 30 + elapsedHours / 5);
+  const coreOffsetKm = depthKm + edgeNoiseKm - coreDepthKm;
   const edgeRatio = coreOffsetKm / (coreOffsetKm < 0 ? coreDepthKm : widthKm - coreDepthKm);
   const rainLevel = 4.1 - 12 * edgeRatio * edgeRatio;
-  const texture = 3.2 * sampleFractalNoise(alongKm / 58, acrossKm / 29, hours / 5);
+  const texture = 3.2 * sampleFractalNoise(alongKm / 58, acrossKm / 29, elapsedHours / 5);
   // The offsets put a strong cell on course for the system's center.
-  const cellNoise = sampleFractalNoise((alongKm - 41) / 46, (acrossKm - 15) / 34, 50 + hours / 8);
+  const cellNoise = sampleFractalNoise(
+    (alongKm - 41) / 46,
+    (acrossKm - 15) / 34,
+    50 + elapsedHours / 8,
+  );
   const cellLevel =
     6.3 * Math.tanh(Math.max(0, cellNoise + 0.25)) * getGaussianWeight(coreOffsetKm, 10);
   return rainLevel + texture + cellLevel;
 }
 
 /** Isolated showers, the largest of which are thunderstorms. */
-export function getScatteredCellLevel(eastKm: number, northKm: number, hours: number): number {
-  const clusterNoise = sampleNoise(eastKm / 190, northKm / 190, 70 + hours / 12);
+export function getScatteredCellLevel(
+  eastKm: number,
+  northKm: number,
+  elapsedHours: number,
+): number {
+  const clusterNoise = sampleNoise(eastKm / 190, northKm / 190, 70 + elapsedHours / 12);
   if (clusterNoise < -0.3) {
     return DRY_LEVEL;
   }
-  const cellNoise = sampleFractalNoise(eastKm / 60, northKm / 52, 90 + hours / 5);
+  const cellNoise = sampleFractalNoise(eastKm / 60, northKm / 52, 90 + elapsedHours / 5);
   return 13 * cellNoise + 24 * Math.min(clusterNoise, 0.15) - 5;
 }
 
 /** Widespread precipitation in long bands that run from south-west to north-east. */
-export function getBandedLevel(eastKm: number, northKm: number, hours: number): number {
+export function getBandedLevel(eastKm: number, northKm: number, elapsedHours: number): number {
   const alongKm = 0.87 * eastKm + 0.5 * northKm;
   const acrossKm = 0.87 * northKm - 0.5 * eastKm;
   const bandLevel = 2 * Math.cos(acrossKm / 24 + Math.sin(alongKm / 130));
-  const texture = 2.6 * sampleFractalNoise(alongKm / 110, acrossKm / 48, 120 + hours / 6);
+  const texture = 2.6 * sampleFractalNoise(alongKm / 110, acrossKm / 48, 120 + elapsedHours / 6);
   return 2.3 + bandLevel + texture;
 }

@@ -27,7 +27,7 @@ interface Echo {
   rateMmPerHour: number;
   eastKm: number;
   northKm: number;
-  hours: number;
+  elapsedHours: number;
 }
 
 /** Sets every byte of each pixel that a radar covers to `value`. */
@@ -53,7 +53,7 @@ function paintEchoes(
   context: SampleContext,
   getColor: (echo: Echo) => number,
 ): Buffer {
-  const hours = (context.timeMs - context.startedAtMs) / HOUR_MS;
+  const elapsedHours = (context.timeMs - context.startedAtMs) / HOUR_MS;
   const coverageMask = new Uint8Array(view.width * view.height);
   fillCoveredPixels(coverageMask, view, 1);
 
@@ -63,13 +63,13 @@ function paintEchoes(
     if (spans.length === 0) {
       continue;
     }
-    const grid = getEchoGrid(system, hours);
+    const grid = getEchoGrid(system, elapsedHours);
     for (const { startIndex, pixelCount, northKm, columnWidthKm, eastKm: startKm } of spans) {
       for (let offset = 0; offset < pixelCount; offset++) {
         const eastKm = startKm + offset * columnWidthKm;
         const rateMmPerHour = interpolateRate(grid, eastKm, northKm);
         if (rateMmPerHour > 0 && coverageMask[startIndex + offset] === 1) {
-          const color = getColor({ system, rateMmPerHour, eastKm, northKm, hours });
+          const color = getColor({ system, rateMmPerHour, eastKm, northKm, elapsedHours });
           pixels.writeUInt32BE(color, (startIndex + offset) * BYTES_PER_PIXEL);
         }
       }
@@ -83,19 +83,19 @@ export function paintRate(view: MapView, context: SampleContext): Buffer {
 }
 
 export function paintType(view: MapView, context: SampleContext): Buffer {
-  return paintEchoes(view, context, ({ system, rateMmPerHour, eastKm, northKm, hours }) =>
-    getTypeColor(system.getType(eastKm, northKm, hours), rateMmPerHour),
+  return paintEchoes(view, context, ({ system, rateMmPerHour, eastKm, northKm, elapsedHours }) =>
+    getTypeColor(system.getType(eastKm, northKm, elapsedHours), rateMmPerHour),
   );
 }
 
 /** Paints a changing minority of the grid cells in the cores of thunderstorms. */
 export function paintLightning(view: MapView, context: SampleContext): Buffer {
-  return paintEchoes(view, context, ({ rateMmPerHour, eastKm, northKm, hours }) => {
+  return paintEchoes(view, context, ({ rateMmPerHour, eastKm, northKm, elapsedHours }) => {
     const column = Math.floor(eastKm / LIGHTNING_CELL_KM);
     const row = Math.floor(northKm / LIGHTNING_CELL_KM);
     const hasFlash =
       rateMmPerHour >= MIN_LIGHTNING_RATE_MM_PER_HOUR &&
-      sampleNoise(column, row, hours * 40) > 0.55;
+      sampleNoise(column, row, elapsedHours * 40) > 0.55;
     return hasFlash ? LIGHTNING_COLOR : TRANSPARENT;
   });
 }

@@ -25,10 +25,10 @@ export function listCircleSpans(
   center: Coordinates,
   radiusKm: number,
 ): PixelSpan[] {
-  const latitude = center.lat * RADIANS_PER_DEGREE;
-  const kmPerMapMeter = Math.cos(latitude) / 1000;
+  const latRad = center.lat * RADIANS_PER_DEGREE;
+  const kmPerMapMeter = Math.cos(latRad) / 1000;
   const leftKm = (west - EARTH_RADIUS_M * center.lon * RADIANS_PER_DEGREE) * kmPerMapMeter;
-  const topKm = (north - EARTH_RADIUS_M * Math.asinh(Math.tan(latitude))) * kmPerMapMeter;
+  const topKm = (north - EARTH_RADIUS_M * Math.asinh(Math.tan(latRad))) * kmPerMapMeter;
   const columnWidthKm = ((east - west) / width) * kmPerMapMeter;
   const rowHeightKm = ((north - south) / height) * kmPerMapMeter;
 

@@ -5,8 +5,13 @@ import { getBandedLevel, getScatteredCellLevel, getSquallLineLevel } from './ech
 import type { PrecipitationType, WeatherSystem } from './weatherSystem';
 
 /** Snow changes to mix, freezing rain and rain toward a warm front south of the center. */
-function getWinterStormType(eastKm: number, northKm: number, hours: number): PrecipitationType {
-  const southKm = 14 * sampleNoise(eastKm / 90, northKm / 90, hours / 4) + 0.15 * eastKm - northKm;
+function getWinterStormType(
+  eastKm: number,
+  northKm: number,
+  elapsedHours: number,
+): PrecipitationType {
+  const southKm =
+    14 * sampleNoise(eastKm / 90, northKm / 90, elapsedHours / 4) + 0.15 * eastKm - northKm;
   if (southKm < 35) {
     return 'snow';
   }

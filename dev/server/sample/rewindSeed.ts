@@ -25,8 +25,8 @@ const OUTAGE = { minAgeMs: 30 * HOUR_MS, maxAgeMs: 33 * HOUR_MS };
 /** Encodes the scenario's first system, which is the one over Ottawa. */
 function encodePastFrame({ scenarioName, startedAtMs }: SampleState, timeMs: number): Block[] {
   const system = { ...SCENARIO_SYSTEMS[scenarioName][0], radiusKm: RADIUS_KM };
-  const hours = (timeMs - startedAtMs) / HOUR_MS;
-  const echoGrid = getEchoGrid(system, hours);
+  const elapsedHours = (timeMs - startedAtMs) / HOUR_MS;
+  const echoGrid = getEchoGrid(system, elapsedHours);
   const [west, south, east, north] = getMercatorBounds(GRID);
   const view: MapView = { ...GRID, bbox: [west, south, east, north] };
   const raster = createRaster(GRID);
@@ -38,7 +38,7 @@ function encodePastFrame({ scenarioName, startedAtMs }: SampleState, timeMs: num
       if (rateMmPerHour > 0) {
         const index = span.startIndex + offset;
         raster.rates[index] = encodeRate(rateMmPerHour);
-        raster.types[index] = TYPE_CODES[system.getType(eastKm, span.northKm, hours)];
+        raster.types[index] = TYPE_CODES[system.getType(eastKm, span.northKm, elapsedHours)];
       }
     }
   }
