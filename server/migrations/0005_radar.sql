@@ -1,7 +1,7 @@
 -- An immutable grid of rate and type codes.
 CREATE TABLE radar_rasters (
   id text PRIMARY KEY,
-  kind text NOT NULL CHECK (kind IN ('observed', 'estimated', 'coverage'))
+  kind text NOT NULL CHECK (kind IN ('observed', 'coverage'))
 );
 
 -- The non-empty 256 px blocks of a raster and of its overviews, addressed like map tiles.

@@ -9,7 +9,7 @@ const INSERT_BATCH_SIZE = 32;
 export interface EncodedRaster {
   /** Names immutable content, and appears in tile URLs. */
   id: string;
-  kind: 'observed' | 'estimated' | 'coverage';
+  kind: 'observed' | 'coverage';
   blocks: Block[];
 }
 
