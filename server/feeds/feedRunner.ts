@@ -13,7 +13,7 @@ import {
   findFeedState,
   recordPollOutcome,
   recordPollStart,
-  type FeedState,
+  type StoredFeedState,
   type PollOutcome,
 } from './feedStateRepository';
 import type { ProviderClient } from './providerClient';
@@ -65,9 +65,9 @@ export function createFeedRunner(
   { database, clock, logger, provider }: FeedRunnerContext,
 ): FeedRunner {
   const failureLog = createFailureLog(logger.child({ feed: feed.name }), 'warn', 'Feed poll');
-  let loadedState: FeedState | null = null;
+  let loadedState: StoredFeedState | null = null;
 
-  function isPollDue(state: FeedState | null): boolean {
+  function isPollDue(state: StoredFeedState | null): boolean {
     if (state === null) {
       return true;
     }
@@ -96,7 +96,7 @@ export function createFeedRunner(
     }
   }
 
-  async function runPoll(previousState: FeedState | null): Promise<void> {
+  async function runPoll(previousState: StoredFeedState | null): Promise<void> {
     await recordPollStart(database, feed.name);
     const outcome = await attemptPoll();
     // One process's shutdown must not make the feed stale in the others, which poll it at once.

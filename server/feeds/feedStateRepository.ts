@@ -2,7 +2,7 @@ import type { FeedName } from '@nordet/core/feeds/feedName';
 
 import type { Queryable } from '../database/connection';
 
-export interface FeedState {
+export interface StoredFeedState {
   attemptedAt: Date;
   fetchedAt: Date | null;
   hasFailed: boolean;
@@ -20,8 +20,8 @@ export interface PollOutcome {
 export async function findFeedState(
   database: Queryable,
   name: FeedName,
-): Promise<FeedState | null> {
-  const { rows } = await database.query<FeedState>(
+): Promise<StoredFeedState | null> {
+  const { rows } = await database.query<StoredFeedState>(
     `SELECT attempted_at AS "attemptedAt", fetched_at AS "fetchedAt",
             has_failed AS "hasFailed", revision, is_polling AS "isPolling"
      FROM feed_states
