@@ -26,6 +26,16 @@ it('sorts a yellow critical warning before a red ordinary one', () => {
   expect([wind, thunderstorm].sort(compareSeverity)).toEqual([thunderstorm, wind]);
 });
 
+it.each([
+  { code: 'TRW', event: 'tornado warning', severityColour: 'orange' },
+  { code: '', event: 'tsunami warning', severityColour: null },
+] as const)('sorts a $event before an orange thunderstorm warning', (overrides) => {
+  const thunderstorm = buildWarning({ severityColour: 'orange' });
+  const warning = buildWarning(overrides);
+
+  expect([thunderstorm, warning].sort(compareSeverity)).toEqual([warning, thunderstorm]);
+});
+
 it('sorts by colour before type', () => {
   const warning = buildWarning({ ...WIND, severityColour: 'yellow' });
   const watch = buildWarning({ ...WIND, type: 'watch', severityColour: 'orange' });
