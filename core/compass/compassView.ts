@@ -9,7 +9,7 @@ export interface NearbyStorms {
   status: 'fresh' | 'stale';
   /** Nearest first. Empty only if current radar confirms that there is none. */
   cells: Located<StormCell>[];
-  /** The time of the radar frame, or of the last check if there is no cell. */
+  /** The time of the radar frame. */
   time: Timestamp;
 }
 

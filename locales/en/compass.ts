@@ -17,7 +17,6 @@ export const compass = {
   facing: 'Facing {{degrees}}°\u00a0{{point}}',
   waiting: 'Finding north…',
   radarTime: 'Radar {{time}}',
-  checkTime: 'Checked {{time}}',
   distance: '{{distance}}\u00a0km',
   dial: 'Compass dial of the storm cells listed below',
   sky: 'Sky view of the storm cells listed below',

@@ -23,7 +23,6 @@ export const compass: typeof english = {
   facing: 'Cap {{degrees}}°\u00a0{{point}}',
   waiting: 'Recherche du nord…',
   radarTime: 'Radar {{time}}',
-  checkTime: 'Vérifié {{time}}',
   distance: '{{distance}}\u00a0km',
   dial: 'Cadran des cellules orageuses énumérées ci-dessous',
   sky: 'Vue du ciel des cellules orageuses énumérées ci-dessous',

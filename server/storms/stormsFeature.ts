@@ -52,10 +52,12 @@ export function registerStorms(context: FeatureContext): PointReader<StormCell[]
   let snapshot: StormSnapshot | null = null;
 
   function createStormsEnvelope(point: Coordinates): FeedEnvelope<StormCell[]> {
-    const { status, fetchedAt } = feeds.getFreshness('storms');
     if (snapshot === null) {
-      return { status: 'unavailable', fetchedAt, data: null };
+      return { status: 'unavailable', fetchedAt: null, data: null };
     }
+    const { status } = feeds.getFreshness('storms');
+    // An empty list has no time of its own, and must expire on a client with its radar frame.
+    const fetchedAt = snapshot.time;
     const cells = snapshot.cellIndex.listWithinRadius(point, SEARCH_RADIUS_KM);
     const isStale = isReadingStale('radar', snapshot.time, clock.getTimeMs());
     if (cells.length > 0) {

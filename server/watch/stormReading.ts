@@ -52,7 +52,7 @@ function createCellDisplay(
   };
 }
 
-function createNoCellDisplay(checkedAt: Timestamp, context: TimeFormatContext): WatchDisplay {
+function createNoCellDisplay(radarTime: Timestamp, context: TimeFormatContext): WatchDisplay {
   const wording = WATCH_WORDING[context.locale].storm;
   const headline = `${wording.noneWithin} ${NEARBY_STORM_RADIUS_KM}\u00a0km`;
   return {
@@ -62,7 +62,7 @@ function createNoCellDisplay(checkedAt: Timestamp, context: TimeFormatContext): 
     rowText: headline,
     headline,
     details: [],
-    caption: formatCaption('checked', checkedAt, context),
+    caption: formatCaption('radar', radarTime, context),
     color: WATCH_COLORS.estimate,
     textColor: WATCH_COLORS.text,
   };

@@ -65,7 +65,7 @@ export function CompassSummary({
           degrees: heading.headingDeg,
           point: t(`compass.points.${getCompassPoint(heading.headingDeg)}`),
         });
-  const timeText = t(cells.length > 0 ? 'compass.radarTime' : 'compass.checkTime', {
+  const timeText = t('compass.radarTime', {
     time: formatTimePhrase(Date.parse(time), timeFormat),
   });
   const details = heading.status === 'unavailable' ? [timeText] : [headingText, timeText];

@@ -61,6 +61,14 @@ describe('GET /storms', () => {
     expect(envelope).toMatchObject({ status: 'fresh', data: [] });
   });
 
+  it('dates an empty list from its radar frame', async () => {
+    const { cell, fetchEnvelope } = await createServerWithStorm();
+
+    const envelope = await fetchEnvelope('/storms', getPointEastOfOttawa(270));
+
+    expect(envelope.fetchedAt).toBe(cell.time);
+  });
+
   it('is not covered, rather than empty, without radar', async () => {
     const { fetchEnvelope } = await createServerWithStorm();
 
