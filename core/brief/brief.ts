@@ -3,6 +3,7 @@ import { formatTimePhrase } from '../locale/timeFormat';
 import { MAX_PUSH_BODY_BYTES } from '../notifications/pushPayload';
 import { getPlaceName } from '../places/placeCommunity';
 import type { PlaceSummary } from '../places/placeSummary';
+import type { Timestamp } from '../time/timestamp';
 import {
   createForecastEntry,
   listFailureEntries,
@@ -50,6 +51,19 @@ function formatBody(entries: BriefEntry[], locale: Locale): string {
   return [...linesByKey.values()].join('\n');
 }
 
+/** Creates an entry for every place, dated from the oldest of `times`. */
+function createDatedEntry(
+  key: 'noAlerts' | 'source',
+  times: Timestamp[],
+  context: BriefContext,
+): BriefEntry {
+  const time = formatTimePhrase(Math.min(...times.map(Date.parse)), {
+    ...context,
+    timeZone: context.deviceTimeZone,
+  });
+  return { summary: null, text: BRIEF_WORDING[context.locale][key].replace('{value}', time) };
+}
+
 /** Returns null unless the warnings of every place are confirmed empty. */
 function createNoAlertsEntry(summaries: PlaceSummary[], context: BriefContext): BriefEntry | null {
   const statuses = summaries.map(({ warningStatus }) => warningStatus);
@@ -60,11 +74,12 @@ function createNoAlertsEntry(summaries: PlaceSummary[], context: BriefContext): 
     return null;
   }
   const checkTimes = statuses.flatMap(({ checkedAt }) => checkedAt ?? []);
-  const time = formatTimePhrase(Math.min(...checkTimes.map(Date.parse)), {
-    ...context,
-    timeZone: context.deviceTimeZone,
-  });
-  return { summary: null, text: BRIEF_WORDING[context.locale].noAlerts.replace('{value}', time) };
+  return createDatedEntry('noAlerts', checkTimes, context);
+}
+
+function createSourceEntry(summaries: PlaceSummary[], context: BriefContext): BriefEntry | null {
+  const issueTimes = summaries.flatMap(({ currentPeriod }) => currentPeriod?.issuedAt ?? []);
+  return issueTimes.length === 0 ? null : createDatedEntry('source', issueTimes, context);
 }
 
 /** `summaries` must not be empty. */
@@ -84,6 +99,7 @@ export function composeBrief(summaries: PlaceSummary[], context: BriefContext): 
     ...neededEntries,
     ...summaries.map((summary) => createForecastEntry(summary, context)),
     createNoAlertsEntry(summaries, context),
+    createSourceEntry(summaries, context),
   ].filter((entry) => entry !== null);
   return {
     title: warningFailures.length > 0 ? `${title}${ENTRY_SEPARATOR}${failures.warnings}` : title,

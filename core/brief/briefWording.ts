@@ -10,6 +10,7 @@ interface BriefWording {
   failures: Record<FailureName, string>;
   checkOfficialSources: string;
   noAlerts: string;
+  source: string;
   wildfire: string;
   high: string;
   low: string;
@@ -29,6 +30,7 @@ export const BRIEF_WORDING: Record<Locale, BriefWording> = {
       interests: 'Couldn’t check your interests',
     },
     checkOfficialSources: 'check official sources',
+    source: 'Official forecast issued {value}',
     noAlerts: 'No alerts as of {value}',
     wildfire: 'Out-of-control wildfire {value}\u00a0km away',
     high: 'high\u00a0{value}',
@@ -47,6 +49,7 @@ export const BRIEF_WORDING: Record<Locale, BriefWording> = {
       interests: 'Impossible de vérifier vos champs d’intérêt',
     },
     checkOfficialSources: 'consultez les sources officielles',
+    source: 'Prévisions officielles émises {value}',
     noAlerts: 'Aucune alerte {value}',
     wildfire: 'Feu de forêt hors de contrôle à {value}\u00a0km',
     high: 'maximum de\u00a0{value}',

@@ -13,6 +13,8 @@ export interface TimeFormatContext {
   deviceTimeZone: string;
 }
 
+type ZoneContext = Omit<TimeFormatContext, 'nowMs'>;
+
 type NameLength = 'short' | 'long';
 
 function joinWithoutBreaks(...parts: (string | number)[]): string {
@@ -64,7 +66,7 @@ export function formatRelativeDay(date: string, context: TimeFormatContext): str
 }
 
 /** Formats as "4:30 pm", or "3:30 pm CST" when the reader is in another zone. */
-export function formatTime(timeMs: number, context: TimeFormatContext): string {
+export function formatTime(timeMs: number, context: ZoneContext): string {
   const { locale, timeZone, deviceTimeZone } = context;
   const localTime = getLocalTime(timeMs, timeZone);
   const clockTime = formatClockTime(localTime.time, locale);
@@ -78,6 +80,12 @@ export function formatTime(timeMs: number, context: TimeFormatContext): string {
 export function formatDayAndTime(timeMs: number, context: TimeFormatContext): string {
   const { date } = getLocalTime(timeMs, context.timeZone);
   return `${formatRelativeDay(date, context)}, ${formatTime(timeMs, context)}`;
+}
+
+/** Formats as "Jul 12, 4:30 pm", for text that can be read on a later day. */
+export function formatDateAndTime(timeMs: number, context: ZoneContext): string {
+  const { date } = getLocalTime(timeMs, context.timeZone);
+  return `${formatMonthDay(date, context.locale, 'short')}, ${formatTime(timeMs, context)}`;
 }
 
 export function isToday(timeMs: number, { nowMs, timeZone }: TimeFormatContext): boolean {

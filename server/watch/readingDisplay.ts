@@ -1,12 +1,10 @@
 import { MISSING_VALUE } from '@nordet/core/locale/numberFormat';
 import {
-  formatMonthDay,
-  formatTime,
+  formatDateAndTime,
   formatTimePhrase,
   type TimeFormatContext,
 } from '@nordet/core/locale/timeFormat';
 import type { Timestamp } from '@nordet/core/time/timestamp';
-import { getLocalTime } from '@nordet/core/time/timeZone';
 import type { WatchDisplay } from '@nordet/core/watch/watchSummary';
 
 import { WATCH_WORDING } from './watchWording';
@@ -37,10 +35,7 @@ export function formatCaption(
 
 /** Names the date, because a watch that is offline can show this text days later. */
 export function formatStaleCaption(time: Timestamp, context: TimeFormatContext): string {
-  const { locale, timeZone } = context;
-  const timeMs = Date.parse(time);
-  const day = formatMonthDay(getLocalTime(timeMs, timeZone).date, locale, 'short');
-  return `${WATCH_WORDING[locale].stale} · ${day}, ${formatTime(timeMs, context)}`;
+  return `${WATCH_WORDING[context.locale].stale} · ${formatDateAndTime(Date.parse(time), context)}`;
 }
 
 export function markStale(

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@nordet/core/time/durations';
 import { describe, expect, it } from 'vitest';
 
+import { truncatePushBody } from '../../../server/push/pushText';
 import { MONTREAL, OTTAWA, VANCOUVER } from '../../builders/points';
 import { buildAlertFeature, buildForecasterFeature } from '../../builders/provider/alertFeature';
 import { buildSavedPlace, HOME, WORK } from '../../builders/savedPlace';
@@ -28,12 +29,27 @@ describe('a new warning', () => {
     expect(server.listPayloads()).toMatchObject([
       {
         title: 'Avertissement de vent (jaune) · Home',
-        body: 'Les rafales atteindront 100 km/h.',
+        body: expect.stringContaining('Les rafales atteindront 100 km/h.\n'),
         data: { kind: 'warning', placeId: HOME.id, warningId: '1001' },
         channel: 'warnings',
         expiresAt: '2027-07-13T22:30:00Z',
       },
     ]);
+  });
+
+  it('ends a truncated text with its source and issue time', async () => {
+    const server = await createNotificationServer();
+    await server.addHomePhone();
+
+    await server.publishAlerts([
+      buildAlertFeature({
+        alert_text_en: 'Strong winds. '.repeat(100),
+        publication_datetime: '2027-07-13T20:30:00Z',
+      }),
+    ]);
+
+    const [{ body }] = server.listPayloads();
+    expect(truncatePushBody(body)).toMatch(/…\nOfficial · Issued Jul\s13, 4:30\spm\sEDT$/);
   });
 
   it('skips a place in a 100 m hole of its polygon', async () => {

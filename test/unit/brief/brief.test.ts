@@ -12,6 +12,7 @@ import { buildWarning } from '../../builders/warning';
 import { buildHourlyPeriods, buildWeather } from '../../builders/weather';
 import { TEST_NOW_MS } from '../../support/fakeClock';
 
+const SOURCE_LINE = 'Official forecast issued 3:30 pm';
 const STORM_WARNINGS = buildEnvelope([buildWarning()]);
 const HOT_WEATHER = buildEnvelope(
   buildWeather({ hourly: buildHourlyPeriods({ 1: { tempC: 31 } }) }),
@@ -31,6 +32,7 @@ it('gives the forecast of every place on a calm day', () => {
     'Home: Mostly cloudy, high 28°',
     'Work: Mostly cloudy, high 28°',
     'No alerts as of 4:42 pm',
+    SOURCE_LINE,
   ]);
 });
 
@@ -47,6 +49,7 @@ it('leads with the place that has an alert', () => {
   expect(buildBrief(summaries).lines).toEqual([
     'Home: Severe thunderstorm warning (orange) · Mostly cloudy, high 28°',
     'Work: Hot at 6 pm, 31° · Mostly cloudy, high 28°',
+    SOURCE_LINE,
   ]);
 });
 
@@ -56,6 +59,7 @@ it('is worded in French', () => {
     lines: [
       'Home : Temps chaud à 18 h, 31° · Généralement nuageux, maximum de 28°',
       'Aucune alerte à 16 h 42',
+      'Prévisions officielles émises à 15 h 30',
     ],
   });
 });
@@ -75,6 +79,7 @@ describe('failed checks', () => {
     expect(buildBrief([buildSummary({ warnings })]).lines).toEqual([
       'Tsunami alerts unavailable',
       'Home: Mostly cloudy, high 28°',
+      SOURCE_LINE,
     ]);
   });
 
@@ -85,7 +90,11 @@ describe('failed checks', () => {
   it('leads with unavailable warnings and gives no all-clear', () => {
     expect(buildBrief([buildSummary({ warnings: FAILED_FEED })])).toMatchObject({
       title: 'Morning brief · Warnings unavailable',
-      lines: ['Warnings unavailable — check official sources', 'Home: Mostly cloudy, high 28°'],
+      lines: [
+        'Warnings unavailable — check official sources',
+        'Home: Mostly cloudy, high 28°',
+        SOURCE_LINE,
+      ],
     });
   });
 
@@ -95,6 +104,7 @@ describe('failed checks', () => {
     ).toEqual([
       'Work: Warnings unavailable — check official sources · Mostly cloudy, high 28°',
       'Home: Mostly cloudy, high 28°',
+      SOURCE_LINE,
     ]);
   });
 
@@ -134,6 +144,6 @@ describe('ten places with long names', () => {
   });
 
   it('count the omitted entries', () => {
-    expect(buildLongBrief({}).lines.at(-1)).toBe('15 more in Nordet');
+    expect(buildLongBrief({}).lines.at(-1)).toBe('16 more in Nordet');
   });
 });
