@@ -20,6 +20,8 @@ export type NowcastMinute = z.infer<typeof nowcastMinuteSchema>;
 
 /** The `data` of `GET /nowcast`. */
 export const nowcastSchema = z.object({
+  /** The rounded point, as "lat,lon". */
+  placeKey: z.string(),
   /** The minute of the request. */
   startsAt: timestampSchema,
   /**

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { plainTextSchema } from '../api/plainText';
 import { placeInterestSchema } from '../interests/interest';
-import { timestampSchema } from '../time/timestamp';
 import { placeNameSchema, savedPlaceSchema } from './savedPlace';
 
 /** More than any tier's limit, so that a merge or a lapse deletes nothing. */
@@ -23,7 +22,10 @@ const placeInputSchema = savedPlaceSchema.omit({ userId: true, sortOrder: true }
   name: plainTextSchema.pipe(placeNameSchema),
   communityCode: plainTextSchema.max(32).nullable().default(null),
   interests: z.array(placeInterestSchema).max(placeInterestSchema.options.length).default([]),
-  createdAt: timestampSchema.regex(/^(19|2\d)/, 'expected a year from 1900 to 2999').optional(),
+  createdAt: z.iso
+    .datetime({ offset: true })
+    .regex(/^(19|2\d)/, 'expected a year from 1900 to 2999')
+    .optional(),
 });
 
 /** The body of PUT /places. `revision` is that of the list which `places` replaces. */

@@ -13,6 +13,8 @@ export const windSchema = z.object({
 export type Wind = z.infer<typeof windSchema>;
 
 const conditionsSchema = z.object({
+  /** The community's code. */
+  placeKey: z.string(),
   tempC: z.number().nullable(),
   humidex: z.number().nullable(),
   windChill: z.number().nullable(),

@@ -55,6 +55,7 @@ export function forecastPoint(
     minutes.push(describeMinute(minutes.length, codes));
   }
   return {
+    placeKey: `${point.lat},${point.lon}`,
     startsAt: formatTimestamp(startsAtMs),
     minutes,
     radarTime: run.frame.time,

@@ -50,7 +50,7 @@ function resolveCommunity({ id, geometry, properties }: CityPage): Community | n
 
 function convertForecasts(
   { properties }: CityPage,
-  timeZone: string,
+  community: Community,
 ): Pick<Weather, 'hourly' | 'daily'> {
   const { forecastGroup, hourlyForecastGroup } = properties;
   // The hourly group's own time has been seen 4 hours early.
@@ -59,8 +59,10 @@ function convertForecasts(
     return { hourly: [], daily: [] };
   }
   return {
-    hourly: (hourlyForecastGroup?.hourlyForecasts ?? []).map((hour) => convertHour(hour, issuedAt)),
-    daily: convertDailyPeriods(forecastGroup?.forecasts ?? [], issuedAt, timeZone),
+    hourly: (hourlyForecastGroup?.hourlyForecasts ?? []).map((hour) =>
+      convertHour(hour, issuedAt, community.code),
+    ),
+    daily: convertDailyPeriods(forecastGroup?.forecasts ?? [], issuedAt, community),
   };
 }
 
@@ -72,13 +74,13 @@ export function parseCityPage(feature: unknown): CommunityWeather | null {
     return null;
   }
   const { currentConditions, riseSet, lastUpdated } = cityPage.properties;
-  const { hourly, daily } = convertForecasts(cityPage, community.timeZone);
+  const { hourly, daily } = convertForecasts(cityPage, community);
   if (currentConditions === null && hourly.length === 0 && daily.length === 0) {
     return null;
   }
   return {
     community,
-    observation: currentConditions && convertObservation(currentConditions),
+    observation: currentConditions && convertObservation(currentConditions, community.code),
     hourly,
     daily,
     sunriseAt: riseSet?.sunrise?.en ?? null,

@@ -42,11 +42,12 @@ export function convertWind(wind: WireWind): Wind | null {
 }
 
 /** The provider's records can keep a humidex, wind chill or gust from an earlier reading. */
-function convertConditions(conditions: WireConditions): Conditions {
+function convertConditions(conditions: WireConditions, placeKey: string): Conditions {
   const tempC = conditions.temperature?.value?.en ?? null;
   const hasHumidex = tempC !== null && Math.round(tempC) >= MIN_HUMIDEX_TEMP_C;
   const hasWindChill = tempC !== null && tempC <= 0;
   return {
+    placeKey,
     tempC,
     humidex: hasHumidex ? (conditions.humidex?.value?.en ?? null) : null,
     windChill: hasWindChill ? (conditions.windChill?.value?.en ?? null) : null,
@@ -57,8 +58,8 @@ function convertConditions(conditions: WireConditions): Conditions {
   };
 }
 
-export function convertObservation(observation: WireObservation): Observation {
-  const conditions = convertConditions(observation);
+export function convertObservation(observation: WireObservation, placeKey: string): Observation {
+  const conditions = convertConditions(observation, placeKey);
   const { wind } = conditions;
   return {
     ...conditions,
@@ -74,13 +75,13 @@ export function convertObservation(observation: WireObservation): Observation {
   };
 }
 
-export function convertHour(hour: WireHour, issuedAt: Timestamp): HourlyPeriod {
+export function convertHour(hour: WireHour, issuedAt: Timestamp, placeKey: string): HourlyPeriod {
   return {
     kind: 'hourly',
     start: hour.timestamp,
     popPct: hour.lop?.value?.en ?? null,
     uvIndex: hour.uv?.index?.value?.en ?? null,
     issuedAt,
-    ...convertConditions(hour),
+    ...convertConditions(hour, placeKey),
   };
 }

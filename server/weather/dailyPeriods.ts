@@ -1,3 +1,4 @@
+import type { Community } from '@nordet/core/communities/community';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 import { addDays, getLocalTime, getWeekdayIndex } from '@nordet/core/time/timeZone';
 import type { DailyPeriod, Wind } from '@nordet/core/weather/weather';
@@ -62,7 +63,7 @@ function findStrongestWind({ winds }: WirePeriod): Wind | null {
 export function convertDailyPeriods(
   periods: WirePeriod[],
   issuedAt: Timestamp,
-  timeZone: string,
+  { code, timeZone }: Community,
 ): DailyPeriod[] {
   const issueDate = getLocalTime(Date.parse(issuedAt), timeZone).date;
   const daily: DailyPeriod[] = [];
@@ -70,6 +71,7 @@ export function convertDailyPeriods(
     const { date, isNight } = resolveSlot(period, daily.at(-1), issueDate);
     const textEn = getEnglishText(period.textSummary);
     daily.push({
+      placeKey: code,
       kind: 'daily',
       date,
       isNight,

@@ -26,6 +26,7 @@ export function buildNowcast(
   { minuteCount = 61, ...overrides }: Partial<Nowcast> & { minuteCount?: number } = {},
 ): Nowcast {
   return {
+    placeKey: '45.42,-75.7',
     startsAt: TEST_NOW,
     minutes: Array.from({ length: minuteCount }, (_, index) => buildMinute(index, wetPeriods)),
     radarTime: '2027-07-13T20:36:00Z',

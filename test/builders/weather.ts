@@ -9,6 +9,7 @@ const ISSUED_AT = '2027-07-13T19:30:00Z';
 const FIRST_HOUR_START = '2027-07-13T21:00:00Z';
 
 const MILD_CONDITIONS = {
+  placeKey: 'on-118',
   tempC: 22,
   humidex: null,
   windChill: null,

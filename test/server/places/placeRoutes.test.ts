@@ -53,6 +53,15 @@ it('completes a place that has only an id, a name and coordinates', async () => 
   });
 });
 
+it('converts a createdAt with a UTC offset', async () => {
+  const phone = await signInUser(await createTestServer());
+  const [place] = buildPlaces(1);
+
+  await putPlaces(phone, [{ ...place, createdAt: '2027-07-01T08:00:00.123-04:00' }]);
+
+  expect(await listField(phone, 'createdAt')).toEqual(['2027-07-01T12:00:00Z']);
+});
+
 it('stores each editable field as it was sent', async () => {
   const phone = await signInUser(await createTestServer(), { proExpiresAt: TOMORROW });
   const [place] = buildPlaces(1);

@@ -24,6 +24,7 @@ function parseHours(hours: unknown[]) {
 
 it('reads an observation in both languages', () => {
   expect(parseObservation()).toEqual({
+    placeKey: 'on-118',
     tempC: 27.4,
     humidex: null,
     windChill: null,
