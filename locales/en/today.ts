@@ -1,5 +1,6 @@
 export const today = {
   recenter: 'Recentre the map',
+  useLocation: 'Use your location',
   lastFrames: 'Last radar received',
   summary: {
     place: 'Weather map around {{place}}.',

@@ -2,6 +2,7 @@ import type { today as english } from '../en/today';
 
 export const today: typeof english = {
   recenter: 'Recentrer la carte',
+  useLocation: 'Utiliser votre position',
   lastFrames: 'Dernier radar reçu',
   summary: {
     place: 'Carte météo\u00a0: {{place}} et les environs.',

@@ -27,6 +27,13 @@ captureState('today-national', (context) =>
 
 captureState('today-denied', (context) => openToday(context, { locationPermission: 'denied' }));
 
+captureState('today-denied-saved-place', async ({ app, page }) => {
+  await app.open('/search', { locationPermission: 'denied' });
+  await page.getByRole('button', { name: /^Toronto/ }).click();
+  await page.getByRole('tab').first().click();
+  await waitForMap(page);
+});
+
 captureState('today-outside-canada', (context) => openToday(context, { position: SEATTLE }));
 
 captureState('today-loading', async ({ app, page }) => {

@@ -22,7 +22,7 @@ interface TodayLayoutProps {
   layersButton: ReactNode;
   recenterButton: ReactNode;
   mapButtons: ReactNode;
-  layerFailure: ReactNode;
+  mapChips: ReactNode;
   card: ReactNode;
   hasLegend: boolean;
   measuredPadding: MeasuredPadding;
@@ -38,7 +38,7 @@ export function TodayLayout({
   layersButton,
   recenterButton,
   mapButtons,
-  layerFailure,
+  mapChips,
   card,
   hasLegend,
   measuredPadding: { padding, measureEdge },
@@ -76,7 +76,7 @@ export function TodayLayout({
           </View>
         </View>
         <View testID="map-area" style={[styles.section, styles.mapArea]}>
-          {layerFailure}
+          {mapChips}
           <View style={styles.mapFooter}>
             <View style={styles.legend}>
               {hasLegend && !isCompact && <LegendButton />}

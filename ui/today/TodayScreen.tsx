@@ -12,6 +12,7 @@ import { IconButton } from '../components/IconButton';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { LayerFailureChip } from './LayerFailureChip';
 import { LayersSheet } from './LayersSheet';
+import { LocationChip } from './LocationChip';
 import { MapButtonGroup } from './MapButtonGroup';
 import { TodayCard } from './TodayCard';
 import { TodayLayout } from './TodayLayout';
@@ -67,7 +68,12 @@ export function TodayScreen(): ReactNode {
             onRecenter={todayCamera.recenterMap}
           />
         }
-        layerFailure={isOnline && <LayerFailureChip layers={layers} onPress={openLayersSheet} />}
+        mapChips={
+          <>
+            {place && <LocationChip />}
+            {isOnline && <LayerFailureChip layers={layers} onPress={openLayersSheet} />}
+          </>
+        }
         card={
           <TodayCard
             place={place}

@@ -3,6 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { CANADA_BOUNDS, LOCAL_ZOOM } from '../../../ui/map/cameras';
 import { buildEnvelope } from '../../builders/envelope';
 import { BAKER_LAKE, MONTREAL, OTTAWA, SEATTLE } from '../../builders/points';
+import { WORK } from '../../builders/savedPlace';
+import { createPlacesDatabase } from '../../support/placesDatabase';
 import { mapModuleMocks } from '../support/mapModuleMocks';
 import {
   installTodayApi,
@@ -167,6 +169,14 @@ it('points to the system settings when location is denied', async () => {
   await renderToday({ locationPermission: 'denied' });
 
   expect(screen.getByRole('button', { name: /^Open .*settings$/i })).toBeOnTheScreen();
+});
+
+it('points to the system settings from a saved place when location is denied', async () => {
+  await renderToday({ locationPermission: 'denied', database: await createPlacesDatabase([WORK]) });
+
+  pressButton('Location is off');
+
+  expect(screen.getByRole('button', { name: 'Open system settings' })).toBeOnTheScreen();
 });
 
 it('says that the phone is outside Canada', async () => {
