@@ -11,7 +11,6 @@ const settingsSchema = z.object({
   language: z.enum(['system', 'en', 'fr']).catch('system'),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   interestProfile: interestProfileSchema.nullable().catch(null),
-  selectedPlaceId: z.string().nullable().catch(null),
   isWarningLayerVisible: z.boolean().catch(true),
   isWildfireLayerVisible: z.boolean().catch(true),
   isStormLayerVisible: z.boolean().catch(true),

@@ -7,10 +7,11 @@ import {
 } from '@nordet/core/places/placeCommunity';
 import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { useDeviceLocation } from '../location/useDeviceLocation';
+import { useRuntime } from '../runtime/runtimeContext';
 import { useLocale } from '../settings/preferences';
-import { useSetting } from '../settings/useSetting';
 import { useSavedPlace, useSavedPlaces } from './useSavedPlaces';
 
 export const CURRENT_LOCATION_ID = 'current-location';
@@ -59,8 +60,9 @@ export function usePlaceSelection(): PlaceSelection {
   const { point, status } = useDeviceLocation();
   const { places: savedPlaces } = useSavedPlaces();
   const locale = useLocale();
-  const [storedId, selectPlace] = useSetting('selectedPlaceId');
-  const selectedId = useSavedPlace(storedId)?.id ?? storedId;
+  const { selectionStore } = useRuntime();
+  const requestedId = useStore(selectionStore);
+  const selectedId = useSavedPlace(requestedId)?.id ?? requestedId;
   const places = useMemo(
     () => [
       ...(point ? [describeCurrentLocation(point, locale)] : []),
@@ -71,5 +73,5 @@ export function usePlaceSelection(): PlaceSelection {
   // Defaulting to a saved place before the first fix would jump to the current location after it.
   const defaultPlace = status === 'loading' ? null : (places[0] ?? null);
   const selectedPlace = places.find(({ id }) => id === selectedId) ?? defaultPlace;
-  return { places, selectedPlace, selectPlace };
+  return { places, selectedPlace, selectPlace: selectionStore.setState };
 }

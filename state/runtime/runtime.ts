@@ -28,6 +28,8 @@ export interface Runtime {
   clockStore: StoreApi<ClockState>;
   settingsStore: StoreApi<Settings>;
   placesStore: StoreApi<PlacesState>;
+  /** The selected place's id. It is not stored, so a launch shows the user's own warnings. */
+  selectionStore: StoreApi<string | null>;
   accountStore: StoreApi<AccountState>;
   syncStore: StoreApi<SyncState>;
 }
@@ -84,6 +86,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     clockStore,
     settingsStore: createStore(() => settings),
     placesStore,
+    selectionStore: createStore<string | null>(() => null),
     accountStore,
     syncStore: createSyncStore({ api, accountStore, placesStore }),
   };

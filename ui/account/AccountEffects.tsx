@@ -4,7 +4,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useIsSessionLost } from '../../state/account/useAccount';
 import { useRuntime } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
-import { useSelectionSync } from '../../state/sync/useSelectionSync';
 import { useSettingsSync } from '../../state/sync/useSettingsSync';
 import { useSyncSchedule } from '../../state/sync/useSync';
 import { useToast } from '../components/Toast';
@@ -37,7 +36,6 @@ function useScreenTracking(): void {
 export function AccountEffects(): null {
   useSyncSchedule();
   useSettingsSync();
-  useSelectionSync();
   useLostSessionToast();
   useScreenTracking();
   return null;

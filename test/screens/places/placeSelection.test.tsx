@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { LocationService } from '../../../services/location/locationService';
 import { COTTAGE, WORK } from '../../builders/savedPlace';
@@ -11,6 +11,18 @@ it('starts on the first saved place without location permission', async () => {
   await renderApp('/forecast', { database, locationPermission: 'denied' });
 
   expect(await screen.findByText('Work')).toBeOnTheScreen();
+});
+
+it('starts on the current location after a restart with a saved place selected', async () => {
+  const database = await createPlacesDatabase([WORK]);
+  const { unmountApp } = await renderApp('/places', { database });
+  fireEvent.press(await screen.findByTestId('place-card'));
+  await screen.findByLabelText('Change place. Work, 2 of 2');
+  unmountApp();
+
+  await renderApp('/forecast', { database });
+
+  expect(await screen.findByLabelText('Change place. Ottawa, 1 of 2')).toBeOnTheScreen();
 });
 
 it('does not show a saved place while the first fix is loading', async () => {

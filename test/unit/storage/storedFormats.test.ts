@@ -53,7 +53,6 @@ describe('phone format 1', () => {
       language: 'fr',
       theme: 'dark',
       interestProfile: 'gardeners',
-      selectedPlaceId: 'b7a4c1de-0000-4000-8000-000000000002',
       isWarningLayerVisible: false,
       isWildfireLayerVisible: false,
       isStormLayerVisible: false,
