@@ -23,7 +23,7 @@ export const hazards = {
     NW: 'Northwest',
   },
   nearbyStorms: 'Storms nearby · Estimate',
-  nearbyWildfires: 'Wildfires nearby',
+  nearbyWildfires: 'Wildfires nearby · Official',
   lightning: {
     nearby: 'Lightning detected {{position}}',
   },

@@ -40,7 +40,8 @@ export const places = {
     showMore_other: 'Show {{count}} more',
     showFewer: 'Show fewer',
     wildfire: 'Wildfire {{position}}',
-    forecastIssued: 'Forecast issued {{time}}',
+    observed: 'Official observation, {{time}}',
+    forecastIssued: 'Official forecast, {{time}}',
     failures: {
       tsunamis: 'Tsunami alerts unavailable',
       wildfires: 'Wildfire data unavailable',

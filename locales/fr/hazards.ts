@@ -25,7 +25,7 @@ export const hazards: typeof english = {
     NW: 'Vers le nord-ouest',
   },
   nearbyStorms: 'Orages proches · Estimation',
-  nearbyWildfires: 'Feux de forêt proches',
+  nearbyWildfires: 'Feux proches · Officiel',
   lightning: {
     nearby: 'Foudre détectée à {{position}}',
   },

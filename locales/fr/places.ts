@@ -43,7 +43,8 @@ export const places: typeof english = {
     showMore_other: 'Afficher {{count}} autres',
     showFewer: 'Réduire',
     wildfire: 'Feu de forêt à {{position}}',
-    forecastIssued: 'Prévision émise {{time}}',
+    observed: 'Observation officielle {{time}}',
+    forecastIssued: 'Prévision officielle émise {{time}}',
     failures: {
       tsunamis: 'Alertes de tsunami indisponibles',
       wildfires: 'Données sur les feux indisponibles',

@@ -1,5 +1,9 @@
 import { formatNumber } from '@nordet/core/locale/numberFormat';
-import { formatClockTime, formatRelativeDay } from '@nordet/core/locale/timeFormat';
+import {
+  formatClockTime,
+  formatRelativeDay,
+  formatTimePhrase,
+} from '@nordet/core/locale/timeFormat';
 import { getLocalTime } from '@nordet/core/time/timeZone';
 import type { Weather } from '@nordet/core/weather/weather';
 import type { ReactNode } from 'react';
@@ -33,14 +37,19 @@ export function SunCard({
     return null;
   }
 
-  const uvIndex =
-    daily.find(({ date, isNight }) => date === sunrise.date && !isNight)?.uvIndex ?? null;
+  const day = daily.find(({ date, isNight }) => date === sunrise.date && !isNight);
   const measurements: Measurement[] = [
     { label: t('forecast.sun.sunrise'), value: formatClockTime(sunrise.time, locale) },
     { label: t('forecast.sun.sunset'), value: formatClockTime(sunset.time, locale) },
   ];
-  if (uvIndex !== null) {
-    measurements.push({ label: t('forecast.sun.uvIndex'), value: formatNumber(uvIndex, locale) });
+  if (day && day.uvIndex !== null) {
+    measurements.push({
+      label: t('forecast.sun.uvIndex'),
+      value: formatNumber(day.uvIndex, locale),
+      detail: t('forecast.issued', {
+        time: formatTimePhrase(Date.parse(day.issuedAt), timeFormat),
+      }),
+    });
   }
   return (
     <Card>

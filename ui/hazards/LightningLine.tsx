@@ -27,6 +27,7 @@ export function LightningLine({ cells, place }: LightningLineProps): ReactNode {
     return null;
   }
   const position = formatPosition(nearest, timeFormat.locale);
+  const time = formatTime(Date.parse(nearest.item.time), timeFormat);
   return (
     <View accessible style={styles.line}>
       <Icon name="flash" size={15} color="stale" />
@@ -35,7 +36,8 @@ export function LightningLine({ cells, place }: LightningLineProps): ReactNode {
           {t('hazards.lightning.nearby', { position })}
         </AppText>
         {EN_SPACE}
-        {formatTime(Date.parse(nearest.item.time), timeFormat)}
+        {/* The label and the time wrap together. */}
+        {`${t('common.official')}\u00a0·\u00a0${time}`}
       </AppText>
     </View>
   );

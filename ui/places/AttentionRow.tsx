@@ -75,7 +75,9 @@ function InterestAttentionRow({ item }: { item: AttentionItemOf<'interest'> }): 
   const timeFormat = useTimeFormat(summary.community.timeZone);
   const { openForecast } = usePlaceActions();
   const source = t(
-    match.sample.kind === 'observation' ? 'forecast.observed' : 'places.attention.forecastIssued',
+    match.sample.kind === 'observation'
+      ? 'places.attention.observed'
+      : 'places.attention.forecastIssued',
     {
       time: formatTimePhrase(Date.parse(match.sample.sourceTime), timeFormat),
     },

@@ -28,6 +28,7 @@ export function WildfireAttentionRow({ item }: { item: AttentionItemOf<'wildfire
         subtitle={joinDetails(
           getPlaceName(summary.place, locale),
           t(`hazards.wildfire.stages.${stage}`),
+          t('common.official'),
           formatRecentTime(Date.parse(updatedAt), timeFormat),
           isStale && t('common.stale'),
         )}

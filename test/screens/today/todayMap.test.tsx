@@ -128,6 +128,12 @@ describe('hazards', () => {
     expect(screen.getByText('1,250 ha')).toBeOnTheScreen();
   });
 
+  it('gives nearby lightning its source and time', async () => {
+    await renderToday();
+
+    expect(await screen.findByText(/^Lightning detected.*Official · 4:\d0 pm$/)).toBeOnTheScreen();
+  });
+
   it('reports lightning within 30 km on the card', async () => {
     await renderToday();
 
