@@ -96,8 +96,8 @@ function StormCompass({ place }: { place: SelectablePlace }): ReactNode {
   }
   return (
     <>
-      {/* An empty dial must not read as an all-clear while a warning is in effect. */}
-      {view.cells.length === 0 && <WarningBanner place={place} />}
+      {/* An empty dial or a receding cell must not read as an all-clear under a warning. */}
+      <WarningBanner place={place} />
       <CompassDisplay storms={view} place={place} />
       <BearingList cells={view.cells} place={place} />
       <AppText variant="caption" style={styles.note}>

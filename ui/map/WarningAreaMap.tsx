@@ -27,12 +27,13 @@ interface WarningAreaMapProps {
   timeZone: string;
 }
 
-/** Returns the newest radar frame, or null if it is not current. */
-function useCurrentFrame(): RadarFrame | null {
-  const { status, data } = useFeed(RADAR_FRAMES);
+/** `frame` is the newest radar frame, or null if it is not current. */
+function useCurrentFrame(): { frame: RadarFrame | null; isLoading: boolean } {
+  const { status, data, isRevalidating } = useFeed(RADAR_FRAMES);
   const nowMs = useNowMs();
   const frame = data?.at(-1);
-  return status === 'fresh' && frame && !isReadingStale('radar', frame.time, nowMs) ? frame : null;
+  const isCurrent = status === 'fresh' && frame && !isReadingStale('radar', frame.time, nowMs);
+  return { frame: isCurrent ? frame : null, isLoading: status === 'loading' || isRevalidating };
 }
 
 /** A static map of a warning's area, with the newest radar frame and the user's position. */
@@ -40,7 +41,7 @@ export function WarningAreaMap({ warning, timeZone }: WarningAreaMapProps): Reac
   const t = useTranslator();
   const timeFormat = useTimeFormat(timeZone);
   const { point } = useDeviceLocation();
-  const currentFrame = useCurrentFrame();
+  const { frame: currentFrame, isLoading } = useCurrentFrame();
   const [failedFrame, setFailedFrame] = useState<RadarFrame | null>(null);
   const frame = currentFrame === failedFrame ? null : currentFrame;
   const overlays = useMemo(
@@ -62,12 +63,19 @@ export function WarningAreaMap({ warning, timeZone }: WarningAreaMapProps): Reac
         accessibilityLabel={t('map.warningArea')}
         onTileError={() => setFailedFrame(currentFrame)}
       />
-      {frame && (
+      {frame ? (
         <Chip
           size="small"
           tone="estimate"
           icon="pulse"
           label={t('map.radarEstimateAt', { time: formatTime(Date.parse(frame.time), timeFormat) })}
+        />
+      ) : (
+        <Chip
+          size="small"
+          tone={isLoading ? 'neutral' : 'stale'}
+          icon="pulse"
+          label={t(isLoading ? 'map.timeline.loading' : 'map.unavailable.title')}
         />
       )}
     </View>

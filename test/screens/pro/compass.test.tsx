@@ -123,6 +123,12 @@ describe('Storm Compass', () => {
     expect(await screen.findByText('Severe thunderstorm warning')).toBeOnTheScreen();
   });
 
+  it('shows an official warning above the cells', async () => {
+    await renderCompass();
+
+    expect(await screen.findByText('Severe thunderstorm warning')).toBeOnTheScreen();
+  });
+
   it('does not report an absence of storms from stale radar', async () => {
     await renderCompass({ storms: buildEnvelope([], { status: 'stale' }) });
 

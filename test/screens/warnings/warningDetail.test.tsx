@@ -52,6 +52,12 @@ it('shows the radar’s time in the time zone of the area', async () => {
   expect(await screen.findByText(/^Radar estimate · 1:36\spm/)).toBeOnTheScreen();
 });
 
+it('says on the map that radar is unavailable', async () => {
+  await renderDetail();
+
+  expect(await screen.findByText('Radar unavailable')).toBeOnTheScreen();
+});
+
 it('shares the verbatim text with an absolute time and its source', async () => {
   const { services } = await renderDetail();
 
