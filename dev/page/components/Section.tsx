@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { convertToApiError } from '../../../services/api/apiError';
 import type { ControlMutation } from '../controlRequests';
 
 type SectionProps = PropsWithChildren<{ title: string; mutation?: ControlMutation }>;
@@ -15,7 +16,7 @@ export function Section({ title, mutation, children }: SectionProps): ReactNode 
       <fieldset disabled={mutation?.isPending}>{children}</fieldset>
       {mutation?.error && (
         <p role="alert" className="notice danger">
-          {mutation.error.message}
+          {convertToApiError(mutation.error).message}
         </p>
       )}
     </section>

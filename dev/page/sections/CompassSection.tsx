@@ -38,7 +38,7 @@ export function CompassSection(): ReactNode {
           onChange={(tiltDeg) => setDevice({ tiltDeg })}
         />
       </Row>
-      <Row label="Sensor">
+      <Row label="Sensor" detail="“None” needs the compass reopened">
         <SegmentedPicker
           label="Sensor"
           options={SENSOR_OPTIONS}

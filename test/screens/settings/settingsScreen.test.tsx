@@ -73,3 +73,12 @@ it('explains an unknown link', async () => {
 
   expect(await screen.findByText('This page doesn’t exist')).toBeOnTheScreen();
 });
+
+it.each([
+  ['/about', 'Nordet does not replace official emergency alerting.'],
+  ['/privacy', 'Your data is never sold.'],
+])('states on %s: "%s"', async (path, statement) => {
+  await renderApp(path);
+
+  expect(await screen.findByText(statement)).toBeOnTheScreen();
+});

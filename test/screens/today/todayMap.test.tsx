@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { CANADA_BOUNDS, LOCAL_ZOOM } from '../../../ui/map/cameras';
@@ -14,6 +15,8 @@ import {
   renderToday,
   reportHeight,
 } from './renderToday';
+
+jest.mock('expo-haptics');
 
 function getLastCameraStop() {
   return mapModuleMocks.setStop.mock.lastCall?.[1];
@@ -119,6 +122,12 @@ describe('hazards', () => {
     expect(screen.getByText(/Evacuation orders come from local authorities/)).toBeOnTheScreen();
   });
 
+  it('counts the nearby hazards in the spoken summary of the map', async () => {
+    await renderToday();
+
+    expect(screen.getByLabelText(/1 storm cell nearby. 1 wildfire nearby./)).toBeOnTheScreen();
+  });
+
   it('reaches a nearby wildfire without the map', async () => {
     await renderToday();
 
@@ -148,6 +157,15 @@ describe('layers', () => {
     toggleLayer('Warning areas');
 
     expect(screen.getByText('Severe thunderstorm warning')).toBeOnTheScreen();
+  });
+
+  it('gives a haptic when a layer is toggled', async () => {
+    await renderToday();
+    jest.mocked(selectionAsync).mockClear();
+
+    toggleLayer('Wildfires');
+
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   it('keeps a layer hidden after a restart', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { WATCH_COLORS } from '../../../server/watch/readingDisplay';
 import { buildAqhiPeriod, buildAqhiReading } from '../../builders/aqhi';
 import { buildEnvelope } from '../../builders/envelope';
 import { buildStormCell, getPointWestOfOttawa } from '../../builders/hazards';
@@ -18,8 +19,11 @@ describe('temperature', () => {
     expect(getReading({ observedAt: '2027-07-13T20:00:00Z' }).staleAt).toBe('2027-07-13T21:30:00Z');
   });
 
-  it('is already stale when the observation is 91 minutes old', () => {
-    expect(getReading({ observedAt: '2027-07-13T19:11:00Z' }).current.style).toBe('stale');
+  it('is grey when the observation is 91 minutes old (acceptance check 7)', () => {
+    expect(getReading({ observedAt: '2027-07-13T19:11:00Z' }).current).toMatchObject({
+      style: 'stale',
+      textColor: WATCH_COLORS.grey,
+    });
   });
 
   it('is stale at any age when the feed has failed', () => {
