@@ -3,6 +3,7 @@ import { HOUR_MS } from '@nordet/core/time/durations';
 import { BAKER_LAKE, KELOWNA, MONTREAL, SEATTLE } from '../builders/points';
 import { addPlaces } from '../e2e/support/placeActions';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 const FULL_HEIGHT = 1850;
 const HUMIDITY_LABEL = /^Humidit[yé]$/;
@@ -35,6 +36,18 @@ captureState('forecast-stale', async ({ app, weather, page }) => {
   await weather.ageFeed('weather', 7 * HOUR_MS);
   await app.open('/forecast', { position: BAKER_LAKE });
   await page.getByText(HUMIDITY_LABEL).waitFor();
+});
+
+captureState('forecast-loading', async ({ app, page }) => {
+  await page.addInitScript(stallRequests);
+  await app.open('/forecast');
+  await page.getByRole('heading', { name: 'Ottawa' }).waitFor();
+});
+
+captureState('forecast-offline', async ({ app, page }) => {
+  await app.open('/forecast', { position: MONTREAL });
+  await page.getByText(HUMIDITY_LABEL).waitFor();
+  await app.setDevice({ isOnline: false });
 });
 
 captureState('forecast-failed', async ({ app, page }) => {

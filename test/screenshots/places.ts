@@ -2,6 +2,7 @@ import { HOUR_MS } from '@nordet/core/time/durations';
 
 import { addPlaces } from '../e2e/support/placeActions';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 captureState('places-empty', async ({ app, page }) => {
   await app.open('/places');
@@ -19,6 +20,20 @@ captureState(
   { height: 1300 },
 );
 
+captureState('places-all-clear', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Surrey', 'Saint-Jean-sur-Richelieu']);
+});
+
+captureState('places-failed', async ({ app, page }) => {
+  await page.route(/\/(weather|aqhi|warnings|wildfires)\b/, (route) =>
+    route.fulfill({ status: 503 }),
+  );
+  await app.open('/places');
+  await addPlaces(page, ['Halifax']);
+  await page.getByText(/Weather unavailable|Météo indisponible/).waitFor();
+});
+
 captureState('places-offline', async ({ app, page, weather }) => {
   await weather.delayFeed('weather', 2 * HOUR_MS);
   await app.open('/places');
@@ -29,9 +44,7 @@ captureState('places-offline', async ({ app, page, weather }) => {
 
 captureState('places-loading', async ({ app, page }) => {
   await app.open('/places');
-  await page.evaluate(() => {
-    XMLHttpRequest.prototype.send = () => undefined;
-  });
+  await page.evaluate(stallRequests);
   await addPlaces(page, ['Halifax']);
 });
 

@@ -1,6 +1,11 @@
 import { captureState } from './support/captureState';
 
-const QUERIES_BY_STATE = { empty: '', results: 'st jean', 'not-found': 'Boston' };
+const QUERIES_BY_STATE = {
+  empty: '',
+  results: 'st jean',
+  misspelled: 'Otawa',
+  'not-found': 'Boston',
+};
 
 for (const [stateName, query] of Object.entries(QUERIES_BY_STATE)) {
   captureState(`search-${stateName}`, async ({ app, page }) => {
@@ -12,4 +17,9 @@ for (const [stateName, query] of Object.entries(QUERIES_BY_STATE)) {
 captureState('search-pin', async ({ app, page }) => {
   await app.open('/search');
   await page.getByRole('button', { name: /^(Drop a pin|Placer un repère)/ }).click();
+});
+
+captureState('search-pin-unnamed', async ({ app, page }) => {
+  await app.open('/pin');
+  await page.getByRole('button', { name: /^(Save place|Enregistrer le lieu)$/ }).click();
 });

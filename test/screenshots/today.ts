@@ -1,6 +1,9 @@
-import { BAKER_LAKE, SEATTLE } from '../builders/points';
+import { HOUR_MS } from '@nordet/core/time/durations';
+
+import { BAKER_LAKE, MONTREAL, SEATTLE } from '../builders/points';
 import { TILE_URL_PATTERN, waitForMap } from '../e2e/support/mapDriver';
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 const LAYERS_BUTTON = { name: /^(Map layers|Couches de la carte)$/ };
 
@@ -15,6 +18,8 @@ async function openLayers(context, device = {}) {
 }
 
 captureState('today-summer', openToday);
+
+captureState('today-dry', (context) => openToday(context, { position: MONTREAL }));
 
 captureState('today-short-screen', async (context) => {
   await context.page.setViewportSize({ width: 320, height: 568 });
@@ -37,9 +42,7 @@ captureState('today-denied-saved-place', async ({ app, page }) => {
 captureState('today-outside-canada', (context) => openToday(context, { position: SEATTLE }));
 
 captureState('today-loading', async ({ app, page }) => {
-  await page.addInitScript(() => {
-    XMLHttpRequest.prototype.send = () => undefined;
-  });
+  await page.addInitScript(stallRequests);
   await app.open('/');
   await page.getByTestId('map').waitFor();
 });
@@ -62,6 +65,11 @@ captureState('today-unavailable', async ({ app, page }) => {
   await page.getByText(/Radar (unavailable|indisponible)/).waitFor();
 });
 
+captureState('today-alerts', async (context) => {
+  await openToday(context);
+  await context.page.getByRole('button', { name: /more alert|autre alerte/ }).click();
+});
+
 captureState('today-layers', openLayers, { height: 1700 });
 
 captureState('today-storm', async (context) => {
@@ -80,6 +88,13 @@ captureState('today-wildfire', async (context) => {
     .getByRole('button', { name: /^(Wildfire|Feu de forêt) / })
     .first()
     .click();
+});
+
+captureState('today-stale', async (context) => {
+  for (const feedName of ['warnings', 'radar', 'lightning'] as const) {
+    await context.weather.ageFeed(feedName, HOUR_MS);
+  }
+  await openToday(context);
 });
 
 captureState('today-winter', openToday, { scenario: 'winter' });

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@nordet/core/time/durations';
 
 import { captureState } from './support/captureState';
+import { stallRequests } from './support/stallRequests';
 
 const SHARE_LABEL = /Share this alert|Partager cette alerte/;
 
@@ -31,6 +32,12 @@ captureState('warning-stale', async ({ app, weather, page }) => {
   await weather.ageFeed('warnings', HOUR_MS);
   await app.open(`/warning/${await weather.getAlertId('thunderstorm-watch')}`);
   await page.getByText(SHARE_LABEL).waitFor();
+});
+
+captureState('warning-loading', async ({ app, page }) => {
+  await page.addInitScript(stallRequests);
+  await app.open('/warning/1');
+  await page.getByRole('heading').waitFor();
 });
 
 captureState('warning-not-found', async ({ app, page }) => {
