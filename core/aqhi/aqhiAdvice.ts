@@ -22,27 +22,29 @@ const ADVICE_BY_BAND: Record<AqhiBand, AqhiAdvice> = {
   },
   moderate: {
     adviceGeneral: 'Keep your outdoor plans unless you start coughing or your throat is irritated.',
-    adviceGeneralFr: 'Gardez vos plans, sauf si vous toussez ou avez la gorge irritée.',
-    adviceAtRisk: 'If you have symptoms, consider shortening or postponing hard outdoor exercise.',
+    adviceGeneralFr:
+      'Maintenez vos activités extérieures, sauf si vous toussez ou avez la gorge irritée.',
+    adviceAtRisk:
+      'If you have symptoms, consider shortening or postponing strenuous outdoor exercise.',
     adviceAtRiskFr:
       'En cas de symptômes, pensez à écourter ou à reporter les efforts intenses à l’extérieur.',
   },
   high: {
     adviceGeneral:
-      'If you cough or your throat is irritated, consider shortening or postponing hard outdoor exercise.',
+      'If you cough or your throat is irritated, consider shortening or postponing strenuous outdoor exercise.',
     adviceGeneralFr:
       'Si vous toussez ou avez la gorge irritée, pensez à écourter ou à reporter les efforts intenses à l’extérieur.',
     adviceAtRisk:
-      'Shorten or postpone hard outdoor exercise. Children and seniors should take it easy too.',
+      'Shorten or postpone strenuous outdoor exercise. Children and seniors should take it easy too.',
     adviceAtRiskFr:
       'Écourtez ou reportez les efforts intenses à l’extérieur. Les enfants et les aînés devraient aussi se ménager.',
   },
   veryHigh: {
     adviceGeneral:
-      'Shorten or postpone hard outdoor exercise, especially if you cough or your throat is irritated.',
+      'Shorten or postpone strenuous outdoor exercise, especially if you cough or your throat is irritated.',
     adviceGeneralFr:
       'Écourtez ou reportez les efforts intenses à l’extérieur, surtout si vous toussez ou avez la gorge irritée.',
-    adviceAtRisk: 'Avoid hard outdoor exercise. Children and seniors should avoid it too.',
+    adviceAtRisk: 'Avoid strenuous outdoor exercise. Children and seniors should avoid it too.',
     adviceAtRiskFr:
       'Évitez les efforts intenses à l’extérieur. Les enfants et les aînés devraient aussi les éviter.',
   },

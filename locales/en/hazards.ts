@@ -25,7 +25,7 @@ export const hazards = {
   nearbyStorms: 'Storms nearby · Estimate',
   nearbyWildfires: 'Wildfires nearby · Official',
   lightning: {
-    nearby: 'Lightning detected {{position}}',
+    nearby: 'Lightning {{position}}',
   },
   storm: {
     time: 'From radar, {{time}}',
@@ -36,7 +36,7 @@ export const hazards = {
       passing: 'Likely to pass by',
       receding: 'Moving away',
       stationary: 'Barely moving',
-      unknown: 'Its path isn’t known yet',
+      unknown: 'Path not known yet',
       outdated: 'Radar is too old for an estimate',
     },
     forPlace: 'For {{place}}',

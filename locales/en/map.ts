@@ -31,7 +31,7 @@ export const map = {
     precipitation: 'Precipitation',
     noCoverage: 'No radar coverage',
     stormCell: 'Storm cell',
-    stormPath: 'Its estimated position in {{minutes}}\u00a0min',
+    stormPath: 'Estimated position in {{minutes}}\u00a0min',
     lightning: 'Lightning detected, fading with age',
     wildfires: {
       'out-of-control': 'Wildfire out of control',

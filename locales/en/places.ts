@@ -5,13 +5,13 @@ export const places = {
   savedPastLimit: '{{total}} saved, with a limit of {{limit}}',
   empty: {
     title: 'No saved places yet',
-    message: 'Save home, work or the cottage to see their weather and warnings in one look.',
+    message: 'Save home, work or the cottage to see their weather and warnings at a glance.',
   },
   gestureHint_one: 'Swipe left to delete.',
   gestureHint_other: 'Hold and drag to reorder. Swipe left to delete.',
-  interestsHint: 'Tips on frost, heat, air and more',
+  interestsHint: 'Tips on frost, heat, air quality and more',
   openHint: 'Opens the forecast',
-  forecastFrom: 'Forecast from {{community}}',
+  forecastFor: 'Forecast for {{community}}',
   observation: {
     loading: 'Loading…',
     unavailable: 'Weather unavailable',

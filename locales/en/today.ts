@@ -1,7 +1,7 @@
 export const today = {
   recenter: 'Recentre the map',
   useLocation: 'Use your location',
-  lastFrames: 'Last radar received',
+  lastFrames: 'Last images received',
   summary: {
     place: 'Weather map around {{place}}.',
     national: 'Weather map of Canada.',
@@ -27,7 +27,7 @@ export const today = {
     stale: 'Stale · Last updated {{time}}',
     unavailable: 'Unavailable right now',
     notCovered: 'Not covered in this area',
-    needsPlace: 'Choose a place to see this',
+    needsPlace: 'Choose a place first',
     problem_one: '{{name}} not updating',
     problem_other: '{{count}} layers not updating',
   },

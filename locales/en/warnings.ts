@@ -1,6 +1,6 @@
 export const warnings = {
   unavailable: 'Warnings unavailable — check official sources.',
-  tsunamiUnavailable: 'Tsunami alerts are unavailable',
+  tsunamiUnavailable: 'Tsunami alerts unavailable',
   tsunamiCaption: 'Near the coast? Check official sources.',
   lastChecked: 'Last checked {{time}}',
   openOfficialSite: 'Open weather.gc.ca',
@@ -9,7 +9,7 @@ export const warnings = {
   none: 'No alerts in effect',
   noWeatherAlerts: 'No weather alerts in effect',
   noneCaption: 'Official · Checked {{time}}',
-  caption: '{{level}} · Official · Issued {{time}}',
+  caption: '{{level}} · Official · Issued\u00a0{{time}}',
   otherCount_one: '{{count}} more alert',
   otherCount_other: '{{count}} more alerts',
   listTitle: 'Alerts for {{place}}',

@@ -24,16 +24,16 @@ export const hazards: typeof english = {
     W: 'Vers l’ouest',
     NW: 'Vers le nord-ouest',
   },
-  nearbyStorms: 'Orages proches · Estimation',
-  nearbyWildfires: 'Feux proches · Officiel',
+  nearbyStorms: 'Orages à proximité · Estimation',
+  nearbyWildfires: 'Feux à proximité · Officiel',
   lightning: {
-    nearby: 'Foudre détectée à {{position}}',
+    nearby: 'Foudre à {{position}}',
   },
   storm: {
     time: 'Selon le radar, {{time}}',
     arrival: {
       approaching: 'Pourrait arriver dans ~{{minutes}}\u00a0min',
-      overhead: 'Sur place en ce moment',
+      overhead: 'Directement au-dessus',
       distant: 'S’approche, mais est encore loin',
       passing: 'Devrait passer à côté',
       receding: 'S’éloigne',

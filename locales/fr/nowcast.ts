@@ -2,9 +2,9 @@ import type { nowcast as english } from '../en/nowcast';
 
 export const nowcast: typeof english = {
   generated: 'Calculée {{time}}',
-  loading: 'Chargement de la prochaine heure',
+  loading: 'Chargement de l’heure à venir',
   unavailable: 'Aucune estimation pour l’heure à venir',
-  uncertain: 'De la pluie ou de la neige reste possible.',
+  uncertain: 'Il pourrait quand même pleuvoir ou neiger.',
   notCovered: {
     title: 'Aucune couverture radar ici',
     message: 'Impossible d’estimer l’heure à venir.',

@@ -17,7 +17,7 @@ export const search: typeof english = {
   dropPin: 'Placer un repère sur la carte',
   dropPinHint: 'Pour un chalet, un champ ou un chantier',
   pin: {
-    hint: 'Glissez ou touchez la carte',
+    hint: 'Déplacez ou touchez la carte',
     mapLabel: 'Carte avec le repère en son centre',
     communityDistance: '{{province}} · à {{distance}}\u00a0km du repère',
     outsideCanada: 'Ce repère est hors du Canada',

@@ -18,7 +18,7 @@ export const settings: typeof english = {
       offline: 'Vous êtes hors ligne',
       unreachable: 'Le serveur de Nordet est injoignable',
     },
-    unknown: 'Impossible de savoir si les données sont récentes pour l’instant.',
+    unknown: 'Impossible de savoir si les données sont à jour.',
     states: { fresh: 'À jour', stale: 'Périmé', unavailable: 'Indisponible' },
     updated: 'Mis à jour il y a {{age}}',
     justUpdated: 'Mis à jour à l’instant',
@@ -29,7 +29,7 @@ export const settings: typeof english = {
       weather: 'Prévisions',
       aqhi: 'Qualité de l’air',
       radar: 'Radar',
-      nowcast: 'Estimation sur 1\u00a0heure',
+      nowcast: 'Estimation de l’heure à venir',
       storms: 'Cellules orageuses',
       lightning: 'Foudre',
       wildfires: 'Feux de forêt',
@@ -89,7 +89,7 @@ export const settings: typeof english = {
     topics: {
       location: {
         title: 'Votre position exacte reste sur ce téléphone',
-        text: 'Pour obtenir la météo et les alertes, Nordet n’envoie qu’une zone approximative d’environ 1\u00a0km.',
+        text: 'Pour obtenir la météo et les alertes, Nordet n’envoie qu’une zone d’environ 1\u00a0km de côté.',
       },
       places: {
         title: 'Lieux enregistrés',
@@ -108,7 +108,8 @@ export const settings: typeof english = {
   about: {
     title: 'À propos de Nordet',
     version: 'Version {{version}}',
-    tagline: 'Radar, prévisions et alertes pour le Canada, sous le nom du vent du nord-est.',
+    tagline:
+      'Radar, prévisions et alertes pour le Canada. Nordet doit son nom au vent du nord-est.',
     emergencyAdvice:
       'L’information peut être en retard ou incomplète. Gardez les alertes d’urgence de votre téléphone activées et suivez les consignes des autorités locales.',
     licenses: 'Sources et licences',

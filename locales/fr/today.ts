@@ -3,7 +3,7 @@ import type { today as english } from '../en/today';
 export const today: typeof english = {
   recenter: 'Recentrer la carte',
   useLocation: 'Utiliser votre position',
-  lastFrames: 'Dernier radar reçu',
+  lastFrames: 'Dernières images reçues',
   summary: {
     place: 'Carte météo\u00a0: {{place}} et les environs.',
     national: 'Carte météo du Canada.',
@@ -29,7 +29,7 @@ export const today: typeof english = {
     stale: 'Périmé · Actualisé {{time}}',
     unavailable: 'Indisponible pour le moment',
     notCovered: 'Aucune couverture dans ce secteur',
-    needsPlace: 'Choisissez un lieu pour l’afficher',
+    needsPlace: 'Choisissez d’abord un lieu',
     problem_one: '{{name}}\u00a0: mise à jour impossible',
     problem_other: '{{count}} couches non mises à jour',
   },

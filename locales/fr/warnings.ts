@@ -28,7 +28,7 @@ export const warnings: typeof english = {
     title: 'Alerte',
     level: '{{type}} {{color}}',
     issued: 'Émis',
-    expires: 'Le bulletin expire',
+    expires: 'Expiration du bulletin',
     expired: 'Bulletin expiré',
     hazardPeriod: 'Période de danger',
     hazardRange: '{{start}} – {{end}}',

@@ -11,7 +11,7 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
       sections: [
         {
           heading: 'Votre position',
-          text: 'Votre position précise reste sur votre téléphone. Pour obtenir la météo et les alertes, l’application n’envoie qu’une zone approximative d’environ 1\u00a0km, que nous ne conservons pas. Vos recherches ne quittent jamais votre téléphone.',
+          text: 'Votre position exacte reste sur votre téléphone. Pour obtenir la météo et les alertes, l’application n’envoie qu’une zone approximative d’environ 1\u00a0km, que nous ne conservons pas. Vos recherches ne quittent jamais votre téléphone.',
         },
         {
           heading: 'Si vous créez un compte',

@@ -31,5 +31,5 @@ test('shows a chip for an interest of one place', async ({ app, page, store }) =
   await page.getByRole('switch', { name: 'Air quality' }).click();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(getPlaceCards(page)).toContainText('Air health risk');
+  await expect(getPlaceCards(page)).toContainText('Air quality risk');
 });

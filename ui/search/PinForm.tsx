@@ -18,7 +18,7 @@ function PinCommunity({ point }: { point: Coordinates }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const community = getPlaceCommunity(point);
-  const title = t('places.forecastFrom', { community: getCommunityName(community, locale) });
+  const title = t('places.forecastFor', { community: getCommunityName(community, locale) });
   useAnnouncement(title);
   return (
     <Notice

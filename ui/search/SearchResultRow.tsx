@@ -33,7 +33,7 @@ export function SearchResultRow({ result, origin, onSelect }: SearchResultRowPro
   );
   const community = getCommunityName(getPlaceCommunity(result), locale);
   const subtitle =
-    communityCode === null ? `${position}\n${t('places.forecastFrom', { community })}` : position;
+    communityCode === null ? `${position}\n${t('places.forecastFor', { community })}` : position;
 
   if (findDuplicatePlace(places, result)) {
     return (

@@ -68,7 +68,7 @@ describe('weather', () => {
     await renderWeather({ daily: [buildDailyPeriod({ issuedAt: '2027-07-13T09:00:00Z' })] });
 
     expect(await screen.findByText('Stale · 11 h old')).toBeOnTheScreen();
-    expect(screen.getByText(/Latest one issued/)).toBeOnTheScreen();
+    expect(screen.getByText(/Latest available/)).toBeOnTheScreen();
   });
 
   it('does not give a dry day the probability of its night', async () => {

@@ -66,7 +66,7 @@ it('shows the chips of the chosen profile', async () => {
   );
 
   const card = within(await screen.findByTestId('place-card'));
-  expect(await card.findByText(/Air health risk/)).toBeOnTheScreen();
+  expect(await card.findByText(/Air quality risk/)).toBeOnTheScreen();
 });
 
 it('shows the all-clear once every feed has answered', async () => {

@@ -17,7 +17,7 @@ async function renderSearch(query: string, places: SavedPlace[] = []) {
 it('names the province and forecast community of a town', async () => {
   await renderSearch('surrey');
 
-  expect(await screen.findByText(/British Columbia.*Forecast from White Rock/)).toBeOnTheScreen();
+  expect(await screen.findByText(/British Columbia.*Forecast for White Rock/)).toBeOnTheScreen();
 });
 
 it('saves a town at its own position', async () => {

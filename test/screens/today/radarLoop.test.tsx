@@ -171,7 +171,7 @@ it('keeps the last frames, flagged, when the frame list fails', async () => {
   api.failPath('/radar/frames');
   await advanceTime(MINUTE_MS);
 
-  expect(await screen.findByText('Last radar received')).toBeOnTheScreen();
+  expect(await screen.findByText('Last images received')).toBeOnTheScreen();
   expect(listVisibleSourceIds()).toEqual([getSourceId(NEWEST_FRAME)]);
 });
 

@@ -146,7 +146,7 @@ describe('hazards', () => {
   it('reports lightning within 30 km on the card', async () => {
     await renderToday();
 
-    expect(await screen.findByText('Lightning detected 25 km west')).toBeOnTheScreen();
+    expect(await screen.findByText('Lightning 25 km west')).toBeOnTheScreen();
   });
 });
 

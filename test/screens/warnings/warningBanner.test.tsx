@@ -41,5 +41,5 @@ it('says that tsunami alerts are unavailable when there is no alert', async () =
 
   await renderApp('/', { api: installStubApi({ '/warnings': envelope }) });
 
-  expect(await screen.findByText('Tsunami alerts are unavailable')).toBeOnTheScreen();
+  expect(await screen.findByText('Tsunami alerts unavailable')).toBeOnTheScreen();
 });

@@ -81,6 +81,6 @@ it('limits the all-clear to weather while tsunami alerts are unavailable', async
 
   await renderApp('/forecast', { api: installStubApi({ '/warnings': envelope }) });
 
-  expect(await screen.findByText('Tsunami alerts are unavailable')).toBeOnTheScreen();
+  expect(await screen.findByText('Tsunami alerts unavailable')).toBeOnTheScreen();
   expect(screen.getByText('No weather alerts in effect')).toBeOnTheScreen();
 });

@@ -189,8 +189,8 @@ describe('air quality', () => {
   });
 
   it.each([
-    [9, 'Air health risk (AQHI 8) now'],
-    [11, 'Air health risk (AQHI 10+) tonight'],
+    [9, 'Air quality risk (AQHI 8) now'],
+    [11, 'Air quality risk (AQHI 10+) tonight'],
   ])('describes an observed 8 with a forecast of %i as %s', (value, expectedText) => {
     const aqhi = buildAqhiReading({ value: 8, forecast: [buildAqhiPeriod({ value })] });
 
@@ -204,7 +204,7 @@ describe('air quality', () => {
       forecast: [buildAqhiPeriod({ value: 11 })],
     });
 
-    expect(getChipText('air-quality', { aqhi })).toBe('Air health risk (AQHI 10+) tonight');
+    expect(getChipText('air-quality', { aqhi })).toBe('Air quality risk (AQHI 10+) tonight');
   });
 });
 
