@@ -27,10 +27,25 @@ export interface TypeStyle extends Pick<TextStyle, 'letterSpacing' | 'textTransf
 }
 
 export type TextVariant =
-  'reading' | 'title' | 'headline' | 'label' | 'body' | 'caption' | 'badge' | 'cardLabel';
+  | 'reading'
+  | 'smallReading'
+  | 'title'
+  | 'headline'
+  | 'label'
+  | 'body'
+  | 'caption'
+  | 'badge'
+  | 'cardLabel';
 
 export const TYPE_STYLES: Record<TextVariant, TypeStyle> = {
   reading: { fontSize: 68, lineHeight: 76, weight: 'extrabold', maxScale: 1.2, letterSpacing: -2 },
+  smallReading: {
+    fontSize: 36,
+    lineHeight: 42,
+    weight: 'extrabold',
+    maxScale: 1.4,
+    letterSpacing: -1,
+  },
   title: { fontSize: 28, lineHeight: 34, weight: 'bold', maxScale: 1.4, letterSpacing: -0.4 },
   headline: { fontSize: 21, lineHeight: 26, weight: 'bold', maxScale: 1.6, letterSpacing: -0.2 },
   label: { fontSize: 16, lineHeight: 21, weight: 'semibold', maxScale: 2 },

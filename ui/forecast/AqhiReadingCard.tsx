@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTranslator } from '../../state/settings/preferences';
-import { createStylesHook } from '../../theme/theme';
+import { createStylesHook, useFontScale } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
@@ -66,6 +66,7 @@ export function AqhiReadingCard({
 }: AqhiReadingCardProps): ReactNode {
   const t = useTranslator();
   const styles = useStyles();
+  const fontScale = useFontScale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { locale } = timeFormat;
   const { value, time, freshness, advice } = summary;
@@ -85,7 +86,7 @@ export function AqhiReadingCard({
       <ReadingHeading title={t('forecast.aqhi.title')} time={time} freshness={freshness} />
       <View style={styles.row}>
         <View accessible style={styles.value}>
-          <AppText variant="title" weight="extrabold" color={color}>
+          <AppText variant="smallReading" color={color}>
             {formatAqhi(value)}
           </AppText>
           <AppText variant="label" weight="bold" color={color} style={styles.shrinkingText}>
@@ -112,7 +113,7 @@ export function AqhiReadingCard({
           <AppText variant="caption" weight="bold" color="accent" style={styles.shrinkingText}>
             {t('forecast.aqhi.atRisk')}
           </AppText>
-          <Icon name="chevron-forward" size={13} color="accent" />
+          <Icon name="chevron-forward" size={13 * fontScale} color="accent" />
         </Touchable>
       </View>
       {isSheetOpen && (

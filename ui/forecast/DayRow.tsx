@@ -21,7 +21,7 @@ import { TemperatureBar } from './TemperatureBar';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 // Column widths at the default text size.
-const NAME_WIDTH = 62;
+const NAME_WIDTH = 64;
 const ICON_SIZE = 40;
 const CHANCE_WIDTH = 36;
 const TEMPERATURE_WIDTH = 42;

@@ -5,27 +5,30 @@ import { formatHour, formatWeekday } from '@nordet/core/locale/timeFormat';
 import { getLocalTime } from '@nordet/core/time/timeZone';
 import type { HourlyPeriod } from '@nordet/core/weather/weather';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 // This ScrollView cancels enclosing gesture handlers once it scrolls, such as the swipe between places.
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { useFontScale } from '../../theme/theme';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TYPE_STYLES } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { ConditionIcon } from './ConditionIcon';
 import { getCurveHeight, TemperatureCurve } from './TemperatureCurve';
 
 const COLUMN_WIDTH = 56;
+const ICON_SIZE = 44;
 const MAX_TEXT_SCALE = 2;
 
 interface HourColumnProps {
   period: HourlyPeriod;
   timeZone: string;
-  style: ViewStyle;
+  width: number;
+  /** The height to leave free for the temperature curve. */
+  curveHeight: number;
 }
 
-function HourColumn({ period, timeZone, style }: HourColumnProps): ReactNode {
+function HourColumn({ period, timeZone, width, curveHeight }: HourColumnProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const { hour, date } = getLocalTime(Date.parse(period.start), timeZone);
@@ -42,7 +45,7 @@ function HourColumn({ period, timeZone, style }: HourColumnProps): ReactNode {
       accessible
       role="listitem"
       aria-label={spokenParts.filter(Boolean).join(', ')}
-      style={[styles.column, style]}
+      style={[styles.column, { width }]}
     >
       <AppText
         variant="caption"
@@ -53,7 +56,8 @@ function HourColumn({ period, timeZone, style }: HourColumnProps): ReactNode {
           ? capitalizeFirst(formatWeekday(date, locale, 'short'))
           : formatHour(hour, locale)}
       </AppText>
-      <ConditionIcon conditionCode={period.conditionCode} />
+      <ConditionIcon conditionCode={period.conditionCode} size={ICON_SIZE} />
+      <View style={{ height: curveHeight }} />
       {hasChance && (
         <AppText variant="badge" color="accent">
           {t('forecast.percent', { value: period.popPct })}
@@ -73,14 +77,20 @@ interface HourlyStripProps {
 export function HourlyStrip({ hours, timeZone }: HourlyStripProps): ReactNode {
   const textScale = Math.min(useFontScale(), MAX_TEXT_SCALE);
   const columnWidth = COLUMN_WIDTH * Math.max(1, textScale * 0.8);
-  const columnStyle = { width: columnWidth, paddingBottom: getCurveHeight(textScale) };
+  const curveTop = TYPE_STYLES.caption.lineHeight * textScale + ICON_SIZE;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="list" style={styles.columns}>
         {hours.map((period) => (
-          <HourColumn key={period.start} period={period} timeZone={timeZone} style={columnStyle} />
+          <HourColumn
+            key={period.start}
+            period={period}
+            timeZone={timeZone}
+            width={columnWidth}
+            curveHeight={getCurveHeight(textScale)}
+          />
         ))}
-        <View style={styles.curve}>
+        <View style={[styles.curve, { top: curveTop }]}>
           <TemperatureCurve hours={hours} columnWidth={columnWidth} textScale={textScale} />
         </View>
       </View>
@@ -91,6 +101,6 @@ export function HourlyStrip({ hours, timeZone }: HourlyStripProps): ReactNode {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
   columns: { flexDirection: 'row' },
-  column: { alignItems: 'center', gap: 2 },
-  curve: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' },
+  column: { alignItems: 'center' },
+  curve: { position: 'absolute', left: 0, pointerEvents: 'none' },
 });

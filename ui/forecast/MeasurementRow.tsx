@@ -68,7 +68,7 @@ const useStyles = createStylesHook((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
-    columnGap: 3,
+    columnGap: SPACING.tiny,
   },
   centered: { textAlign: 'center' },
 }));

@@ -21,9 +21,10 @@ const CHART_SKELETON_HEIGHT = 66;
 interface NowcastSummaryProps {
   view: NowcastView;
   place: SelectablePlace;
+  titleVariant: 'label' | 'headline';
 }
 
-export function NowcastSummary({ view, place }: NowcastSummaryProps): ReactNode {
+export function NowcastSummary({ view, place, titleVariant }: NowcastSummaryProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const timeFormat = useTimeFormat(place.timeZone);
@@ -61,7 +62,9 @@ export function NowcastSummary({ view, place }: NowcastSummaryProps): ReactNode 
       const time = formatTimePhrase(Date.parse(generatedAt), timeFormat);
       return (
         <View accessible style={styles.summary}>
-          <AppText variant="headline">{formatOutlook(view.outlook, locale)}</AppText>
+          <AppText variant={titleVariant} weight="bold">
+            {formatOutlook(view.outlook, locale)}
+          </AppText>
           <BadgeRow caption={t('nowcast.generated', { time })}>
             <EstimateBadge />
             {view.isStale && <StaleBadge time={generatedAt} />}

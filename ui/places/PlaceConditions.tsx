@@ -15,6 +15,8 @@ import { StaleBadge } from '../components/Badges';
 import { Skeleton } from '../components/Skeleton';
 import { ConditionIcon } from '../forecast/ConditionIcon';
 
+const ICON_SIZE = 52;
+
 /** A place's name and its latest observation, with that observation's source and time. */
 export function PlaceConditions({ summary }: { summary: PlaceSummary }): ReactNode {
   const { place, community, observation, isObservationStale, weatherStatus } = summary;
@@ -39,18 +41,16 @@ export function PlaceConditions({ summary }: { summary: PlaceSummary }): ReactNo
           </AppText>
         </View>
         {observation === null && weatherStatus === 'loading' ? (
-          <Skeleton width={104} height={52} />
+          <Skeleton width={104} height={ICON_SIZE} />
         ) : (
-          <View style={styles.row}>
+          <View style={[styles.row, styles.reading]}>
             {observation?.conditionCode && (
-              <ConditionIcon conditionCode={observation.conditionCode} size={52} />
+              <ConditionIcon conditionCode={observation.conditionCode} size={ICON_SIZE} />
             )}
             <AppText
-              variant="title"
-              weight="extrabold"
+              variant="smallReading"
               color={isObservationStale || observation === null ? 'textSecondary' : 'textPrimary'}
               aria-label={condition ? `${temperature}, ${condition}` : temperature}
-              style={styles.temperature}
             >
               {temperature}
             </AppText>
@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   column: { alignItems: 'flex-start', gap: 2, maxWidth: '100%' },
   badge: { alignItems: 'flex-start', marginTop: 2 },
   flexible: { flex: 1 },
-  temperature: { fontSize: 36, lineHeight: 52, letterSpacing: -1 },
+  reading: { minHeight: ICON_SIZE },
 });

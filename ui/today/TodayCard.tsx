@@ -83,6 +83,7 @@ function CardSummary({
   nowcastView,
 }: Omit<TodayCardProps, 'lightningCells'>): ReactNode {
   const t = useTranslator();
+  const titleVariant = useIsShortLayout() ? 'label' : 'headline';
   // Fetched while online too, so that the cache has it when the connection drops.
   const observation = useFeed(WEATHER, place?.point ?? null).data?.observation ?? null;
   if (radar.status === 'offline') {
@@ -96,7 +97,9 @@ function CardSummary({
         <RetryNotice title={t('map.unavailable.title')} message={t('map.unavailable.message')} />
       )}
       {place === null && <LocationPrompt />}
-      {place && !isNowcastFailureImplied && <NowcastSummary view={nowcastView} place={place} />}
+      {place && !isNowcastFailureImplied && (
+        <NowcastSummary view={nowcastView} place={place} titleVariant={titleVariant} />
+      )}
     </>
   );
 }

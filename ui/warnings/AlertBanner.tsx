@@ -22,7 +22,7 @@ interface AlertBannerProps extends PropsWithChildren {
   onPress(): void;
 }
 
-/** A pressable banner in an alert color. `children` sit before its trailing icon. */
+/** A pressable banner in an alert color. `children` replace its trailing icon. */
 export function AlertBanner({
   tone,
   icon,
@@ -51,10 +51,10 @@ export function AlertBanner({
         <AppText variant="caption" maxScale={MAX_TEXT_SCALE} style={contentStyle}>
           {caption}
         </AppText>
-        {isLargeText && children}
       </View>
-      {!isLargeText && children}
-      <Icon name={role === 'link' ? 'open-outline' : 'chevron-forward'} style={contentStyle} />
+      {children || (
+        <Icon name={role === 'link' ? 'open-outline' : 'chevron-forward'} style={contentStyle} />
+      )}
     </Touchable>
   );
 }
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.banner - OUTLINE_INSET,
     opacity: 0.75,
   },
-  text: { flex: 1, alignItems: 'flex-start', gap: 1, paddingLeft: 2 },
+  text: { flex: 1, gap: 1 },
 });

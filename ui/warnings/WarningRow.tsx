@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { useToneColors } from '../../theme/theme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { AlertBanner } from './AlertBanner';
 
@@ -45,6 +45,7 @@ export function WarningRow({
         <View style={[styles.count, { backgroundColor: content }]}>
           <AppText
             variant="badge"
+            maxScale={1.4}
             aria-label={t('warnings.otherCount', { count: otherCount })}
             style={{ color: fill }}
           >
@@ -57,5 +58,5 @@ export function WarningRow({
 }
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: SPACING.small, paddingVertical: 3, borderRadius: RADIUS.pill },
+  count: { paddingHorizontal: 6, paddingVertical: 5, borderRadius: RADIUS.pill },
 });
