@@ -4,7 +4,7 @@ export const forecast = {
     undetermined: {
       title: 'Weather where you are',
       message:
-        'Nordet uses your location for nearby radar and warnings. Your exact position stays on this phone.',
+        'Location is used for nearby radar and warnings. Your exact position stays on this phone.',
     },
     denied: {
       title: 'Location is off',

@@ -9,12 +9,12 @@ export const forecast: typeof english = {
     undetermined: {
       title: 'La météo où vous êtes',
       message:
-        'Nordet utilise votre position pour le radar et les alertes à proximité. Votre position exacte reste sur ce téléphone.',
+        'La localisation sert au radar et aux alertes. Votre position exacte reste sur ce téléphone.',
     },
     denied: {
       title: 'Localisation désactivée',
       message:
-        'Autorisez la localisation dans les réglages du système pour voir la météo et les alertes autour de vous.',
+        'Activez-la dans les réglages du système pour voir la météo et les alertes près de vous.',
     },
     unavailable: {
       title: 'Position introuvable',

@@ -37,6 +37,6 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  text: { flex: 1, gap: 2 },
+  notice: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap },
+  text: { flex: 1, alignSelf: 'center' },
 });

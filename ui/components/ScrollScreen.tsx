@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
 import { createStylesHook, usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { useTabBarInset } from '../navigation/tabBarLayout';
+import { EdgeFade } from './EdgeFade';
 
 interface ScrollScreenProps extends PropsWithChildren {
   /** Stays fixed above the scrolling content. */
@@ -33,28 +34,40 @@ export function ScrollScreen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        refreshControl={
-          isRefreshable ? (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshFeeds}
-              tintColor={palette.textSecondary}
-            />
-          ) : undefined
-        }
-      >
-        {children}
-      </ScrollView>
+      <View style={styles.viewport}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+          refreshControl={
+            isRefreshable ? (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refreshFeeds}
+                tintColor={palette.textSecondary}
+              />
+            ) : undefined
+          }
+        >
+          {children}
+        </ScrollView>
+        <EdgeFade edge="top" height={SPACING.small} color={palette.background} />
+        {hasTabBar && (
+          <EdgeFade
+            edge="bottom"
+            height={paddingBottom}
+            color={palette.background}
+            opaqueFraction={0.3}
+          />
+        )}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStylesHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.background },
+  viewport: { flex: 1 },
   content: {
     flexGrow: 1,
     gap: SPACING.gap,

@@ -6,9 +6,9 @@ import { useFeed } from '../../state/feeds/useFeed';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
-import { Button } from '../components/Button';
 import { Card, CardHeading } from '../components/Card';
 import { Notice } from '../components/Notice';
+import { RetryNotice } from '../components/RetryNotice';
 import { AqhiReadingCard } from './AqhiReadingCard';
 import { AqhiSkeleton } from './ForecastSkeletons';
 
@@ -32,10 +32,7 @@ export function AqhiCard({ place }: { place: SelectablePlace }): ReactNode {
       {feed.status === 'not-covered' ? (
         <Notice icon="leaf-outline" title={t('forecast.aqhi.notReported')} />
       ) : (
-        <>
-          <Notice icon="cloud-offline-outline" tone="stale" title={t('forecast.aqhi.failed')} />
-          <Button variant="secondary" label={t('common.retry')} onPress={feed.refetch} />
-        </>
+        <RetryNotice icon="cloud-offline-outline" title={t('forecast.aqhi.failed')} />
       )}
     </Card>
   );

@@ -9,6 +9,7 @@ import { useTimeFormat } from '../../state/time/useNow';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { RetryButton } from '../components/RetryButton';
+import { RetryNotice } from '../components/RetryNotice';
 
 interface WeatherFailureCardProps {
   feed: FeedResult<Weather>;
@@ -31,9 +32,8 @@ export function WeatherFailureCard({ feed, timeZone }: WeatherFailureCardProps):
   if (feed.data !== null && feed.fetchedAt !== null) {
     return (
       <Card>
-        <Notice
+        <RetryNotice
           icon="cloud-offline-outline"
-          tone="stale"
           title={t(isOnline ? 'forecast.updateFailed' : 'common.offline')}
           message={t('forecast.updated', {
             time: formatTimePhrase(Date.parse(feed.fetchedAt), timeFormat),
@@ -46,6 +46,7 @@ export function WeatherFailureCard({ feed, timeZone }: WeatherFailureCardProps):
     <Card>
       <Notice
         icon="cloud-offline-outline"
+        tone="stale"
         title={t(isOnline ? 'forecast.failed' : 'common.offline')}
         message={t(isOnline ? 'forecast.failedMessage' : 'forecast.offlineMessage')}
       />

@@ -9,15 +9,21 @@ import { useIsCompactLayout } from './useIsCompactLayout';
 
 interface MapButtonGroupProps {
   hasRewind: boolean;
+  /** In the national view, a column of buttons would cover the Atlantic provinces. */
+  isNationalView: boolean;
   onRecenter(): void;
 }
 
 /** The buttons at the map's lower corner. The compact layout recenters from its toolbar instead. */
-export function MapButtonGroup({ hasRewind, onRecenter }: MapButtonGroupProps): ReactNode {
+export function MapButtonGroup({
+  hasRewind,
+  isNationalView,
+  onRecenter,
+}: MapButtonGroupProps): ReactNode {
   const t = useTranslator();
   const isCompact = useIsCompactLayout();
   return (
-    <FloatingSurface style={isCompact && styles.row}>
+    <FloatingSurface style={(isCompact || isNationalView) && styles.row}>
       {hasRewind && (
         <IconButton
           variant="plain"

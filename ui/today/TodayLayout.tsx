@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAP_PALETTES } from '../../theme/mapPalettes';
 import { useAppearance } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
+import { EdgeFade } from '../components/EdgeFade';
 import { LegendButton } from '../map/LegendButton';
 import { MapAttribution } from '../map/MapAttribution';
 import { useTabBarInset } from '../navigation/tabBarLayout';
@@ -44,11 +44,11 @@ export function TodayLayout({
   measuredPadding: { padding, measureEdge },
 }: TodayLayoutProps): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.small;
-  const paddingBottom = useTabBarInset() + TAB_BAR_GAP;
+  const tabBarInset = useTabBarInset();
+  const paddingBottom = tabBarInset + TAB_BAR_GAP;
   const uncoveredHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const isCompact = useIsCompactLayout();
   const { land } = MAP_PALETTES[useAppearance()];
-  const transparentLand = `${land}00`;
   return (
     <View style={[styles.screen, { backgroundColor: land }]}>
       <ScrollView
@@ -57,10 +57,7 @@ export function TodayLayout({
         contentContainerStyle={styles.content}
       >
         {map}
-        <LinearGradient
-          colors={[transparentLand, land, land]}
-          style={[styles.scrim, { bottom: 0, height: 2 * paddingBottom }]}
-        />
+        <EdgeFade edge="bottom" height={2 * paddingBottom} color={land} opaqueFraction={0.5} />
         <View
           testID="today-header"
           onLayout={(event) => measureEdge('top', event)}
@@ -93,11 +90,8 @@ export function TodayLayout({
           {card}
         </View>
       </ScrollView>
-      <LinearGradient
-        colors={[land, transparentLand]}
-        locations={[0.25, 1]}
-        style={[styles.scrim, { top: 0, height: paddingTop }]}
-      />
+      <EdgeFade edge="top" height={paddingTop} color={land} opaqueFraction={0.25} />
+      <EdgeFade edge="bottom" height={tabBarInset} color={land} opaqueFraction={0.5} />
     </View>
   );
 }
@@ -105,7 +99,6 @@ export function TodayLayout({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   section: { gap: SPACING.small, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
   toolbar: { flexDirection: 'row', gap: SPACING.small, pointerEvents: 'box-none' },
   switcher: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },

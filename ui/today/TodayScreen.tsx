@@ -65,6 +65,7 @@ export function TodayScreen(): ReactNode {
         mapButtons={
           <MapButtonGroup
             hasRewind={isOnline && !isRewindOnCard}
+            isNationalView={place === null}
             onRecenter={todayCamera.recenterMap}
           />
         }
