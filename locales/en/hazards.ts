@@ -67,7 +67,7 @@ export const hazards = {
     size: 'Size',
     hectares: '{{size}}\u00a0ha',
     belowHectares: 'Under {{size}}\u00a0ha',
-    distanceNote: 'To the reported point, not the fire’s edge',
+    distanceNote: 'Distance is to the reported point, not the fire’s edge.',
     agency: 'Reported by',
     parksCanada: 'Parks Canada',
     source: 'Source',

@@ -15,7 +15,7 @@ export const search = {
   dropPin: 'Drop a pin on the map',
   dropPinHint: 'For a cottage, a field or a job site',
   pin: {
-    hint: 'Drag or tap the map to place the pin',
+    hint: 'Drag or tap to place the pin',
     mapLabel: 'Map with the pin at its centre',
     communityDistance: '{{province}} · {{distance}}\u00a0km from the pin',
     outsideCanada: 'This pin is outside Canada',

@@ -14,7 +14,7 @@ export const common: typeof english = {
   save: 'Enregistrer',
   offline: 'Vous êtes hors ligne',
   disclaimer: 'Nordet ne remplace pas les alertes d’urgence officielles.',
-  canadaOnly: 'Seuls les lieux situés au Canada sont pris en charge.',
+  canadaOnly: 'Seuls les lieux au Canada sont pris en charge.',
   currentLocation: 'Position actuelle',
   tabs: { today: 'Aujourd’hui', forecast: 'Prévisions', places: 'Lieux', settings: 'Réglages' },
   crash: {

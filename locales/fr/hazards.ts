@@ -69,7 +69,8 @@ export const hazards: typeof english = {
     size: 'Superficie',
     hectares: '{{size}}\u00a0ha',
     belowHectares: 'Moins de {{size}}\u00a0ha',
-    distanceNote: 'Jusqu’au point signalé, et non à la lisière du feu',
+    distanceNote:
+      'La distance est mesurée jusqu’au point signalé, et non jusqu’à la lisière du feu.',
     agency: 'Signalé par',
     parksCanada: 'Parcs Canada',
     source: 'Source',

@@ -12,7 +12,7 @@ export const places: typeof english = {
   },
   gestureHint_one: 'Balayez vers la gauche pour supprimer.',
   gestureHint_other: 'Maintenez un lieu pour le déplacer. Balayez vers la gauche pour supprimer.',
-  interestsHint: 'Conseils sur le gel, la chaleur, la qualité de l’air…',
+  interestsHint: 'Gel, chaleur, qualité de l’air et plus',
   openHint: 'Ouvre les prévisions',
   forecastFor: 'Prévisions pour {{community}}',
   observation: {

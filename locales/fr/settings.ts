@@ -84,7 +84,7 @@ export const settings: typeof english = {
   },
   privacy: {
     title: 'Confidentialité',
-    summary: 'Aucune publicité. Aucun pistage.',
+    summary: 'Aucune publicité. Aucun\u00a0pistage.',
     neverSold: 'Vos données ne sont jamais vendues.',
     topics: {
       location: {

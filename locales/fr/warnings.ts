@@ -35,7 +35,7 @@ export const warnings: typeof english = {
     hazardFrom: 'Début\u00a0: {{start}}; fin non précisée',
     hazardUntil: 'Fin\u00a0: {{end}}',
     hazardUnknown: 'Non précisée. Lisez le bulletin ci-dessous.',
-    expiryNote: 'Le danger peut persister après l’expiration de ce bulletin.',
+    expiryNote: 'Le danger peut persister après l’expiration.',
     areas: 'Secteurs touchés',
     drawnArea: 'Secteur tracé sur la carte',
     showAllAreas: 'Afficher les {{count}} secteurs',

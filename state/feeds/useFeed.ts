@@ -35,7 +35,6 @@ export interface FeedResult<Data> extends FeedView<Data> {
   isRevalidating: boolean;
   /** True if the last request was answered with HTTP 404. */
   isNotFound: boolean;
-  refetch(): void;
 }
 
 function buildQueryOptions<Data>(
@@ -88,7 +87,6 @@ function resolveFeedResult<Data>(
     ...view,
     isRevalidating: isStaleOnlyByAge && query.isFetching,
     isNotFound: query.error instanceof ApiError && query.error.statusCode === 404,
-    refetch: () => void query.refetch(),
   };
 }
 

@@ -4,7 +4,7 @@ const QUERIES_BY_STATE = {
   empty: '',
   results: 'st jean',
   misspelled: 'Otawa',
-  'not-found': 'Boston',
+  'not-found': 'Philadelphia',
 };
 
 for (const [stateName, query] of Object.entries(QUERIES_BY_STATE)) {

@@ -13,18 +13,27 @@ interface ChipProps {
   icon?: IconName;
   tone?: Tone;
   size?: 'regular' | 'small';
+  /** Caps the system text size, for a chip that covers other content. */
+  maxScale?: number;
 }
 
-export function Chip({ label, icon, tone = 'neutral', size = 'regular' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  tone = 'neutral',
+  size = 'regular',
+  maxScale,
+}: ChipProps): ReactNode {
   const { fill, content } = useToneColors(tone);
   const isSmall = size === 'small';
-  const iconSize = (isSmall ? 12 : 14) * Math.min(useFontScale(), MAX_ICON_SCALE);
+  const iconSize = (isSmall ? 12 : 14) * Math.min(useFontScale(), maxScale ?? MAX_ICON_SCALE);
   return (
     <View style={[styles.chip, styles[size], { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={iconSize} style={{ color: content }} />}
       <AppText
         variant={isSmall ? 'badge' : 'caption'}
         weight={isSmall ? 'bold' : 'semibold'}
+        maxScale={maxScale}
         style={[styles.label, { color: content }]}
       >
         {label}

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     padding: SPACING.tiny,
     borderRadius: RADIUS.banner,
     backgroundColor: PALETTES.dark.accentSurface,
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexBasis: 160,
     flexShrink: 1,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.gap,

@@ -7,10 +7,9 @@ import { useTranslator } from '../../state/settings/preferences';
 import { createStylesHook } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
 import { Disclaimer } from '../components/Disclaimer';
 import { ScrollScreen } from '../components/ScrollScreen';
-import { LocationPrompt } from '../location/LocationPrompt';
+import { LocationEmptyState } from '../location/LocationPrompt';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { PlaceForecast } from './PlaceForecast';
 import { getIndicatorWidth, PlaceIndicator } from './PlaceIndicator';
@@ -29,9 +28,7 @@ export function ForecastScreen(): ReactNode {
           {t('common.tabs.forecast')}
         </AppText>
         <WarningBanner place={null} />
-        <Card>
-          <LocationPrompt />
-        </Card>
+        <LocationEmptyState />
         <Disclaimer />
       </ScrollScreen>
     );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { createStylesHook, useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export interface Measurement {
   label: string;
@@ -17,6 +18,7 @@ export interface Measurement {
 export function MeasurementRow({ measurements }: { measurements: Measurement[] }): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const columnTextScale = useIsNarrowScreen() ? 0.76 : 0.9;
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
       {measurements.map(({ label, value, unit, detail }, index) => (
@@ -27,7 +29,7 @@ export function MeasurementRow({ measurements }: { measurements: Measurement[] }
         >
           <AppText variant="cardLabel">{label}</AppText>
           <View style={styles.value}>
-            <AppText variant="headline" maxScale={isLargeText ? undefined : 0.9}>
+            <AppText variant="headline" maxScale={isLargeText ? undefined : columnTextScale}>
               {value}
             </AppText>
             {unit !== undefined && value !== MISSING_VALUE && (
@@ -61,7 +63,7 @@ const useStyles = createStylesHook((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.divider,
   },
-  column: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.tiny },
+  column: { flex: 1, alignItems: 'center', paddingHorizontal: 6 },
   divided: { borderLeftWidth: 1 },
   value: {
     flexDirection: 'row',

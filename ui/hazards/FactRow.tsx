@@ -9,13 +9,12 @@ interface FactRowProps {
   icon: IconName;
   title: string;
   value: string;
-  note?: string;
 }
 
-export function FactRow({ icon, title, value, note }: FactRowProps): ReactNode {
+export function FactRow({ icon, title, value }: FactRowProps): ReactNode {
   return (
     <View accessible>
-      <ListRow icon={icon} title={title} subtitle={note}>
+      <ListRow icon={icon} title={title}>
         <AppText style={styles.value}>{value}</AppText>
       </ListRow>
     </View>

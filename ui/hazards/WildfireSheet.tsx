@@ -81,7 +81,6 @@ export function WildfireSheet({
           <FactRow
             icon="navigate-outline"
             title={t('hazards.distance')}
-            note={t('hazards.wildfire.distanceNote')}
             value={capitalizeFirst(formatPosition(locateItem(wildfire, point), locale))}
           />
         )}
@@ -94,6 +93,11 @@ export function WildfireSheet({
           subtitle={t(`hazards.wildfire.sources.${source}`)}
         />
       </ListGroup>
+      {point && (
+        <AppText variant="caption" style={styles.note}>
+          {t('hazards.wildfire.distanceNote')}
+        </AppText>
+      )}
       <Card>
         <Notice icon="megaphone-outline" tone="stale" title={t('hazards.wildfire.evacuation')} />
       </Card>
@@ -104,4 +108,5 @@ export function WildfireSheet({
 const styles = StyleSheet.create({
   stage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   stageText: { flex: 1, gap: 2 },
+  note: { marginHorizontal: 6 },
 });

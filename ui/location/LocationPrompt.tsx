@@ -6,6 +6,7 @@ import { useDeviceLocation, type LocationState } from '../../state/location/useD
 import { useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
 import type { IconName } from '../components/Icon';
 import { Notice } from '../components/Notice';
 import { useLocationAction } from './useLocationAction';
@@ -20,34 +21,60 @@ const ICONS: Record<PromptStatus, IconName> = {
   'outside-canada': 'earth-outline',
 };
 
-/** Card content that says why there is no current location, and offers the next action. */
-export function LocationPrompt({ hasSearch = true }: { hasSearch?: boolean }): ReactNode {
+function PromptActions({ hasSearch }: { hasSearch: boolean }): ReactNode {
+  const t = useTranslator();
+  const action = useLocationAction();
+  return (
+    <View style={styles.actions}>
+      {action && <Button label={action.label} onPress={action.onPress} />}
+      {hasSearch && (
+        <Button
+          variant={action ? 'plain' : 'secondary'}
+          icon="search"
+          label={t('forecast.location.search')}
+          onPress={() => router.push('/search')}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Says why there is no current location. Returns null when there is one. */
+function usePromptText(): { icon: IconName; title: string; message: string } | null {
   const t = useTranslator();
   const { status } = useDeviceLocation();
-  const action = useLocationAction();
   if (status === 'ready') {
     return null;
   }
+  return {
+    icon: ICONS[status],
+    title: t(`forecast.location.${status}.title`),
+    message: t(`forecast.location.${status}.message`),
+  };
+}
+
+/** Card content that says why there is no current location, and offers the next action. */
+export function LocationPrompt({ hasSearch = true }: { hasSearch?: boolean }): ReactNode {
+  const text = usePromptText();
   return (
-    <View style={styles.prompt}>
-      <Notice
-        icon={ICONS[status]}
-        title={t(`forecast.location.${status}.title`)}
-        message={t(`forecast.location.${status}.message`)}
-        titleVariant="headline"
-      />
-      <View style={styles.actions}>
-        {action && <Button label={action.label} onPress={action.onPress} />}
-        {hasSearch && (
-          <Button
-            variant={action ? 'plain' : 'secondary'}
-            icon="search"
-            label={t('forecast.location.search')}
-            onPress={() => router.push('/search')}
-          />
-        )}
+    text && (
+      <View style={styles.prompt}>
+        <Notice {...text} titleVariant="headline" />
+        <PromptActions hasSearch={hasSearch} />
       </View>
-    </View>
+    )
+  );
+}
+
+/** The same prompt, for a screen that has no other content. */
+export function LocationEmptyState(): ReactNode {
+  const text = usePromptText();
+  return (
+    text && (
+      <EmptyState {...text}>
+        <PromptActions hasSearch />
+      </EmptyState>
+    )
   );
 }
 

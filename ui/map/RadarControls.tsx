@@ -131,7 +131,13 @@ export function RadarControls({
             {caption}
           </AppText>
         </View>
-        {isInline ? <View style={styles.inlineScrubber}>{scrubber}</View> : action}
+        {isInline ? (
+          <View style={[styles.inlineScrubber, !nextHourChart && styles.centeredScrubber]}>
+            {scrubber}
+          </View>
+        ) : (
+          action
+        )}
       </View>
     </View>
   );
@@ -155,5 +161,7 @@ const useStyles = createStylesHook((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   // The minimum keeps an inline scrubber from resizing as the text changes.
   frameLabel: { flexShrink: 1, minWidth: 100 },
-  inlineScrubber: { flex: 1, minWidth: 80, marginRight: SPACING.small, marginTop: -20 },
+  inlineScrubber: { flex: 1, minWidth: 80, marginRight: SPACING.small, marginTop: -8 },
+  // Centers the track on its row. A chart above that track would touch the line above.
+  centeredScrubber: { marginTop: -20 },
 }));

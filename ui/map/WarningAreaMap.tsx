@@ -65,6 +65,7 @@ export function WarningAreaMap({ warning, timeZone }: WarningAreaMapProps): Reac
       />
       {frame ? (
         <Chip
+          maxScale={1.3}
           size="small"
           tone="estimate"
           icon="pulse"

@@ -49,6 +49,7 @@ export function PlaceConditions({ summary }: { summary: PlaceSummary }): ReactNo
             )}
             <AppText
               variant="smallReading"
+              weight={observation === null ? 'regular' : 'extrabold'}
               color={isObservationStale || observation === null ? 'textSecondary' : 'textPrimary'}
               aria-label={condition ? `${temperature}, ${condition}` : temperature}
             >

@@ -9,7 +9,7 @@ import { useWarningDetail } from '../../state/warnings/useWarningDetail';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Disclaimer } from '../components/Disclaimer';
-import { Notice } from '../components/Notice';
+import { EmptyState } from '../components/EmptyState';
 import { RetryButton } from '../components/RetryButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
@@ -33,34 +33,30 @@ function NotFoundCard(): ReactNode {
   const t = useTranslator();
   const { system } = useServices();
   return (
-    <Card>
-      <Notice
-        icon="help-circle-outline"
-        titleVariant="headline"
-        title={t('warnings.detail.notFound')}
-        message={t('warnings.detail.notFoundMessage')}
-      />
+    <EmptyState
+      icon="help-circle-outline"
+      title={t('warnings.detail.notFound')}
+      message={t('warnings.detail.notFoundMessage')}
+    >
       <Button
         icon="open-outline"
         label={t('warnings.openOfficialSite')}
         onPress={() => void system.openUrl(t('warnings.officialUrl'))}
       />
-    </Card>
+    </EmptyState>
   );
 }
 
 function FailureCard(): ReactNode {
   const t = useTranslator();
   return (
-    <Card>
-      <Notice
-        icon="cloud-offline-outline"
-        titleVariant="headline"
-        title={t('warnings.detail.failed')}
-        message={t('warnings.detail.failedMessage')}
-      />
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('warnings.detail.failed')}
+      message={t('warnings.detail.failedMessage')}
+    >
       <RetryButton />
-    </Card>
+    </EmptyState>
   );
 }
 
