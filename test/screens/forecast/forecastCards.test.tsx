@@ -102,6 +102,24 @@ describe('weather', () => {
 
     expect(await screen.findByText('19°')).toBeOnTheScreen();
   });
+
+  it('offers a retry beside weather that could not be updated', async () => {
+    const api = installStubApi({
+      '/weather': buildEnvelope(buildWeather(), { status: 'stale' }),
+      '/aqhi': buildEnvelope(buildAqhiReading()),
+    });
+    await renderApp('/forecast', { api });
+    await screen.findByText('Couldn’t update the weather');
+    api.setBody(
+      '/weather',
+      buildEnvelope(buildWeather({ observation: buildObservation({ tempC: 19 }) })),
+    );
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await advanceTime(0);
+
+    expect(await screen.findByText('19°')).toBeOnTheScreen();
+  });
 });
 
 describe('air quality', () => {
