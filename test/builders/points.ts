@@ -5,3 +5,4 @@ export const KELOWNA = { lat: 49.888, lon: -119.496 };
 /** Has no radar coverage and no AQHI location. */
 export const BAKER_LAKE = { lat: 64.3176, lon: -96.0217 };
 export const SEATTLE = { lat: 47.6062, lon: -122.3321 };
+export const WINDSOR = { lat: 42.3171, lon: -83.0364 };

@@ -1,8 +1,8 @@
+import { WINDSOR } from '../builders/points';
 import { expect, test } from './support/fixtures';
 import { addPlaces, dragPlaceCard, getPlaceCards, getPlaceOrder } from './support/placeActions';
 
 const CANADA_ONLY = 'Only Canadian locations are supported.';
-const WINDSOR = { lat: 42.3171, lon: -83.0364 };
 
 test('opens Upgrade for a fourth place (acceptance check 2)', async ({ app, page }) => {
   await app.open('/places');

@@ -1,3 +1,4 @@
+import { WINDSOR } from '../builders/points';
 import { captureState } from './support/captureState';
 
 const QUERIES_BY_STATE = {
@@ -22,4 +23,16 @@ captureState('search-pin', async ({ app, page }) => {
 captureState('search-pin-unnamed', async ({ app, page }) => {
   await app.open('/pin');
   await page.getByRole('button', { name: /^(Save place|Enregistrer le lieu)$/ }).click();
+});
+
+captureState('search-pin-outside-canada', async ({ app, page }) => {
+  await app.open('/search', { position: WINDSOR });
+  await page.getByRole('button', { name: /^Windsor/ }).waitFor();
+  await page.getByRole('button', { name: /^(Drop a pin|Placer un repère)/ }).click();
+  const westOfWindsor = { x: 20, y: 200 };
+  await page
+    .getByRole('img', { name: /Map with the pin|Carte avec le repère/ })
+    .locator('canvas')
+    .click({ position: westOfWindsor });
+  await page.getByText(/outside Canada|hors du Canada/).waitFor();
 });
