@@ -1,4 +1,4 @@
-import { getLegalPagePath, type LegalPage } from '@nordet/core/account/legalPages';
+import { getLegalPagePath } from '@nordet/core/account/legalPages';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { useServices } from '../../state/runtime/runtimeContext';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
 import { TextLink } from '../components/TextLink';
-import { useToast } from '../components/Toast';
+import { useUrlOpener } from '../components/useUrlOpener';
 
 const LINKED_PAGES = ['terms', 'privacy'] as const;
 
@@ -14,20 +14,18 @@ const LINKED_PAGES = ['terms', 'privacy'] as const;
 export function LegalLinks({ children }: PropsWithChildren): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
-  const showToast = useToast();
-  const { apiUrl, system } = useServices();
-
-  function openPage(page: LegalPage): void {
-    system
-      .openUrl(apiUrl + getLegalPagePath(page, locale))
-      .catch(() => showToast({ message: t('account.legal.openFailed') }));
-  }
+  const openUrl = useUrlOpener();
+  const { apiUrl } = useServices();
 
   return (
     <View style={styles.links}>
       {children}
       {LINKED_PAGES.map((page) => (
-        <TextLink key={page} label={t(`account.legal.${page}`)} onPress={() => openPage(page)} />
+        <TextLink
+          key={page}
+          label={t(`account.legal.${page}`)}
+          onPress={() => openUrl(apiUrl + getLegalPagePath(page, locale))}
+        />
       ))}
     </View>
   );

@@ -8,14 +8,13 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useStoreFlow } from '../../state/billing/useStoreFlow';
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useDeviceTimeZone, useLocale, useTranslator } from '../../state/settings/preferences';
 import { useNowMs } from '../../state/time/useNow';
 import { usePalette } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { DividedList } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { useToast } from '../components/Toast';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { OutcomeNotice } from '../upgrade/OutcomeNotice';
 
 function PlanRow({ account: { user, subscription } }: { account: Account }): ReactNode {
@@ -49,14 +48,7 @@ function PlanRow({ account: { user, subscription } }: { account: Account }): Rea
 
 function ManagementRow({ store }: { store: Store }): ReactNode {
   const t = useTranslator();
-  const showToast = useToast();
-  const { system } = useServices();
-
-  function openStore(): void {
-    system
-      .openUrl(MANAGEMENT_URLS[store])
-      .catch(() => showToast({ message: t('account.legal.openFailed') }));
-  }
+  const openUrl = useUrlOpener();
 
   return (
     <ListRow
@@ -65,7 +57,7 @@ function ManagementRow({ store }: { store: Store }): ReactNode {
       title={t('account.subscription.manage')}
       subtitle={t(`account.subscription.stores.${store}`)}
       trailingIcon="open-outline"
-      onPress={openStore}
+      onPress={() => openUrl(MANAGEMENT_URLS[store])}
     />
   );
 }

@@ -7,7 +7,6 @@ import type { TimeFormatContext } from '@nordet/core/locale/timeFormat';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
@@ -17,6 +16,7 @@ import { DividedList } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { formatAqhiPeriodName } from './aqhiPeriodName';
 import { IssuedForecastCard } from './IssuedForecastCard';
 
@@ -36,7 +36,7 @@ export function AqhiAdviceSheet({
   onClose,
 }: AqhiAdviceSheetProps): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   const { locale, timeZone } = timeFormat;
   return (
     <Sheet title={t('forecast.aqhi.adviceTitle')} onClose={onClose}>
@@ -90,7 +90,7 @@ export function AqhiAdviceSheet({
         variant="secondary"
         icon="open-outline"
         label={t('forecast.aqhi.officialMessages')}
-        onPress={() => void system.openUrl(AQHI_HEALTH_MESSAGES_URL[locale])}
+        onPress={() => openUrl(AQHI_HEALTH_MESSAGES_URL[locale])}
       />
     </Sheet>
   );

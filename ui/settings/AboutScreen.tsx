@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import appConfig from '../../app.json';
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
@@ -13,10 +12,11 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
+import { useUrlOpener } from '../components/useUrlOpener';
 
 export function AboutScreen(): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   const { name, version } = appConfig.expo;
   return (
     <ScrollScreen header={<ScreenHeader title={t('settings.groups.about')} />}>
@@ -38,7 +38,7 @@ export function AboutScreen(): ReactNode {
           icon="shield-checkmark"
           title={t('warnings.openOfficialSite')}
           trailingIcon="open-outline"
-          onPress={() => void system.openUrl(t('warnings.officialUrl'))}
+          onPress={() => openUrl(t('warnings.officialUrl'))}
         />
         <ListRow
           icon="document-text"

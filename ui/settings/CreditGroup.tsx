@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { CREDITS } from './credits';
 
 export function CreditGroup({ group }: { group: keyof typeof CREDITS }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   return (
     <ListGroup title={t(`settings.creditGroups.${group}`)}>
       {CREDITS[group].map(({ name, url }) => (
@@ -19,7 +19,7 @@ export function CreditGroup({ group }: { group: keyof typeof CREDITS }): ReactNo
           title={t(`settings.credits.${name}.title`)}
           subtitle={t(`settings.credits.${name}.detail`)}
           trailingIcon="open-outline"
-          onPress={() => void system.openUrl(typeof url === 'string' ? url : url[locale])}
+          onPress={() => openUrl(typeof url === 'string' ? url : url[locale])}
         />
       ))}
     </ListGroup>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { AlertBanner } from './AlertBanner';
 
 /** States that tsunami alerts could not be confirmed, and links to the issuer's site. */
 export function TsunamiNotice(): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   return (
     <AlertBanner
       tone="stale"
@@ -16,7 +16,7 @@ export function TsunamiNotice(): ReactNode {
       hasDashedOutline
       title={t('warnings.tsunamiUnavailable')}
       caption={t('warnings.tsunamiCaption')}
-      onPress={() => void system.openUrl(t('warnings.officialUrl'))}
+      onPress={() => openUrl(t('warnings.officialUrl'))}
     />
   );
 }

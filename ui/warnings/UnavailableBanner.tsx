@@ -2,9 +2,9 @@ import { formatTimePhrase } from '@nordet/core/locale/timeFormat';
 import type { Timestamp } from '@nordet/core/time/timestamp';
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { AlertBanner } from './AlertBanner';
 
 interface UnavailableBannerProps {
@@ -15,7 +15,7 @@ interface UnavailableBannerProps {
 /** States that warnings could not be confirmed, and links to the issuer's site. */
 export function UnavailableBanner({ checkedAt, timeZone }: UnavailableBannerProps): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   const timeFormat = useTimeFormat(timeZone);
   const caption =
     checkedAt === null
@@ -29,7 +29,7 @@ export function UnavailableBanner({ checkedAt, timeZone }: UnavailableBannerProp
       hasDashedOutline
       title={t('warnings.unavailable')}
       caption={caption}
-      onPress={() => void system.openUrl(t('warnings.officialUrl'))}
+      onPress={() => openUrl(t('warnings.officialUrl'))}
     />
   );
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
 import { useSavedPlace } from '../../state/places/useSavedPlaces';
-import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 import { useWarningDetail } from '../../state/warnings/useWarningDetail';
 import { Button } from '../components/Button';
@@ -14,6 +13,7 @@ import { RetryButton } from '../components/RetryButton';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { Skeleton } from '../components/Skeleton';
+import { useUrlOpener } from '../components/useUrlOpener';
 import { UnavailableBanner } from './UnavailableBanner';
 import { WarningBulletin } from './WarningBulletin';
 
@@ -31,7 +31,7 @@ function DetailSkeleton(): ReactNode {
 
 function NotFoundCard(): ReactNode {
   const t = useTranslator();
-  const { system } = useServices();
+  const openUrl = useUrlOpener();
   return (
     <EmptyState
       icon="help-circle-outline"
@@ -41,7 +41,7 @@ function NotFoundCard(): ReactNode {
       <Button
         icon="open-outline"
         label={t('warnings.openOfficialSite')}
-        onPress={() => void system.openUrl(t('warnings.officialUrl'))}
+        onPress={() => openUrl(t('warnings.officialUrl'))}
       />
     </EmptyState>
   );
