@@ -1,3 +1,4 @@
+import { APPLICATION_ID } from '@nordet/core/billing/products';
 import { z } from 'zod';
 
 import { certificateSchema } from './credentials/certificate';
@@ -35,7 +36,7 @@ const configSchema = z.object({
   /** The text of the .p8 file. */
   APNS_PRIVATE_KEY: privateKeySchema.optional(),
   /** The iOS app's bundle id. */
-  APNS_TOPIC: z.string().default('ca.nordet.app'),
+  APNS_TOPIC: z.string().default(APPLICATION_ID),
   FCM_SERVICE_ACCOUNT: serviceAccountSchema.optional(),
   APP_STORE_KEY_ID: z.string().length(10).optional(),
   APP_STORE_ISSUER_ID: z.guid().optional(),

@@ -85,7 +85,7 @@ export function describeStorm(
 ): TimedDisplays {
   const { locale, nowMs } = context;
   const { noRadar, unavailable, outdatedEstimate } = WATCH_WORDING[locale];
-  const view = resolveCompassView({ ...feed, isRevalidating: false }, point, nowMs);
+  const view = resolveCompassView(feed, point, nowMs);
   if (view.cells === null) {
     const headline = view.status === 'not-covered' ? noRadar : unavailable;
     return createConstantDisplays(createNoEstimateDisplay(headline, null, locale), nowMs);

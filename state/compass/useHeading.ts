@@ -1,13 +1,12 @@
 import type { HeadingReading } from '@nordet/core/compass/orientation';
 import { isPhoneRaised } from '@nordet/core/compass/pointing';
 import { getTurnDeg, normalizeAngle } from '@nordet/core/geo/angles';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
-import { useIsForeground } from '../runtime/lifecycle';
 import { useServices } from '../runtime/runtimeContext';
+import { useIsScreenActive } from '../runtime/useIsScreenActive';
 
 const TURN_ANIMATION = { duration: 160, easing: Easing.out(Easing.quad) };
 
@@ -36,8 +35,7 @@ function applyReading(previous: HeadingState, reading: HeadingReading): HeadingS
 /** Follows the true heading. The sensors run only while the screen is visible. */
 export function useHeading(): Heading {
   const { location } = useServices();
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenActive();
   const [state, setState] = useState<HeadingState>(WAITING_STATE);
   const animatedHeadingDeg = useSharedValue(0);
 

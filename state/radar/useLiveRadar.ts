@@ -1,12 +1,12 @@
 import { isReadingStale } from '@nordet/core/feeds/staleness';
 import type { RadarFrame } from '@nordet/core/radar/radarFrame';
 import { buildTimeline } from '@nordet/core/radar/radarTimeline';
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { NOWCAST_FRAMES, RADAR_FRAMES } from '../feeds/resources';
 import { useFeed, type FeedResult } from '../feeds/useFeed';
-import { useIsForeground, useIsOnline } from '../runtime/lifecycle';
+import { useIsOnline } from '../runtime/lifecycle';
+import { useIsScreenActive } from '../runtime/useIsScreenActive';
 import { useNowMs } from '../time/useNow';
 import { useRadarPlayback, type RadarPlayback } from './useRadarPlayback';
 import { useTileFailures, type TileFailures } from './useTileFailures';
@@ -40,8 +40,7 @@ function getFeedStatus(feed: FeedResult<RadarFrame[]>, nowMs: number): RadarStat
 export function useLiveRadar(includesNextHour: boolean): LiveRadar {
   const nowMs = useNowMs();
   const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenActive();
   const observedFeed = useFeed(RADAR_FRAMES);
   const estimatedFeed = useFeed(NOWCAST_FRAMES);
   const tileFailures = useTileFailures(isActive);

@@ -4,7 +4,7 @@ import type { Timestamp } from '@nordet/core/time/timestamp';
 import { useEffect, useState } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
-import { useIsMotionReduced } from './useIsMotionReduced';
+import { useIsMotionReduced } from '../settings/useIsMotionReduced';
 
 export const FRAME_DURATION_MS = 450;
 const NEWEST_FRAME_DURATION_MS = 2000;

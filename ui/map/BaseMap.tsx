@@ -9,9 +9,9 @@ import type {
   TileAuthorization,
   MapRendererProps,
 } from '../../services/map/mapRenderer';
-import { useIsMotionReduced } from '../../state/radar/useIsMotionReduced';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
+import { useIsMotionReduced } from '../../state/settings/useIsMotionReduced';
 import { MAP_PALETTES } from '../../theme/mapPalettes';
 import { useAppearance } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';

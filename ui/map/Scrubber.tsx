@@ -2,7 +2,12 @@ import { selectionAsync } from 'expo-haptics';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTranslator } from '../../state/settings/preferences';
@@ -58,7 +63,7 @@ export function Scrubber({
 
   function handleDrag({ x }: { x: number }): void {
     'worklet';
-    dragX.set(Math.min(width, Math.max(0, x)));
+    dragX.set(clamp(x, 0, width));
     const nearestIndex = findNearestIndex(positions, x / width);
     if (nearestIndex !== draggedIndex.get()) {
       draggedIndex.set(nearestIndex);
@@ -78,7 +83,7 @@ export function Scrubber({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const newIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
-    selectIndex(Math.min(positions.length - 1, Math.max(0, newIndex)));
+    selectIndex(clamp(newIndex, 0, positions.length - 1));
   }
 
   return (

@@ -7,8 +7,6 @@ import { buildGroundLayers } from './basemapGroundLayers';
 import { buildLabelLayers } from './basemapLabelLayers';
 import { selectSourceLayer } from './basemapSource';
 
-export { BASEMAP_SOURCE_ID } from './basemapSource';
-
 /** Weather is drawn between `ground` and `overlay`. */
 export interface BasemapLayers {
   ground: LayerSpecification[];

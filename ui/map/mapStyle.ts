@@ -3,7 +3,8 @@ import type { Locale } from '@nordet/core/locale/locale';
 
 import type { MapAssetUrls } from '../../services/map/mapRenderer';
 import type { Appearance } from '../../theme/palettes';
-import { BASEMAP_SOURCE_ID, buildBasemapLayers } from './basemapLayers';
+import { buildBasemapLayers } from './basemapLayers';
+import { BASEMAP_SOURCE_ID } from './basemapSource';
 import { SEA_SOURCE, SEA_SOURCE_ID } from './seaSource';
 
 /**

@@ -8,15 +8,15 @@ import { useSavedPlaces } from '../../state/places/useSavedPlaces';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { useToast } from '../components/Toast';
 import { Toggle } from '../components/Toggle';
 import { useAddPlaceNavigation } from '../places/useAddPlaceNavigation';
+import { usePlaceActions } from '../places/usePlaceActions';
 
 function PlaceToggle({ place }: { place: SavedPlace }): ReactNode {
   const t = useTranslator();
-  const showToast = useToast();
   const { status } = usePushStatus();
-  const { placeLimit, editPlaces } = useSavedPlaces();
+  const { placeLimit } = useSavedPlaces();
+  const { updatePlace } = usePlaceActions();
   const name = getPlaceName(place, useLocale());
 
   function getDisabledReason(): string | undefined {
@@ -24,13 +24,6 @@ function PlaceToggle({ place }: { place: SavedPlace }): ReactNode {
       return t('notifications.places.readOnly', { limit: placeLimit });
     }
     return status === 'denied' ? t('notifications.summary.denied') : undefined;
-  }
-
-  async function changeNotify(notify: boolean): Promise<void> {
-    const result = await editPlaces({ type: 'update', id: place.id, changes: { notify } });
-    if (result !== 'saved') {
-      showToast({ message: t(`places.errors.${result}`) });
-    }
   }
 
   const disabledReason = getDisabledReason();
@@ -41,7 +34,7 @@ function PlaceToggle({ place }: { place: SavedPlace }): ReactNode {
         label={t('notifications.places.toggle', { name })}
         isOn={place.notify && !isDisabled}
         isDisabled={isDisabled}
-        onChange={changeNotify}
+        onChange={(notify) => updatePlace(place.id, { notify })}
       />
     </ListRow>
   );

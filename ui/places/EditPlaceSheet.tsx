@@ -29,7 +29,7 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
   const nameInput = usePlaceNameInput(savedName);
   const { places, placeLimit, editPlaces } = useSavedPlaces();
   const isReadOnly = useIsPlaceReadOnly(place);
-  const { renamePlace, deletePlace } = usePlaceActions();
+  const { updatePlace, deletePlace } = usePlaceActions();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { id } = place;
   const index = places.findIndex((candidate) => candidate.id === id);
@@ -51,7 +51,7 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
   function handleDismiss(): void {
     const name = nameInput.validateName();
     if (name !== null && name !== savedName) {
-      void renamePlace(id, name);
+      void updatePlace(id, { name });
     }
     onClose();
   }

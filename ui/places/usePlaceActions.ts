@@ -14,7 +14,6 @@ import { useToast } from '../components/Toast';
 interface PlaceActions {
   openForecast(place: SavedPlace): void;
   movePlace(id: string, index: number): Promise<boolean>;
-  renamePlace(id: string, name: string): Promise<boolean>;
   updatePlace(id: string, changes: PlaceChanges): Promise<boolean>;
   deletePlace(place: SavedPlace): Promise<boolean>;
 }
@@ -57,7 +56,6 @@ export function usePlaceActions(): PlaceActions {
       }
       return isSaved;
     },
-    renamePlace: (id, name) => submitEdit({ type: 'update', id, changes: { name } }),
     updatePlace: (id, changes) => submitEdit({ type: 'update', id, changes }),
     async deletePlace(place) {
       const index = places.findIndex(({ id }) => id === place.id);

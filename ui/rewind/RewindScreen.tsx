@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +8,7 @@ import { useAreTilesSlow } from '../../state/radar/useAreTilesSlow';
 import { useTileFailures } from '../../state/radar/useTileFailures';
 import { useRewind } from '../../state/rewind/useRewind';
 import { useRewindPlayback } from '../../state/rewind/useRewindPlayback';
-import { useIsForeground } from '../../state/runtime/lifecycle';
+import { useIsScreenActive } from '../../state/runtime/useIsScreenActive';
 import { useTranslator } from '../../state/settings/preferences';
 import { createStylesHook } from '../../theme/theme';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -32,8 +31,7 @@ function RadarRewind(): ReactNode {
   const t = useTranslator();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const isActive = useIsForeground() && isFocused;
+  const isActive = useIsScreenActive();
   const { selectedPlace: place } = usePlaceSelection();
   const { padding, isMeasured, measureEdge } = useMeasuredPadding();
   const { camera, handleCameraChange, recenterMap } = useTodayCamera(place, padding);

@@ -1,13 +1,13 @@
 import type { Coordinates } from '@nordet/core/geo/coordinates';
 
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
+import { LOCAL_ZOOM } from '../map/cameras';
 
 export interface PinCamera {
   center: Coordinates;
   zoom: number;
 }
 
-const LOCAL_ZOOM = 7;
 const NATIONAL_CAMERA: PinCamera = { center: { lat: 54, lon: -94 }, zoom: 2 };
 
 /** Centers on the current location, else the first saved place, else the country. */

@@ -18,7 +18,7 @@ import { formatHazardPeriod, formatWarningLevel } from './warningText';
 // "Avertissement" must fit on one line of a 320-point screen.
 const MAX_TITLE_SCALE = 1.25;
 
-function TimeField({
+function LabeledTime({
   label,
   value,
   color,
@@ -75,12 +75,12 @@ export function WarningSummaryCard({ bulletin, timeFormat }: WarningSummaryCardP
         {getWarningTitle(bulletin, timeFormat.locale)}
       </AppText>
       <View style={styles.row}>
-        <TimeField
+        <LabeledTime
           label={t('warnings.detail.issued')}
           value={formatDayAndTime(Date.parse(bulletin.issuedAt), timeFormat)}
           color={color}
         />
-        <TimeField
+        <LabeledTime
           label={t(
             expiryMs > timeFormat.nowMs ? 'warnings.detail.expires' : 'warnings.detail.expired',
           )}
@@ -90,7 +90,7 @@ export function WarningSummaryCard({ bulletin, timeFormat }: WarningSummaryCardP
       </View>
       <View style={[styles.divider, { backgroundColor: color }]} />
       <View style={styles.hazard}>
-        <TimeField
+        <LabeledTime
           label={t('warnings.detail.hazardPeriod')}
           value={formatHazardPeriod(bulletin, t, timeFormat)}
           color={color}
