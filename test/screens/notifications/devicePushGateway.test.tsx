@@ -17,15 +17,15 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
-const mocks = Notifications as unknown as Record<string, jest.Mock>;
+const mocks = jest.mocked(Notifications);
 const UNASKED_ANDROID_PERMISSION = { status: 'denied', granted: false, canAskAgain: true };
 
 function buildTap(data: object) {
   return { notification: { date: 1, request: { identifier: 'a', content: { data } } } };
 }
 
-function fireEvent(addListenerName: string, event: object) {
-  mocks[addListenerName].mock.lastCall[0](event);
+function fireEvent(addListener, event: object) {
+  addListener.mock.lastCall[0](event);
 }
 
 it('reads Android’s “denied” as undetermined until it has asked', async () => {
@@ -51,7 +51,7 @@ it('reports a token event only if the token differs', async () => {
   await gateway.register();
 
   for (const data of ['a1b2c3', 'rotated', 'rotated']) {
-    fireEvent('addPushTokenListener', { data });
+    fireEvent(mocks.addPushTokenListener, { data });
   }
 
   expect(listener).toHaveBeenCalledTimes(1);
@@ -63,7 +63,7 @@ it('reports the launching tap once when it also arrives as an event', () => {
   const listener = jest.fn();
 
   createDevicePushGateway().onTap(listener);
-  fireEvent('addNotificationResponseReceivedListener', tap);
+  fireEvent(mocks.addNotificationResponseReceivedListener, tap);
 
   expect(listener.mock.calls).toEqual([[{ kind: 'test' }]]);
 });
