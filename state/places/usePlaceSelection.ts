@@ -9,7 +9,7 @@ import type { SavedPlace } from '@nordet/core/places/savedPlace';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeviceLocation } from '../location/useDeviceLocation';
+import { useCurrentLocation } from '../location/useCurrentLocation';
 import { useRuntime } from '../runtime/runtimeContext';
 import { useLocale } from '../settings/preferences';
 import { useSavedPlace, useSavedPlaces } from './useSavedPlaces';
@@ -29,7 +29,7 @@ export interface SelectablePlace {
 export interface PlaceSelection {
   /** The current location first, if it is known and in Canada, then the saved places. */
   places: SelectablePlace[];
-  /** Null if there is no place yet; `useDeviceLocation` tells why. */
+  /** Null if there is no place yet; `useCurrentLocation` tells why. */
   selectedPlace: SelectablePlace | null;
   selectPlace(id: string): void;
 }
@@ -57,7 +57,7 @@ export function describeSavedPlace(place: SavedPlace, locale: Locale): Selectabl
 
 /** The place that Today and Forecast both show. */
 export function usePlaceSelection(): PlaceSelection {
-  const { point, status } = useDeviceLocation();
+  const { point, status } = useCurrentLocation();
   const { places: savedPlaces } = useSavedPlaces();
   const locale = useLocale();
   const { selectionStore } = useRuntime();

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { STORMS } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { usePlaceSelection, type SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useIsOnline } from '../../state/runtime/lifecycle';
 import { useTranslator } from '../../state/settings/preferences';
@@ -41,7 +41,7 @@ function CompassSkeleton(): ReactNode {
 
 function MissingLocation(): ReactNode {
   const t = useTranslator();
-  const { status } = useDeviceLocation();
+  const { status } = useCurrentLocation();
   const action = useLocationAction();
   if (status === 'loading' || status === 'ready') {
     return <CompassSkeleton />;

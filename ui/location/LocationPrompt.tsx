@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDeviceLocation, type LocationState } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation, type LocationState } from '../../state/location/useCurrentLocation';
 import { useTranslator } from '../../state/settings/preferences';
 import { SPACING } from '../../theme/tokens';
 import { Button } from '../components/Button';
@@ -42,7 +42,7 @@ function PromptActions({ hasSearch }: { hasSearch: boolean }): ReactNode {
 /** Says why there is no current location. Returns null when there is one. */
 function usePromptText(): { icon: IconName; title: string; message: string } | null {
   const t = useTranslator();
-  const { status } = useDeviceLocation();
+  const { status } = useCurrentLocation();
   if (status === 'ready') {
     return null;
   }

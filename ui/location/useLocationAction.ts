@@ -1,4 +1,4 @@
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
 
@@ -6,7 +6,7 @@ import { useTranslator } from '../../state/settings/preferences';
 export function useLocationAction(): { label: string; onPress(): void } | null {
   const t = useTranslator();
   const { system } = useServices();
-  const { status, requestLocation } = useDeviceLocation();
+  const { status, requestLocation } = useCurrentLocation();
   switch (status) {
     case 'undetermined':
       return { label: t('forecast.location.continue'), onPress: requestLocation };

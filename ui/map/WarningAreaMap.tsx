@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADAR_FRAMES } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { useTranslator } from '../../state/settings/preferences';
 import { useNowMs, useTimeFormat } from '../../state/time/useNow';
 import { SPACING } from '../../theme/tokens';
@@ -40,7 +40,7 @@ function useCurrentFrame(): { frame: RadarFrame | null; isLoading: boolean } {
 export function WarningAreaMap({ warning, timeZone }: WarningAreaMapProps): ReactNode {
   const t = useTranslator();
   const timeFormat = useTimeFormat(timeZone);
-  const { point } = useDeviceLocation();
+  const { point } = useCurrentLocation();
   const { frame: currentFrame, isLoading } = useCurrentFrame();
   const [failedFrame, setFailedFrame] = useState<RadarFrame | null>(null);
   const frame = currentFrame === failedFrame ? null : currentFrame;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { usePlaceSelection } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
@@ -15,7 +15,7 @@ import { PlaceSwitcherSheet } from './PlaceSwitcherSheet';
 export function PlaceSwitcher(): ReactNode {
   const t = useTranslator();
   const { selectedPlace } = usePlaceSelection();
-  const { status } = useDeviceLocation();
+  const { status } = useCurrentLocation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const placeholder = t(
     status === 'loading' ? 'places.switcher.locating' : 'places.switcher.title',

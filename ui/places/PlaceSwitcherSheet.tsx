@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { CURRENT_LOCATION_ID, usePlaceSelection } from '../../state/places/usePlaceSelection';
 import { useServices } from '../../state/runtime/runtimeContext';
 import { useTranslator } from '../../state/settings/preferences';
@@ -14,7 +14,7 @@ import { useAddPlaceNavigation } from './useAddPlaceNavigation';
 export function PlaceSwitcherSheet({ onClose }: { onClose(): void }): ReactNode {
   const t = useTranslator();
   const { system } = useServices();
-  const { status, requestLocation } = useDeviceLocation();
+  const { status, requestLocation } = useCurrentLocation();
   const { places, selectedPlace, selectPlace } = usePlaceSelection();
   const openAddPlace = useAddPlaceNavigation();
   const canRequestLocation = status !== 'loading' && status !== 'outside-canada';

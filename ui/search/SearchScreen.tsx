@@ -3,7 +3,7 @@ import { listDefaultResults, searchPlaces } from '@nordet/core/search/searchPlac
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { useTranslator } from '../../state/settings/preferences';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
@@ -22,7 +22,7 @@ function getResultKey({ nameEn, lat, lon }: SearchResult): string {
 
 export function SearchScreen(): ReactNode {
   const t = useTranslator();
-  const { point: origin } = useDeviceLocation();
+  const { point: origin } = useCurrentLocation();
   const [query, setQuery] = useState('');
   const { errorMessage, submitPlace } = usePlaceSubmission(query);
   const trimmedQuery = query.trim();

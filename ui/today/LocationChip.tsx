@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { useDeviceLocation } from '../../state/location/useDeviceLocation';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import { useTranslator } from '../../state/settings/preferences';
 import { Card } from '../components/Card';
 import { Sheet } from '../components/Sheet';
@@ -27,7 +27,7 @@ function PromptChip({ label }: { label: string }): ReactNode {
 /** Says that there is no current location, so that a saved place is not mistaken for it. */
 export function LocationChip(): ReactNode {
   const t = useTranslator();
-  const { status } = useDeviceLocation();
+  const { status } = useCurrentLocation();
   if (status === 'ready' || status === 'loading') {
     return null;
   }

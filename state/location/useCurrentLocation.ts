@@ -13,12 +13,12 @@ export type LocationState =
       point: null;
     };
 
-export type DeviceLocation = LocationState & {
+export type CurrentLocation = LocationState & {
   /** Asks for permission if it is undetermined, then reads the position again. */
   requestLocation(): Promise<void>;
 };
 
-const QUERY_KEY = ['deviceLocation'];
+const QUERY_KEY = ['currentLocation'];
 const LOADING_STATE: LocationState = { status: 'loading', point: null };
 
 async function readLocation(location: LocationService): Promise<LocationState> {
@@ -36,7 +36,7 @@ async function readLocation(location: LocationService): Promise<LocationState> {
   }
 }
 
-export function useDeviceLocation(): DeviceLocation {
+export function useCurrentLocation(): CurrentLocation {
   const { location } = useServices();
   const queryClient = useQueryClient();
   const { data = LOADING_STATE } = useQuery({
