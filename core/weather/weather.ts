@@ -4,7 +4,7 @@ import { communitySchema } from '../communities/community';
 import { timestampSchema } from '../time/timestamp';
 
 /** A calm wind has `speedKmh` 0. */
-export const windSchema = z.object({
+const windSchema = z.object({
   speedKmh: z.number(),
   gustKmh: z.number().nullable(),
   /** An English compass point such as "WSW", or "VR" for variable. */

@@ -6,7 +6,7 @@ import { FeedError } from './feedError';
 
 const DEFAULT_RETRY_COUNT = 2;
 
-export interface ProviderRequest<Result> {
+interface ProviderRequest<Result> {
   url: string;
   query: Record<string, string | number>;
   /** The limit for one attempt, body included. */

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { createFailureLog, type FailureLog } from '../failureLog';
 
 /** Background work that every process polls for, and does in short steps. */
-export interface WorkLoop {
+interface WorkLoop {
   name: string;
   pollIntervalMs: number;
   /** The number of steps that may run at once in one process. */

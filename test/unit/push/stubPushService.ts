@@ -13,7 +13,7 @@ import { onTestFinished } from 'vitest';
 
 const MAX_PAYLOAD_BYTES = 4096;
 
-export interface StubResponse {
+interface StubResponse {
   statusCode: number;
   headers?: Record<string, string>;
   body?: object | string;
