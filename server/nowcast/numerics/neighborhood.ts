@@ -6,7 +6,7 @@ import {
 } from '../../radar/raster/pixelCodes';
 import type { Raster } from '../../radar/raster/raster';
 import type { Vector } from './motionField';
-import { MAX_SAMPLE_COUNT, type SampleOffsets } from './sampleOffsets';
+import type { SampleOffsets } from './sampleOffsets';
 
 /** The wet fraction of a neighborhood from which precipitation is forecast. */
 export const WET_FRACTION_THRESHOLD = 0.37;
@@ -38,37 +38,25 @@ export function createThresholdFractions(leadMinutes: number): Float32Array {
   return fractions;
 }
 
-// Calls share these buffers, to avoid an allocation per node.
-const wetCodes = new Uint8Array(MAX_SAMPLE_COUNT);
-const histogram = new Uint8Array(NO_DATA_CODE);
+/** The sample count per rate code. Calls share it, to avoid an allocation per node. */
+const histogram = new Uint8Array(256);
 
-/** Returns the highest of the first `wetCount` `wetCodes` that its threshold fraction reaches. */
+/** Returns the highest code in `histogram` that its threshold fraction of the samples reaches. */
 function selectRateCode(
-  wetCount: number,
+  maxCode: number,
   knownCount: number,
   thresholdFractions: Float32Array,
 ): number {
-  let maxCode = 0;
-  for (let sample = 0; sample < wetCount; sample++) {
-    histogram[wetCodes[sample]]++;
-    maxCode = Math.max(maxCode, wetCodes[sample]);
-  }
-  let rateCode = DRY_CODE;
   let exceedanceCount = 0;
-  for (let code = maxCode; exceedanceCount < wetCount; code--) {
+  for (let code = maxCode; code > 0; code--) {
     if (histogram[code] > 0) {
       exceedanceCount += histogram[code];
       if (exceedanceCount >= thresholdFractions[code] * knownCount) {
-        rateCode = code;
-        break;
+        return code;
       }
     }
   }
-  // Clearing only the counted codes is faster than a call of `fill`.
-  for (let sample = 0; sample < wetCount; sample++) {
-    histogram[wetCodes[sample]] = 0;
-  }
-  return rateCode;
+  return DRY_CODE;
 }
 
 /** Returns the index offsets of the samples around (`column`, `row`) that are inside the raster. */
@@ -77,7 +65,7 @@ function clipOffsets(
   column: number,
   row: number,
   offsets: SampleOffsets,
-): Int32Array {
+): number[] {
   return offsets.indexes.filter((_, sample) => {
     const { x, y } = offsets.pixels[sample];
     return column + x >= 0 && column + x < width && row + y >= 0 && row + y < height;
@@ -93,8 +81,7 @@ export function summarizeNeighborhood(
   const { left, top, width, height, rates, types } = raster;
   const column = Math.floor(center.x - left);
   const row = Math.floor(center.y - top);
-  // `| 0` keeps the index arithmetic of the loop below in integers.
-  const centerIndex = (row * width + column) | 0;
+  const centerIndex = row * width + column;
   const isNearEdge = Math.min(column, row, width - 1 - column, height - 1 - row) < offsets.radiusPx;
   const indexOffsets = isNearEdge ? clipOffsets(raster, column, row, offsets) : offsets.indexes;
 
@@ -102,13 +89,18 @@ export function summarizeNeighborhood(
   const noDataCode = NO_DATA_CODE;
   let knownCount = indexOffsets.length;
   let wetCount = 0;
+  let minCode = noDataCode;
+  let maxCode = 0;
   let nearestWetSample = 0;
   for (let sample = indexOffsets.length - 1; sample >= 0; sample--) {
     const code = rates[centerIndex + indexOffsets[sample]];
     if (code === noDataCode) {
       knownCount--;
     } else if (code > 0) {
-      wetCodes[wetCount++] = code;
+      wetCount++;
+      histogram[code]++;
+      minCode = Math.min(minCode, code);
+      maxCode = Math.max(maxCode, code);
       nearestWetSample = sample;
     }
   }
@@ -116,8 +108,12 @@ export function summarizeNeighborhood(
   let rateCode = DRY_CODE;
   let typeCode = TYPE_CODES.unknown;
   if (wetCount > 0) {
-    rateCode = selectRateCode(wetCount, knownCount, thresholdFractions);
+    rateCode = selectRateCode(maxCode, knownCount, thresholdFractions);
     typeCode = types[centerIndex + indexOffsets[nearestWetSample]];
+    // A loop over these few codes is faster than a call of `fill`.
+    for (let code = minCode; code <= maxCode; code++) {
+      histogram[code] = 0;
+    }
   }
   const wetFraction = wetCount / Math.max(1, knownCount);
   return { rateCode, typeCode, wetFraction, isCovered: 2 * knownCount > offsets.indexes.length };

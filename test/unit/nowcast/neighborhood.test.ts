@@ -18,11 +18,7 @@ function summarizeCodes(rateCodes: number[], typeCodes: number[] = []) {
   const raster = buildCodeRaster([rateCodes]);
   raster.types.set(typeCodes);
   const indexes = [...rateCodes.keys()];
-  const offsets = {
-    indexes: Int32Array.from(indexes),
-    pixels: indexes.map((x) => ({ x, y: 0 })),
-    radiusPx: indexes.length,
-  };
+  const offsets = { indexes, pixels: indexes.map((x) => ({ x, y: 0 })), radiusPx: indexes.length };
   return summarizeNeighborhood(raster, { x: 0.5, y: 0.5 }, offsets, createThresholdFractions(0));
 }
 
