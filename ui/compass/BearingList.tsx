@@ -15,12 +15,12 @@ import { STORM_INTENSITY_COLORS } from '../../theme/compassColors';
 import { useIsLargeText } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
+import { joinDetails } from '../components/joinDetails';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import type { HazardSelection } from '../hazards/hazardSelection';
 import { HazardSheet } from '../hazards/HazardSheet';
 import { formatPosition, formatStormArrival } from '../hazards/hazardText';
-import { joinDetails } from '../places/joinDetails';
 
 interface BearingListProps {
   cells: Located<StormCell>[];

@@ -16,9 +16,9 @@ import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { EstimateBadge, StaleBadge } from '../components/Badges';
+import { joinDetails } from '../components/joinDetails';
 import { useAnnouncement } from '../components/useAnnouncement';
-import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
-import { joinDetails } from '../places/joinDetails';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 
 interface CompassSummaryProps {
   storms: NearbyStorms;

@@ -17,8 +17,8 @@ import { createStylesHook } from '../../theme/theme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Chip } from '../components/Chip';
+import { joinDetails } from '../components/joinDetails';
 import { formatPosition, formatStormArrival } from '../hazards/hazardText';
-import { joinDetails } from '../places/joinDetails';
 import { StormCloud } from './StormCloud';
 
 /** Shows about 90° across a phone. */

@@ -15,12 +15,12 @@ import { AppText } from '../components/AppText';
 import { Card, CardHeading } from '../components/Card';
 import { Chip } from '../components/Chip';
 import { Notice } from '../components/Notice';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 import { ConditionIcon } from './ConditionIcon';
 import { MeasurementRow } from './MeasurementRow';
 import { describeMeasurements } from './observationMeasurements';
 import { ReadingHeading } from './ReadingHeading';
 import { TemperatureExtreme } from './TemperatureExtreme';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface CurrentConditionsCardProps {
   weather: Weather;

@@ -16,9 +16,9 @@ import { createStylesHook, useFontScale, useIsLargeText } from '../../theme/them
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 import { ConditionIcon } from './ConditionIcon';
 import { TemperatureBar } from './TemperatureBar';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 // Column widths at the default text size.
 const NAME_WIDTH = 64;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStylesHook, useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 
 export interface Measurement {
   label: string;

@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
+import { joinDetails } from '../components/joinDetails';
 import { ListRow } from '../components/ListRow';
 import { formatFireSize, formatPosition } from '../hazards/hazardText';
-import { joinDetails } from '../places/joinDetails';
 import { openWarning } from '../warnings/openWarning';
 import { formatWarningPeriod } from './historyText';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslator } from '../../state/settings/preferences';
 import { AppText } from '../components/AppText';
-import { joinDetails } from '../places/joinDetails';
+import { joinDetails } from '../components/joinDetails';
 
 /** Leaves out a count of zero, which an incomplete record could not support. */
 export function HistoryTitle({ name, days }: { name: string; days: HistoryDay[] }): ReactNode {

@@ -10,11 +10,11 @@ import { useFeedRefresh } from '../../state/feeds/useFeedRefresh';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { SPACING } from '../../theme/tokens';
+import { joinDetails } from '../components/joinDetails';
 import { ListRow } from '../components/ListRow';
 import { INTEREST_ICONS } from '../interests/interestIcons';
 import { openWarning } from '../warnings/openWarning';
 import { UnavailableBanner } from '../warnings/UnavailableBanner';
-import { joinDetails } from './joinDetails';
 import { usePlaceActions } from './usePlaceActions';
 import { WildfireAttentionRow } from './WildfireAttentionRow';
 

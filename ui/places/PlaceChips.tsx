@@ -10,9 +10,9 @@ import { useIsPlaceReadOnly } from '../../state/places/useSavedPlaces';
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { Chip } from '../components/Chip';
+import { joinDetails } from '../components/joinDetails';
 import { Skeleton } from '../components/Skeleton';
 import { INTEREST_ICONS } from '../interests/interestIcons';
-import { joinDetails } from './joinDetails';
 
 function WarningChips({
   status,

@@ -6,10 +6,10 @@ import { useState, type ReactNode } from 'react';
 
 import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
+import { joinDetails } from '../components/joinDetails';
 import { ListRow } from '../components/ListRow';
 import { formatPosition } from '../hazards/hazardText';
 import { WildfireSheet } from '../hazards/WildfireSheet';
-import { joinDetails } from './joinDetails';
 
 export function WildfireAttentionRow({ item }: { item: AttentionItemOf<'wildfire'> }): ReactNode {
   const { summary, wildfire } = item;

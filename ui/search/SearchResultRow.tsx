@@ -10,8 +10,8 @@ import type { ReactNode } from 'react';
 import { useSavedPlaces } from '../../state/places/useSavedPlaces';
 import { useLocale, useTranslator } from '../../state/settings/preferences';
 import { Chip } from '../components/Chip';
+import { joinDetails } from '../components/joinDetails';
 import { ListRow } from '../components/ListRow';
-import { joinDetails } from '../places/joinDetails';
 
 interface SearchResultRowProps {
   result: SearchResult;

@@ -8,10 +8,10 @@ import { SPACING } from '../../theme/tokens';
 import { EdgeFade } from '../components/EdgeFade';
 import { LegendButton } from '../map/LegendButton';
 import { MapAttribution } from '../map/MapAttribution';
+import type { MeasuredPadding } from '../map/useMeasuredPadding';
 import { useTabBarInset } from '../navigation/tabBarLayout';
 import { PlaceSwitcher } from '../places/PlaceSwitcher';
 import { useIsCompactLayout } from './useIsCompactLayout';
-import type { MeasuredPadding } from './useMeasuredPadding';
 
 const MIN_MAP_HEIGHT = 120;
 const TAB_BAR_GAP = 10;

@@ -14,15 +14,15 @@ import {
 } from '../hazards/hazardSelection';
 import { HazardSheet } from '../hazards/HazardSheet';
 import { RadarMap } from '../map/RadarMap';
+import type { PlaceCamera } from '../map/usePlaceCamera';
 import { openWarning } from '../warnings/openWarning';
-import type { TodayCamera } from './useTodayCamera';
 import { useTodayOverlays } from './useTodayOverlays';
 
 interface TodayMapProps {
   place: SelectablePlace | null;
   radar: LiveRadar;
   layers: HazardLayers;
-  todayCamera: TodayCamera;
+  placeCamera: PlaceCamera;
 }
 
 /** Names only the hazards that exist: a count of zero could come from a failed feed. */
@@ -40,7 +40,7 @@ function describeMap(place: SelectablePlace | null, layers: HazardLayers, t: Tra
   return sentences.filter(Boolean).join(' ');
 }
 
-export function TodayMap({ place, radar, layers, todayCamera }: TodayMapProps): ReactNode {
+export function TodayMap({ place, radar, layers, placeCamera }: TodayMapProps): ReactNode {
   const t = useTranslator();
   const overlays = useTodayOverlays(layers, place?.point ?? null);
   const [selection, setSelection] = useState<HazardSelection | null>(null);
@@ -52,7 +52,7 @@ export function TodayMap({ place, radar, layers, todayCamera }: TodayMapProps): 
     if (hazard) {
       setSelection(hazard);
     } else if (isClusterPressed(press)) {
-      todayCamera.zoomToPoint(press.coordinates);
+      placeCamera.zoomToPoint(press.coordinates);
     } else if (shape) {
       openWarning(shape.id);
     }
@@ -64,11 +64,11 @@ export function TodayMap({ place, radar, layers, todayCamera }: TodayMapProps): 
         playback={radar.playback}
         tileFailures={radar.tileFailures}
         overlays={overlays}
-        camera={todayCamera.camera}
+        camera={placeCamera.camera}
         accessibilityLabel={describeMap(place, layers, t)}
         hasAttribution={false}
         onPress={handlePress}
-        onCameraChange={todayCamera.handleCameraChange}
+        onCameraChange={placeCamera.handleCameraChange}
       />
       {selection && (
         <HazardSheet

@@ -9,6 +9,8 @@ import { useLiveRadar } from '../../state/radar/useLiveRadar';
 import { useTranslator } from '../../state/settings/preferences';
 import { useNowMs } from '../../state/time/useNow';
 import { IconButton } from '../components/IconButton';
+import { useMeasuredPadding } from '../map/useMeasuredPadding';
+import { usePlaceCamera } from '../map/usePlaceCamera';
 import { WarningBanner } from '../warnings/WarningBanner';
 import { LayerFailureChip } from './LayerFailureChip';
 import { LayersSheet } from './LayersSheet';
@@ -18,8 +20,6 @@ import { TodayCard } from './TodayCard';
 import { TodayLayout } from './TodayLayout';
 import { TodayMap } from './TodayMap';
 import { useIsCompactLayout } from './useIsCompactLayout';
-import { useMeasuredPadding } from './useMeasuredPadding';
-import { useTodayCamera } from './useTodayCamera';
 
 export function TodayScreen(): ReactNode {
   const t = useTranslator();
@@ -29,7 +29,7 @@ export function TodayScreen(): ReactNode {
   const radar = useLiveRadar(nowcastView.status === 'ready');
   const layers = useHazardLayers(point);
   const measuredPadding = useMeasuredPadding();
-  const todayCamera = useTodayCamera(place, measuredPadding.padding);
+  const placeCamera = usePlaceCamera(place, measuredPadding.padding);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const isOnline = radar.status !== 'offline';
   const isCompact = useIsCompactLayout();
@@ -44,7 +44,7 @@ export function TodayScreen(): ReactNode {
       <TodayLayout
         map={
           measuredPadding.isMeasured && (
-            <TodayMap place={place} radar={radar} layers={layers} todayCamera={todayCamera} />
+            <TodayMap place={place} radar={radar} layers={layers} placeCamera={placeCamera} />
           )
         }
         banner={<WarningBanner place={place} />}
@@ -59,14 +59,14 @@ export function TodayScreen(): ReactNode {
           <IconButton
             icon="locate-outline"
             label={t('today.recenter')}
-            onPress={todayCamera.recenterMap}
+            onPress={placeCamera.recenterMap}
           />
         }
         mapButtons={
           <MapButtonGroup
             hasRewind={isOnline && !isRewindOnCard}
             isNationalView={place === null}
-            onRecenter={todayCamera.recenterMap}
+            onRecenter={placeCamera.recenterMap}
           />
         }
         mapChips={

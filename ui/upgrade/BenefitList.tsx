@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { IconTile } from '../components/IconTile';
-import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 import { listProBenefits, PRO_FEATURE_ICONS, type ProFeature } from './proFeatures';
 
 /** What Pro adds, starting with `feature`. It is denser on a small phone, to keep the button in view. */

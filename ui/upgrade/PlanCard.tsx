@@ -10,7 +10,7 @@ import { AppText } from '../components/AppText';
 import { Chip } from '../components/Chip';
 import { Skeleton } from '../components/Skeleton';
 import { Touchable } from '../components/Touchable';
-import { useIsNarrowScreen } from '../forecast/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 
 interface PlanCardProps {
   product: Product;

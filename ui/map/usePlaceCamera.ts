@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 
 import type { MapCamera, MapPadding, MapViewport } from '../../services/map/mapRenderer';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
-import { CANADA_BOUNDS, LOCAL_ZOOM } from '../map/cameras';
+import { CANADA_BOUNDS, LOCAL_ZOOM } from './cameras';
 
 const ZOOM_STEP = 2;
 
-export interface TodayCamera {
+export interface PlaceCamera {
   camera: MapCamera;
   handleCameraChange(viewport: MapViewport): void;
   recenterMap(): void;
@@ -15,7 +15,7 @@ export interface TodayCamera {
 }
 
 /** Follows `place` until the user moves the map, and again after a recenter or another place. */
-export function useTodayCamera(place: SelectablePlace | null, padding?: MapPadding): TodayCamera {
+export function usePlaceCamera(place: SelectablePlace | null, padding?: MapPadding): PlaceCamera {
   const zoomRef = useRef(LOCAL_ZOOM);
   const [requestId, setRequestId] = useState(0);
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
