@@ -13,6 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
+import { joinDetails } from '../components/joinDetails';
 import { Touchable } from '../components/Touchable';
 import { AqhiAdviceSheet } from './AqhiAdviceSheet';
 import { formatAqhiPeriodName } from './aqhiPeriodName';
@@ -107,7 +108,7 @@ export function AqhiReadingCard({
       <AqhiNotes reading={reading} summary={summary} timeFormat={timeFormat} />
       <View style={styles.row}>
         <AppText variant="caption" style={styles.shrinkingText}>
-          {footnotes.filter(Boolean).join(' · ')}
+          {joinDetails(...footnotes)}
         </AppText>
         <Touchable onPress={() => setIsSheetOpen(true)} style={styles.link}>
           <AppText variant="caption" weight="bold" color="accent" style={styles.shrinkingText}>

@@ -14,6 +14,7 @@ import { SPACING } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { Card, CardHeading } from '../components/Card';
 import { Chip } from '../components/Chip';
+import { joinDetails } from '../components/joinDetails';
 import { Notice } from '../components/Notice';
 import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 import { ConditionIcon } from './ConditionIcon';
@@ -103,7 +104,7 @@ export function CurrentConditionsCard({
         )}
       </View>
       <AppText variant="caption" style={styles.footnote}>
-        {footnotes.filter(Boolean).join(' · ')}
+        {joinDetails(...footnotes)}
       </AppText>
       <MeasurementRow measurements={describeMeasurements(observation, t, locale)} />
     </Card>

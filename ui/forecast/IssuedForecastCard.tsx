@@ -7,6 +7,7 @@ import { useTranslator } from '../../state/settings/preferences';
 import { useTimeFormat } from '../../state/time/useNow';
 import { AppText } from '../components/AppText';
 import { Card, CardHeading } from '../components/Card';
+import { joinDetails } from '../components/joinDetails';
 import { Notice } from '../components/Notice';
 import { ReadingHeading } from './ReadingHeading';
 
@@ -48,7 +49,7 @@ export function IssuedForecastCard({
     <Card>
       <ReadingHeading title={title} time={issuedAt} freshness={freshness} />
       {children}
-      <AppText variant="caption">{footnotes.filter(Boolean).join(' · ')}</AppText>
+      <AppText variant="caption">{joinDetails(...footnotes)}</AppText>
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { joinDetails } from '../components/joinDetails';
 import { ListRow } from '../components/ListRow';
 import { formatFireSize, formatPosition } from '../hazards/hazardText';
 import { openWarning } from '../warnings/openWarning';
+import { formatShortWarningLevel } from '../warnings/warningText';
 import { formatWarningPeriod } from './historyText';
 
 interface EntryRowProps<Entry> {
@@ -28,7 +29,7 @@ export function PastWarningRow({ entry, place }: EntryRowProps<WarningEntry>): R
       iconTone={getWarningTone(warning)}
       title={getWarningTitle(warning, timeFormat.locale)}
       subtitle={joinDetails(
-        t(`warnings.levels.${warning.severityColour ?? warning.type}`),
+        formatShortWarningLevel(warning, t),
         formatWarningPeriod(entry, timeFormat),
       )}
       onPress={() => openWarning(warning.id, place.id)}

@@ -15,6 +15,7 @@ import { ListRow } from '../components/ListRow';
 import { INTEREST_ICONS } from '../interests/interestIcons';
 import { openWarning } from '../warnings/openWarning';
 import { UnavailableBanner } from '../warnings/UnavailableBanner';
+import { formatShortWarningLevel } from '../warnings/warningText';
 import { usePlaceActions } from './usePlaceActions';
 import { WildfireAttentionRow } from './WildfireAttentionRow';
 
@@ -24,7 +25,7 @@ function WarningAttentionRow({ item }: { item: AttentionItemOf<'warning'> }): Re
   const timeFormat = useTimeFormat(summary.community.timeZone);
   const subtitle = joinDetails(
     getPlaceName(summary.place, timeFormat.locale),
-    t(`warnings.levels.${warning.severityColour ?? warning.type}`),
+    formatShortWarningLevel(warning, t),
     t('common.official'),
     formatRecentTime(Date.parse(warning.issuedAt), timeFormat),
   );

@@ -13,6 +13,7 @@ import { Chip } from '../components/Chip';
 import { joinDetails } from '../components/joinDetails';
 import { Skeleton } from '../components/Skeleton';
 import { INTEREST_ICONS } from '../interests/interestIcons';
+import { formatShortWarningLevel } from '../warnings/warningText';
 
 function WarningChips({
   status,
@@ -35,7 +36,7 @@ function WarningChips({
           icon="warning"
           label={joinDetails(
             t(countKey, { count: warnings.length }),
-            t(`warnings.levels.${mostSevere.severityColour ?? mostSevere.type}`),
+            formatShortWarningLevel(mostSevere, t),
           )}
         />
       )}

@@ -1,12 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useFontScale } from '../../theme/theme';
+import { useIsNarrowScreen } from '../components/useIsNarrowScreen';
 
 // The height of the banner's and the card's text at the default size.
 const TEXT_HEIGHT = 240;
 const MIN_REMAINING_HEIGHT = 380;
-// On a narrower screen, the legend would cover most of the map's width.
-const MIN_REGULAR_WIDTH = 360;
 
 /** Returns true if the screen is so short, or the text so large, that the map needs more height. */
 export function useIsShortLayout(): boolean {
@@ -15,6 +14,7 @@ export function useIsShortLayout(): boolean {
 
 /** Returns true if the map is too short or too narrow for controls along its lower edge. */
 export function useIsCompactLayout(): boolean {
-  const { width } = useWindowDimensions();
-  return useIsShortLayout() || width < MIN_REGULAR_WIDTH;
+  // On a narrow screen, the legend would cover most of the map's width.
+  const isNarrowScreen = useIsNarrowScreen();
+  return useIsShortLayout() || isNarrowScreen;
 }

@@ -10,6 +10,7 @@ import { useToneColors } from '../../theme/theme';
 import { RADIUS } from '../../theme/tokens';
 import { AppText } from '../components/AppText';
 import { AlertBanner } from './AlertBanner';
+import { formatShortWarningLevel } from './warningText';
 
 interface WarningRowProps {
   warning: Warning;
@@ -30,7 +31,7 @@ export function WarningRow({
   const tone = getWarningTone(warning);
   const { fill, content } = useToneColors(tone);
   const caption = t('warnings.caption', {
-    level: t(`warnings.levels.${warning.severityColour ?? warning.type}`),
+    level: formatShortWarningLevel(warning, t),
     time: formatTimePhrase(Date.parse(warning.issuedAt), timeFormat),
   });
   return (

@@ -16,6 +16,14 @@ import {
 
 import type { Translator } from '../../locales/translator';
 
+/** Formats the color as "Orange", or the type if the alert has no color. */
+export function formatShortWarningLevel(
+  { type, severityColour }: Pick<Warning, 'type' | 'severityColour'>,
+  t: Translator,
+): string {
+  return t(`warnings.levels.${severityColour ?? type}`);
+}
+
 /** Formats the color and type as "Orange warning" or "Avertissement orange". */
 export function formatWarningLevel({ type, severityColour }: Warning, t: Translator): string {
   const typeName = t(`warnings.levels.${type}`);
