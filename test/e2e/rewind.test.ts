@@ -36,6 +36,6 @@ test('shows 48 hours of radar after a purchase in the test store (acceptance che
   const tileResponse = page.waitForResponse((response) => response.url().startsWith(tileUrlPrefix));
   await scrubRewind(page, 48);
 
-  await expect(page.getByText(/^Observed radar · 47\sh ago/)).toBeVisible();
+  await expect(page.getByText(/^Observed radar\s· 47\sh ago/)).toBeVisible();
   expect((await tileResponse).status()).toBe(200);
 });

@@ -140,7 +140,9 @@ describe('hazards', () => {
   it('gives nearby lightning its source and time', async () => {
     await renderToday();
 
-    expect(await screen.findByText(/^Lightning detected.*Official · 4:\d0 pm$/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^Lightning 25 km west.*Official · 4:\d0 pm$/),
+    ).toBeOnTheScreen();
   });
 
   it('reports lightning within 30 km on the card', async () => {
