@@ -48,6 +48,17 @@ it('shows a new warning on return to the foreground', async () => {
   expect(await screen.findByText(WARNING_TITLE)).toBeOnTheScreen();
 });
 
+it('stops polling in the background', async () => {
+  const { api } = await renderWarnings([]);
+  const handleRequest = jest.fn().mockReturnValue({ body: buildEnvelope([]) });
+  api.setHandler('/warnings', handleRequest);
+
+  await setAppState('background');
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(handleRequest).not.toHaveBeenCalled();
+});
+
 it('withdraws the all-clear when a refetch fails', async () => {
   const { api } = await renderWarnings([]);
   api.failPath('/warnings');
