@@ -35,7 +35,7 @@ export const ENGLISH_TEXT = {
     },
     terms: {
       title: 'Terms of use',
-      summary: 'What you can expect from Nordet, and what we ask of you when you use it.',
+      summary: 'What you can expect from Nordet, and what we ask of you.',
       sections: [
         {
           heading: 'Not an emergency service',
@@ -94,7 +94,7 @@ export const ENGLISH_TEXT = {
     },
     errors: {
       email: 'Enter an email address like you@example.com.',
-      code: 'That code isn’t right, or has expired.',
+      code: 'That code is wrong or has expired.',
       rateLimited: 'Too many tries. Try again later.',
       unavailable: 'Something went wrong on our side, and nothing was deleted. Try again shortly.',
     },

@@ -86,7 +86,7 @@ export const FRENCH_TEXT: typeof ENGLISH_TEXT = {
     codeHeading: 'Vérifiez vos courriels',
     codeText: 'La suppression est définitive. Pour continuer, entrez le code envoyé à',
     codeLabel: 'Code de 6\u00a0chiffres',
-    confirm: 'Supprimer définitivement mon compte',
+    confirm: 'Supprimer définitivement',
     restart: 'Obtenir un nouveau code',
     deleted: {
       heading: 'Votre compte a été supprimé',

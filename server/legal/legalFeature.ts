@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 import type { LegalPage } from '@nordet/core/account/legalPages';
 import { codeSubmissionSchema, emailSchema } from '@nordet/core/account/signIn';
@@ -21,12 +22,18 @@ import {
 import { LEGAL_TEXT, renderPage, renderSection, STYLE_SHEET_PATH } from './pageLayout';
 
 const STYLE_SHEET = readFileSync(new URL('page.css', import.meta.url));
+const FONT_STYLES = ['400Regular', '700Bold'];
 /** Replaces the API's policy, which blocks every style sheet. */
 const PAGE_SECURITY_POLICY =
-  "default-src 'none'; style-src 'self'; form-action 'self'; frame-ancestors 'none'";
+  "default-src 'none'; style-src 'self'; font-src 'self'; form-action 'self'; frame-ancestors 'none'";
 
 const parseFormBody = express.urlencoded({ limit: 2048 });
 const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
+
+function readFont(style: string): Buffer {
+  const { resolve } = createRequire(import.meta.url);
+  return readFileSync(resolve(`@expo-google-fonts/figtree/${style}/Figtree_${style}.ttf`));
+}
 
 /** The `locale` query parameter takes precedence over the Accept-Language header. */
 function getPageLocale(request: Request): Locale {
@@ -64,6 +71,10 @@ export function registerLegal(context: FeatureContext): void {
   }
 
   router.get(STYLE_SHEET_PATH, (_request, response) => response.type('css').send(STYLE_SHEET));
+  for (const style of FONT_STYLES) {
+    const font = readFont(style);
+    router.get(`/fonts/${style}.ttf`, (_request, response) => response.type('ttf').send(font));
+  }
   router.get('/privacy', (_request, response) => sendPage(response, 'privacy'));
   router.get('/terms', (_request, response) => sendPage(response, 'terms'));
   router.get('/account-deletion', (request, response) => {

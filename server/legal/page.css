@@ -1,3 +1,15 @@
+@font-face {
+  font-family: Figtree;
+  font-display: swap;
+  src: url('/fonts/400Regular.ttf');
+}
+@font-face {
+  font-family: Figtree;
+  font-weight: 700;
+  font-display: swap;
+  src: url('/fonts/700Bold.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --background: #f4efe6;
@@ -62,7 +74,14 @@ body > nav {
 a {
   padding: 0.65rem 0;
   color: var(--accent);
-  font-weight: 600;
+  font-weight: 700;
+}
+nav a,
+form a {
+  text-decoration: none;
+}
+:focus-visible {
+  outline: 2px solid var(--accent);
 }
 header {
   padding: 2.25rem 1.5rem;
@@ -74,7 +93,7 @@ header {
 }
 h1 {
   color: #ffffff;
-  font-size: 1.9rem;
+  font-size: 1.75rem;
   line-height: 1.15;
   letter-spacing: -0.02em;
 }
@@ -103,7 +122,7 @@ button {
   min-height: 3.25rem;
   padding: 0.5rem 1rem;
   font: inherit;
-  font-weight: 600;
+  font-weight: 700;
 }
 input {
   border: 1.5px solid var(--text-secondary);
@@ -129,7 +148,7 @@ form a {
 }
 [role='alert'] {
   color: var(--danger);
-  font-weight: 600;
+  font-weight: 700;
 }
 footer {
   gap: 0.25rem;

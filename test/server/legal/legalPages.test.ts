@@ -39,6 +39,15 @@ it('serves the style sheet that a page links to', async () => {
   expect((await api.get(path)).headers['content-type']).toContain('text/css');
 });
 
+it('serves the fonts that the style sheet names', async () => {
+  const { api } = await createTestServer();
+  const urlMatches = [...(await api.get('/legal.css')).data.matchAll(/url\('(.*)'\)/g)];
+
+  const responses = await Promise.all(urlMatches.map(([, path]) => api.get(path)));
+
+  expect(responses.map(({ headers }) => headers['content-type'])).toEqual(['font/ttf', 'font/ttf']);
+});
+
 it('allows the style sheet in the security policy of a page', async () => {
   const { api } = await createTestServer();
 
@@ -69,7 +78,7 @@ it('shows the form again after a wrong code', async () => {
 
   const { data } = await confirmDeletion(server, getWrongCode(await requestDeletionCode(server)));
 
-  expect(data).toContain('<p role="alert">That code isn’t right, or has expired.</p>');
+  expect(data).toContain('<p role="alert">That code is wrong or has expired.');
 });
 
 it('does not delete an account with a sign-in code', async () => {
