@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@nordet/core/time/durations';
 import axios from 'axios';
 
-import type { BillingGateway, Entitlement } from '../../services/billing/billingGateway';
+import type { BillingGateway, Entitlement, Product } from '../../services/billing/billingGateway';
 import {
   storeStateSchema,
   TEST_PRODUCTS,
@@ -21,6 +21,16 @@ function listEntitlements({ purchases }: StoreState): Entitlement[] {
     }));
 }
 
+/** A store formats its prices for the device's locale. */
+function localizePrice(product: Product): Product {
+  const displayPrice = (product.priceMicros / 1e6).toLocaleString(undefined, {
+    style: 'currency',
+    currency: 'CAD',
+    currencyDisplay: 'narrowSymbol',
+  });
+  return { ...product, displayPrice };
+}
+
 /** Buys from the test store of the dev server at `apiUrl`. */
 export function createFakeBillingGateway(apiUrl: string): BillingGateway {
   const client = axios.create({ baseURL: apiUrl + TEST_STORE_PATH });
@@ -37,7 +47,7 @@ export function createFakeBillingGateway(apiUrl: string): BillingGateway {
       if (!(await fetchState()).arePricesAvailable) {
         throw new Error('The test store has arePricesAvailable=false');
       }
-      return TEST_PRODUCTS;
+      return TEST_PRODUCTS.map(localizePrice);
     },
     async purchase(plan, purchaserId) {
       await client.post('/purchases', { plan, purchaserId });

@@ -1,7 +1,6 @@
 export const compass = {
   title: 'Storm Compass',
-  locked:
-    'Point your phone at the sky to find each storm cell within 150\u00a0km, how far it is and whether it’s coming your way.',
+  locked: 'See every storm within 150\u00a0km, how far it is and whether it’s coming your way.',
   points: { N: 'N', NE: 'NE', E: 'E', SE: 'SE', S: 'S', SW: 'SW', W: 'W', NW: 'NW' },
   intensities: { weak: 'Weak', moderate: 'Moderate', strong: 'Strong', veryStrong: 'Very strong' },
   ahead: {

@@ -11,7 +11,7 @@ export const history = {
   overview: '30 days',
   alertDays_one: 'An alert was in effect on {{count}} of the last 30 days.',
   alertDays_other: 'Alerts were in effect on {{count}} of the last 30 days.',
-  wildfireLegend: 'Report of a nearby wildfire',
+  wildfireLegend: 'Wildfire update',
   unrecorded: 'Incomplete record: {{dates}}. Alerts or fires may be missing.',
   dateRange: '{{start}} to {{end}}',
   timeRange: '{{start}} to {{end}}',

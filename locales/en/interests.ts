@@ -3,10 +3,10 @@ export const interests = {
   notChosen: 'Choose what to watch for',
   heading: 'What matters to you?',
   introduction:
-    'Pick a profile to get tips for the next 24\u00a0hours in Places. Tips aren’t official alerts: you’ll always see those.',
+    'Pick a profile, and Places will show tips for the next 24\u00a0hours. Tips aren’t official alerts, which you’ll see whatever you pick.',
   rulesTitle: 'When you’ll see a tip',
   clear: 'Turn off this profile',
-  locked: 'Watch for frost at the cottage, or for rain at school drop-off.',
+  locked: 'Get a heads-up about frost at the cottage or rain at school drop-off.',
   place: {
     groupTitle: 'For each place',
     none: 'Add frost, wind and more',

@@ -1,8 +1,7 @@
 export const rewind = {
   title: 'Radar rewind',
   entry: 'Rewind 48\u00a0h',
-  locked:
-    'Replay two days of observed radar, frame by frame, to see when a storm passed and where it hit hardest.',
+  locked: 'See, frame by frame, when a storm passed and where it hit hardest.',
   map: 'Map of past radar',
   age: '{{age}} ago',
   gap: 'No radar recorded',

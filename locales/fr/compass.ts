@@ -3,7 +3,7 @@ import type { compass as english } from '../en/compass';
 export const compass: typeof english = {
   title: 'Boussole des orages',
   locked:
-    'Pointez votre téléphone vers le ciel pour repérer chaque cellule orageuse à moins de 150\u00a0km, sa distance et sa trajectoire.',
+    'Voyez la direction, la distance et la trajectoire de chaque orage à moins de 150\u00a0km.',
   points: { N: 'N', NE: 'NE', E: 'E', SE: 'SE', S: 'S', SW: 'SO', W: 'O', NW: 'NO' },
   intensities: { weak: 'Faible', moderate: 'Modéré', strong: 'Fort', veryStrong: 'Très fort' },
   ahead: {
@@ -52,7 +52,7 @@ export const compass: typeof english = {
       'Impossible de situer les orages pour le moment. Cela ne signifie pas qu’il n’y en a pas.',
   },
   'not-covered': {
-    title: 'Aucune couverture radar ici',
+    title: 'Aucune couverture radar\u00a0ici',
     message: 'Impossible de situer les orages sans radar. Suivez les alertes officielles.',
   },
 };

@@ -13,7 +13,7 @@ export const history: typeof english = {
   overview: '30 jours',
   alertDays_one: 'Une alerte était en vigueur pendant {{count}} des 30 derniers jours.',
   alertDays_other: 'Des alertes étaient en vigueur pendant {{count}} des 30 derniers jours.',
-  wildfireLegend: 'Rapport sur un feu à proximité',
+  wildfireLegend: 'Mise à jour sur un feu de forêt',
   unrecorded: 'Données incomplètes ({{dates}})\u00a0: des alertes ou des feux peuvent manquer.',
   dateRange: 'du {{start}} au {{end}}',
   timeRange: '{{start}} à {{end}}',

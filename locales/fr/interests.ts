@@ -8,7 +8,7 @@ export const interests: typeof english = {
     'Choisissez un profil pour voir dans Lieux des conseils sur les 24\u00a0prochaines heures. Les alertes officielles, elles, s’affichent toujours.',
   rulesTitle: 'Quand un conseil s’affiche',
   clear: 'Désactiver ce profil',
-  locked: 'Surveillez le gel au chalet ou la pluie au départ pour l’école.',
+  locked: 'Prévoyez le gel au chalet ou la pluie au départ pour l’école.',
   place: {
     groupTitle: 'Pour chaque lieu',
     none: 'Ajoutez le gel, le vent et plus',

@@ -3,8 +3,7 @@ import type { rewind as english } from '../en/rewind';
 export const rewind: typeof english = {
   title: 'Revoir le radar',
   entry: 'Revoir 48\u00a0h',
-  locked:
-    'Revoyez deux jours de radar, image par image, pour savoir quand un orage est passé et où il a frappé le plus fort.',
+  locked: 'Découvrez, image par image, quand un orage est passé et où il a frappé le plus fort.',
   map: 'Carte du radar des dernières heures',
   age: 'Il y a {{age}}',
   gap: 'Aucune image radar',

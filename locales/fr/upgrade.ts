@@ -11,7 +11,7 @@ export const upgrade: typeof english = {
   restoring: 'Restauration…',
   verifyAgain: 'Vérifier de nouveau',
   done: 'Terminé',
-  staysFree: 'Le radar, les prévisions et les alertes restent gratuits.',
+  staysFree: 'Radar, prévisions et alertes restent gratuits.',
   loadingPrices: 'Chargement des prix',
   pricesUnavailable: 'Prix indisponibles',
   pricesUnavailableMessage: 'La boutique ne répond pas. Vérifiez votre connexion et réessayez.',

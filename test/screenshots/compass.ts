@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@nordet/core/time/durations';
-
 import type { DeviceState } from '../../dev/controls/deviceControls';
 import { BAKER_LAKE } from '../builders/points';
 import { signInAsPro } from '../e2e/support/proActions';
@@ -27,10 +25,13 @@ for (const [stateName, device] of Object.entries(DEVICE_STATES)) {
 }
 
 captureState('compass-stale', async (context) => {
-  await context.weather.ageFeed('radar', 25 * MINUTE_MS);
+  const { app, page } = context;
   await signInAsPro(context);
-  await context.app.open('/compass');
-  await context.page.getByText(/^(Stale|Périmé)/).waitFor();
+  await app.open('/compass');
+  await page.getByTestId('compass-rose').waitFor();
+  await page.route(/\/storms\?/, (route) => route.abort());
+  await app.returnToForeground();
+  await page.getByText(/^(Stale|Périmé)/).waitFor();
 });
 
 captureState('compass-locked', async ({ app, page }) => {

@@ -52,6 +52,9 @@ captureState('notifications-failed', async (context) => {
 captureState('notifications-places-notice', async (context) => {
   await openNotificationsSignedIn(context, PLACES, 'denied');
   await returnToTab(context.page, /Places|Lieux/);
+  await context.page
+    .getByRole('button', { name: /^Notifications (are off|désactivées)/ })
+    .evaluate((row) => row.scrollIntoView());
 });
 
 captureState('notifications-settings-request', async (context) => {

@@ -28,6 +28,7 @@ export function AccountPanel(): ReactNode {
           icon={hasFailed ? 'cloud-offline' : 'person'}
           iconTone={hasFailed ? 'stale' : 'accent'}
           title={account.user.email}
+          titleMaxScale={1.6}
           subtitle={t(hasFailed ? 'account.sync.failed' : `account.tiers.${account.user.tier}`)}
           onPress={() => router.push('/account')}
         />

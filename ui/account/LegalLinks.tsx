@@ -20,19 +20,22 @@ export function LegalLinks({ children }: PropsWithChildren): ReactNode {
   return (
     <View style={styles.links}>
       {children}
-      {LINKED_PAGES.map((page) => (
-        <TextLink
-          key={page}
-          label={t(`account.legal.${page}`)}
-          onPress={() => openUrl(apiUrl + getLegalPagePath(page, locale))}
-        />
-      ))}
+      <View style={styles.links}>
+        {LINKED_PAGES.map((page) => (
+          <TextLink
+            key={page}
+            label={t(`account.legal.${page}`)}
+            onPress={() => openUrl(apiUrl + getLegalPagePath(page, locale))}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   links: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

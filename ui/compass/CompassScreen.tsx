@@ -34,7 +34,7 @@ function CompassSkeleton(): ReactNode {
       <Skeleton height={32} width="65%" />
       <Skeleton height={20} width="75%" />
       <Skeleton height={dialSize} width={dialSize} style={styles.dialSkeleton} />
-      <Skeleton height={120} width="100%" />
+      <Skeleton height={120} width="100%" style={styles.listSkeleton} />
     </View>
   );
 }
@@ -127,5 +127,6 @@ export function CompassScreen(): ReactNode {
 const styles = StyleSheet.create({
   skeleton: { alignItems: 'center', gap: SPACING.gap },
   dialSkeleton: { borderRadius: RADIUS.pill },
+  listSkeleton: { borderRadius: RADIUS.card },
   note: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
 import { formatDuration } from '@nordet/core/locale/timeFormat';
+import { MINUTE_MS } from '@nordet/core/time/durations';
 import { getAgeMs, type Timestamp } from '@nordet/core/time/timestamp';
 import type { ReactNode } from 'react';
 
@@ -19,6 +20,8 @@ export function EstimateBadge(): ReactNode {
 /** Flags a reading as stale. `time` is when it was observed or issued. */
 export function StaleBadge({ time }: { time: Timestamp }): ReactNode {
   const t = useTranslator();
-  const age = formatDuration(getAgeMs(time, useNowMs()), useLocale());
-  return <Chip size="small" tone="stale" icon="time" label={t('common.staleWithAge', { age })} />;
+  const ageMs = getAgeMs(time, useNowMs());
+  const age = formatDuration(ageMs, useLocale());
+  const label = ageMs < MINUTE_MS ? t('common.stale') : t('common.staleWithAge', { age });
+  return <Chip size="small" tone="stale" icon="time" label={label} />;
 }

@@ -12,6 +12,8 @@ interface ListRowProps extends PropsWithChildren<
   Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'>
 > {
   title: string;
+  /** Caps the text size of a title that has no place to wrap, such as an email address. */
+  titleMaxScale?: number;
   subtitle?: string;
   icon?: IconName;
   iconTone?: Tone;
@@ -24,6 +26,7 @@ interface ListRowProps extends PropsWithChildren<
 /** A row of a ListGroup. `children` is its value or control, which wraps below when it cannot fit. */
 export function ListRow({
   title,
+  titleMaxScale,
   subtitle,
   icon,
   iconTone,
@@ -39,7 +42,9 @@ export function ListRow({
       {icon && !isLargeText && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.content}>
         <View style={[styles.text, isLargeText && styles.largeText]}>
-          <AppText variant="label">{title}</AppText>
+          <AppText variant="label" maxScale={titleMaxScale}>
+            {title}
+          </AppText>
           {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
         </View>
         {children}

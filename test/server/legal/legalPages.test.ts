@@ -78,7 +78,7 @@ it('shows the form again after a wrong code', async () => {
 
   const { data } = await confirmDeletion(server, getWrongCode(await requestDeletionCode(server)));
 
-  expect(data).toContain('<p role="alert">That code is wrong or has expired.');
+  expect(data).toContain('<p role="alert">That code is wrong or has expired.</p>');
 });
 
 it('does not delete an account with a sign-in code', async () => {
