@@ -31,7 +31,7 @@
                 <action android:name="com.google.android.gms.wearable.DATA_CHANGED" />
                 <data
                     android:host="*"
-                    android:path="/config"
+                    android:pathPrefix="/config"
                     android:scheme="wear" />
             </intent-filter>
         </service>
