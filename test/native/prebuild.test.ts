@@ -151,6 +151,54 @@ describe('iOS', () => {
   });
 });
 
+describe('iOS privacy manifest', () => {
+  const MANIFEST = 'ios/Nordet/PrivacyInfo.xcprivacy';
+  const API_CATEGORY_PATTERN = /NSPrivacyAccessedAPICategory(\w+)/g;
+
+  function readFiles(directory: string, suffix: string) {
+    return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+      .filter((path) => path.endsWith(suffix))
+      .map((path) => readText(join(directory, path)));
+  }
+
+  it('declares no tracking', () => {
+    const trackingValues = listMatches(readText(MANIFEST), /Tracking<\/key>\s*<(\w+)\/>/g);
+
+    expect(new Set(trackingValues)).toEqual(new Set(['false']));
+  });
+
+  it('declares the data that an account stores', () => {
+    const pattern = /<string>NSPrivacyCollectedDataType(?!Purpose)(\w+)/g;
+
+    expect(listMatches(readText(MANIFEST), pattern).sort()).toEqual([
+      'DeviceID',
+      'EmailAddress',
+      'OtherUserContent',
+      'PreciseLocation',
+      'ProductInteraction',
+      'PurchaseHistory',
+      'UserID',
+    ]);
+  });
+
+  it('declares the required-reason APIs of the installed libraries', () => {
+    const libraryCategories = readdirSync('node_modules')
+      .filter((name) => /^(expo|@?react-native|@maplibre)/.test(name))
+      .flatMap((name) => readFiles(join('node_modules', name), '.xcprivacy'))
+      .flatMap((manifest) => listMatches(manifest, API_CATEGORY_PATTERN));
+
+    const appCategories = listMatches(readText(MANIFEST), API_CATEGORY_PATTERN);
+
+    expect(new Set(appCategories)).toEqual(new Set(libraryCategories));
+  });
+
+  it('keeps UserDefaults out of the watch targets, which have no manifest', () => {
+    const sources = readFiles('targets', '.swift').join('\n');
+
+    expect(sources).not.toMatch(/UserDefaults|@AppStorage/);
+  });
+});
+
 describe('Android', () => {
   const WEAR_MANIFEST = 'android/wear/src/main/AndroidManifest.xml';
 
