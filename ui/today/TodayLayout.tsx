@@ -13,7 +13,7 @@ import { useTabBarInset } from '../navigation/tabBarLayout';
 import { PlaceSwitcher } from '../places/PlaceSwitcher';
 import { useIsCompactLayout } from './useIsCompactLayout';
 
-const MIN_MAP_HEIGHT = 120;
+const MIN_MAP_HEIGHT = 100;
 const TAB_BAR_GAP = 10;
 
 interface TodayLayoutProps {
