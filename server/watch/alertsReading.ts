@@ -32,10 +32,12 @@ function createCountDisplay(
   const caption = formatCaption('checked', checkedAt, context);
   const notices = unavailableHazards.includes('tsunami') ? [wording.tsunamiUnavailable] : [];
   if (warnings.length === 0) {
-    const allClearText = notices.length === 0 ? wording.none : wording.noWeatherAlerts;
+    const isAllClear = notices.length === 0;
+    const allClearText = isAllClear ? wording.none : wording.noWeatherAlerts;
     return {
       style: 'normal',
-      value,
+      // A small complication shows only the value, without the notice.
+      value: isAllClear ? value : '?',
       label,
       rowText: allClearText,
       headline: allClearText,

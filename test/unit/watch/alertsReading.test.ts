@@ -16,3 +16,11 @@ it('limits the all-clear to weather while tsunami alerts are unavailable', () =>
     details: ['Tsunami alerts unavailable'],
   });
 });
+
+it('shows no zero count while tsunami alerts are unavailable', () => {
+  const feed = buildEnvelope([], { unavailableHazards: ['tsunami'] });
+
+  const { current } = describeAlerts(feed, { ...TIME_ZONES, locale: 'en', nowMs: TEST_NOW_MS });
+
+  expect(current.value).toBe('?');
+});
