@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship only ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
   'react-native',
@@ -18,12 +20,18 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro reads this source. In the CommonJS build, the gesture callbacks do not become worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/screens/support/nativeMocks.ts',

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@nordet/core/time/durations';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
 
-import { loadSettings, saveSettings } from '../../../services/storage/settingsStorage';
 import { buildAccount } from '../../builders/account';
 import { COTTAGE, HOME } from '../../builders/savedPlace';
 import { createPlacesDatabase } from '../../support/placesDatabase';
@@ -38,12 +38,16 @@ describe('a first sync', () => {
     expect(screen.getByRole('heading', { name: 'Chalet' })).toBeOnTheScreen();
   });
 
-  it('stores the new id of the selected place', async () => {
-    await saveSettings({ selectedPlaceId: COTTAGE.id });
+  it('keeps a merged place selected', async () => {
+    const api = await installProAccount([ACCOUNT_COTTAGE]);
+    api.failPath('/places');
+    await renderApp('/places', { api, database: await createPlacesDatabase([COTTAGE]) });
+    fireEvent.press(await screen.findByTestId('place-card'));
+    api.setBody('/places', { revision: 0, places: [ACCOUNT_COTTAGE] });
 
-    await renderFirstSync('/settings', [ACCOUNT_COTTAGE]);
+    await advanceTime(MINUTE_MS);
 
-    expect((await loadSettings()).selectedPlaceId).toBe(ACCOUNT_COTTAGE.id);
+    expect(screen.getByLabelText('Change place. Chalet, 2 of 2')).toBeOnTheScreen();
   });
 });
 
