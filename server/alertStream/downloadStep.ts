@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 
 import { runInTransaction } from '../database/transaction';
 import type { FeatureContext } from '../feature';
@@ -19,7 +19,6 @@ const DOWNLOAD_TIMEOUT_MS = 10 * SECOND_MS;
 /** After this time another process takes over the download of one that has died. */
 const LEASE_MS = 2 * DOWNLOAD_TIMEOUT_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
-const RETRY_PERIOD_MS = HOUR_MS;
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
 function fetchBulletins(
@@ -66,6 +65,11 @@ async function storeBulletins(
   await feeds.pollFeed('alertStream');
 }
 
+/** A document under LAND can be a tsunami alert, so it stays pending while it could be in effect. */
+function getRetryPeriodMs(path: string): number {
+  return path.includes('/LAND/') ? DAY_MS : HOUR_MS;
+}
+
 async function handleFailure(
   { clock, database, logger }: FeatureContext,
   { path, announcedAt, attemptCount }: Download,
@@ -73,7 +77,7 @@ async function handleFailure(
 ): Promise<void> {
   const nowMs = clock.getTimeMs();
   const logFields = { path, attemptCount, reason: String(error) };
-  if (nowMs - announcedAt.getTime() >= RETRY_PERIOD_MS) {
+  if (nowMs - announcedAt.getTime() >= getRetryPeriodMs(path)) {
     logger.error(logFields, 'CAP download abandoned');
     await deleteDownload(database, path);
   } else {

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@nordet/core/time/durations';
 import { beforeEach, expect, it } from 'vitest';
 
 import { formatCapPath } from '../../../dev/provider/alerts/capXml';
@@ -61,10 +61,22 @@ it('stores a later document while an earlier one is missing', async () => {
   expect(await countWarnings()).toBe(1);
 });
 
-it('abandons a download after an hour', async () => {
+it('reports the stream stale an hour after a possible tsunami document failed', async () => {
   await server.source.announcePath(PATH);
 
   await server.advanceTime(HOUR_MS);
+  await server.feeds.pollFeed('alertStream');
+
+  expect(server.feeds.getFreshness('alertStream').status).not.toBe('fresh');
+});
+
+it.each([
+  ['LAND', DAY_MS],
+  ['CWTO', HOUR_MS],
+])('abandons a download of office %s after %i ms', async (office, durationMs) => {
+  await server.source.announcePath(PATH.replace('/LAND/', `/${office}/`));
+
+  await server.advanceTime(durationMs);
 
   expect(await server.listRows('cap_downloads')).toEqual([]);
 });
