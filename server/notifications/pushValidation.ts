@@ -9,15 +9,18 @@ import { listPositionsById } from './recipientRepository';
 import { findWarningMatches, formatMatchKey } from './warningMatches';
 
 /**
- * Cancels a queued push only if its warning has ended, its place is deleted or an upgrade has
- * replaced it. Any other push that does not apply now is postponed, since its log row prevents a new one.
+ * Cancels a queued push only if its warning has ended and expired, its place is deleted or an
+ * upgrade has replaced it. Any other push that does not apply now is postponed, since its log row
+ * prevents a new one. A warning that ended by vanishing from the feed can return.
  */
 export async function validateWarningPushes(
   context: FeatureContext,
   client: Queryable,
   payloads: PushPayload[],
 ): Promise<PushAction[]> {
-  const pushes = payloads.map(({ data }) => data).filter((data) => data.kind === 'warning');
+  const pushes = payloads.flatMap(({ data, expiresAt }) =>
+    data.kind === 'warning' ? { ...data, expiresAt } : [],
+  );
   const placeIds = pushes.map(({ placeId }) => placeId);
   const warningIds = [...new Set(pushes.map(({ warningId }) => warningId))];
   const places = await listPositionsById(client, placeIds);
@@ -29,7 +32,8 @@ export async function validateWarningPushes(
 
   const nowMs = context.clock.getTimeMs();
   return pushes.map((push) => {
-    if (!savedPlaceIds.has(push.placeId) || !activeWarningIds.has(push.warningId)) {
+    const hasLapsed = !activeWarningIds.has(push.warningId) && Date.parse(push.expiresAt) <= nowMs;
+    if (hasLapsed || !savedPlaceIds.has(push.placeId)) {
       return 'cancel';
     }
     const match = matchesByKey.get(formatMatchKey(push));

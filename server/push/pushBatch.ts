@@ -11,6 +11,7 @@ import {
   type PendingPush,
   type PushRetry,
 } from './pushRepository';
+import type { SendResult } from './pushSender';
 
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 2 * MINUTE_MS;
@@ -58,7 +59,13 @@ function extendPastExpiry(push: PendingPush, nowMs: number): PendingPush {
   return { ...push, payload: { ...push.payload, expiresAt } };
 }
 
-function createRetry({ id, failureCount }: PendingPush, nowMs: number, minDelayMs = 0): PushRetry {
+/** An unregistered token is retried too: its device is deleted unless it has registered again. */
+function createRetry(
+  { id, failureCount }: PendingPush,
+  result: SendResult,
+  nowMs: number,
+): PushRetry {
+  const minDelayMs = result.status === 'failed' ? (result.retryAfterMs ?? 0) : 0;
   const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   const delayMs = Math.max(backoffMs, minDelayMs) * (1 + Math.random() * MAX_JITTER_RATIO);
   return { id, failureCount: failureCount + 1, retryAt: new Date(nowMs + delayMs) };
@@ -77,7 +84,9 @@ export async function sendBatch(
   const nowMs = context.clock.getTimeMs();
   const retries = [
     ...results.flatMap((result, index) =>
-      result.status === 'failed' ? createRetry(pushes[index], nowMs, result.retryAfterMs) : [],
+      result.status === 'failed' || result.status === 'unregistered'
+        ? createRetry(pushes[index], result, nowMs)
+        : [],
     ),
     ...groups.postpone.map(({ id, failureCount }) => ({
       id,

@@ -115,6 +115,17 @@ describe('a warning whose send failed', () => {
     expect(server.listTitles()).toEqual([]);
   });
 
+  it('is retried after it vanishes from the feed and returns', async () => {
+    const server = await failFirstSend();
+    await server.pollAlerts([], 3);
+    await server.advanceTime(MINUTE_MS);
+
+    await server.publishAlerts([WIND_WARNING]);
+    await server.advanceTime(2 * MINUTE_MS);
+
+    expect(server.listTitles()).toHaveLength(1);
+  });
+
   it('is not retried after its place is deleted', async () => {
     const server = await failFirstSend();
 

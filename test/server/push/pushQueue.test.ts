@@ -141,6 +141,17 @@ it('keeps a token that was registered again after it died', async () => {
   expect(await server.countRows('devices')).toBe(1);
 });
 
+it('retries the push of a token that was registered again after it died', async () => {
+  const server = await createQueueServer();
+  server.sendSpy.mockResolvedValueOnce({ ...DEAD_TOKEN, unregisteredAtMs: TEST_NOW_MS - 1 });
+  await server.enqueuePush();
+  await server.drainLoops();
+
+  await server.advanceTime(MINUTE_MS);
+
+  expect(server.pushSender.sentPushes).toHaveLength(1);
+});
+
 it('sends a retry to the rotated token', async () => {
   const server = await createQueueServer();
   server.pushSender.setResult(server.phone.deviceToken, FAILURE);
