@@ -62,3 +62,13 @@ export function retainKnownData<Data>(
   }
   return received;
 }
+
+/** Returns the first of `envelopes` that was still recent when the newest of them was fetched. */
+export function findFirstRecentEnvelope<Data>(
+  feedName: FeedName,
+  envelopes: FeedEnvelope<Data>[],
+): FeedEnvelope<Data> | undefined {
+  const fetchTimes = envelopes.flatMap(({ fetchedAt }) => fetchedAt ?? []);
+  const newestMs = Math.max(...fetchTimes.map(Date.parse));
+  return envelopes.find(({ fetchedAt }) => isFetchRecent(feedName, fetchedAt, newestMs));
+}

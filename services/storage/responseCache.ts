@@ -1,43 +1,102 @@
+import { listNearbyItems } from '@nordet/core/geo/bearing';
+import {
+  coordinatesSchema,
+  roundCoordinates,
+  type Coordinates,
+} from '@nordet/core/geo/coordinates';
 import { z } from 'zod';
 
 import type { SqlDatabase } from './sqlDatabase';
 import { parseStoredJson } from './storedJson';
 
-const MAX_ROW_COUNT = 150;
+/** The responses of saved places do not count, so that travel cannot evict them. */
+export const MAX_EVICTABLE_RESPONSE_COUNT = 100;
+
 const rowSchema = z.object({ key: z.string(), body: z.string() });
+const requestSchema = z.object({ path: z.string(), point: coordinatesSchema.optional() });
+
+/** `point` is rounded to its grid cell. */
+type CachedRequest = z.infer<typeof requestSchema>;
 
 /** The last response to each request, for a first render with data and for offline use. */
 export interface ResponseCache {
-  readResponse<Body>(key: string, schema: z.ZodType<Body>): Body | undefined;
-  writeResponse(key: string, body: unknown): Promise<void>;
+  readResponse<Body>(request: CachedRequest, schema: z.ZodType<Body>): Body | undefined;
+  /** Returns the responses to `path` within `radiusKm` of `point`, nearest first. */
+  listNearbyResponses<Body>(
+    request: Required<CachedRequest>,
+    radiusKm: number,
+    schema: z.ZodType<Body>,
+  ): Body[];
+  writeResponse(request: CachedRequest, body: unknown): Promise<void>;
 }
 
-export async function loadResponseCache(database: SqlDatabase): Promise<ResponseCache> {
-  const rows = await database.getAllAsync('SELECT key, body FROM cached_responses', []);
-  const bodiesByKey = new Map(
-    rows.flatMap((row) => rowSchema.safeParse(row).data ?? []).map(({ key, body }) => [key, body]),
-  );
+interface CacheEntry extends Partial<CachedRequest> {
+  key: string;
+  body: string;
+}
 
-  async function storeRow(key: string, text: string): Promise<void> {
+function formatKey({ path, point }: CachedRequest): string {
+  return JSON.stringify({ path, point });
+}
+
+/** Returns the entries, least recently written first. A replaced row gets a new rowid. */
+async function listEntries(database: SqlDatabase): Promise<CacheEntry[]> {
+  const rows = await database.getAllAsync(
+    'SELECT key, body FROM cached_responses ORDER BY rowid',
+    [],
+  );
+  return rows
+    .flatMap((row) => rowSchema.safeParse(row).data ?? [])
+    .map((row) => ({ ...row, ...parseStoredJson(row.key, requestSchema) }));
+}
+
+export async function loadResponseCache(
+  database: SqlDatabase,
+  listSavedPlaces: () => Coordinates[],
+): Promise<ResponseCache> {
+  let entries = await listEntries(database);
+
+  function isForSavedPlace({ point }: CacheEntry): boolean {
+    return listSavedPlaces()
+      .map(roundCoordinates)
+      .some(({ lat, lon }) => lat === point?.lat && lon === point.lon);
+  }
+
+  async function storeEntry({ key, body }: CacheEntry, evictedKeys: string[]): Promise<void> {
     await database.runAsync('INSERT OR REPLACE INTO cached_responses (key, body) VALUES (?, ?)', [
       key,
-      text,
+      body,
     ]);
-    // A replaced row gets a new rowid, so the lowest are the least recently written.
-    await database.runAsync(
-      `DELETE FROM cached_responses
-       WHERE rowid NOT IN (SELECT rowid FROM cached_responses ORDER BY rowid DESC LIMIT ?)`,
-      [MAX_ROW_COUNT],
-    );
+    for (const evictedKey of evictedKeys) {
+      await database.runAsync('DELETE FROM cached_responses WHERE key = ?', [evictedKey]);
+    }
   }
 
   return {
-    readResponse: (key, schema) => parseStoredJson(bodiesByKey.get(key), schema),
-    async writeResponse(key, body) {
-      const text = JSON.stringify(body);
-      bodiesByKey.set(key, text);
+    readResponse(request, schema) {
+      const key = formatKey(request);
+      return parseStoredJson(entries.find((entry) => entry.key === key)?.body, schema);
+    },
+
+    listNearbyResponses(request, radiusKm, schema) {
+      const candidates = entries.flatMap(({ path, point, body }) =>
+        path === request.path && point ? { ...point, body } : [],
+      );
+      return listNearbyItems(candidates, request.point, radiusKm)
+        .map(({ item }) => parseStoredJson(item.body, schema))
+        .filter((body) => body !== undefined);
+    },
+
+    async writeResponse(request, body) {
+      const entry = { ...request, key: formatKey(request), body: JSON.stringify(body) };
+      const updatedEntries = [...entries.filter(({ key }) => key !== entry.key), entry];
+      const evictedKeys = updatedEntries
+        .filter((candidate) => !isForSavedPlace(candidate))
+        .slice(0, -MAX_EVICTABLE_RESPONSE_COUNT)
+        .map(({ key }) => key);
+      entries = updatedEntries.filter(({ key }) => !evictedKeys.includes(key));
       try {
-        await storeRow(key, text);
+        await storeEntry(entry, evictedKeys);
       } catch (error) {
         // A full disk must not turn a successful fetch into a failed one.
         console.warn('Failed to write to cached_responses', error);

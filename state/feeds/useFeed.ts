@@ -1,6 +1,11 @@
 import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
 import type { FeedName } from '@nordet/core/feeds/feedName';
-import { resolveFeedView, retainKnownData, type FeedView } from '@nordet/core/feeds/feedView';
+import {
+  findFirstRecentEnvelope,
+  resolveFeedView,
+  retainKnownData,
+  type FeedView,
+} from '@nordet/core/feeds/feedView';
 import { roundCoordinates, type Coordinates } from '@nordet/core/geo/coordinates';
 import { SECOND_MS } from '@nordet/core/time/durations';
 import {
@@ -13,6 +18,7 @@ import type { z } from 'zod';
 
 import type { ApiClient } from '../../services/api/apiClient';
 import { ApiError } from '../../services/api/apiError';
+import type { ResponseCache } from '../../services/storage/responseCache';
 import { useIsOnline } from '../runtime/lifecycle';
 import type { Runtime } from '../runtime/runtime';
 import { useRuntime } from '../runtime/runtimeContext';
@@ -21,6 +27,10 @@ import { useNowMs } from '../time/useNow';
 export const FEED_QUERY_KEY = 'feed';
 const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
 const CACHED_DATA_UPDATED_AT = 0;
+
+/** Their data names its own area, community or station, so it stays true at a nearby point. */
+const AREA_FEED_NAMES: FeedName[] = ['warnings', 'weather', 'aqhi'];
+const NEARBY_RADIUS_KM = 10;
 
 export interface FeedResource<Data> {
   feedName: FeedName;
@@ -37,26 +47,42 @@ export interface FeedResult<Data> extends FeedView<Data> {
   isNotFound: boolean;
 }
 
+/** Uses a nearby cell's response where it can, so that moving while offline loses no warning. */
+function readCachedEnvelope<Data>(
+  responseCache: ResponseCache,
+  { feedName, path, envelopeSchema }: FeedResource<Data>,
+  point: Coordinates | undefined,
+): FeedEnvelope<Data> | undefined {
+  if (point === undefined || !AREA_FEED_NAMES.includes(feedName)) {
+    return responseCache.readResponse({ path, point }, envelopeSchema);
+  }
+  return findFirstRecentEnvelope(
+    feedName,
+    responseCache.listNearbyResponses({ path, point }, NEARBY_RADIUS_KM, envelopeSchema),
+  );
+}
+
 function buildQueryOptions<Data>(
   { api: anonymousApi, responseCache }: Runtime,
-  { path, envelopeSchema, refetchIntervalMs, api = anonymousApi }: FeedResource<Data>,
+  resource: FeedResource<Data>,
   precisePoint: Coordinates | null | undefined,
 ): UseQueryOptions<FeedEnvelope<Data>> {
+  const { path, envelopeSchema, refetchIntervalMs, api = anonymousApi } = resource;
   const point = precisePoint ? roundCoordinates(precisePoint) : undefined;
-  const cacheKey =
-    precisePoint === undefined ? path : `${path}?lat=${point?.lat}&lon=${point?.lon}`;
+  const isEnabled = precisePoint !== null;
   return {
-    queryKey: [FEED_QUERY_KEY, cacheKey],
-    enabled: precisePoint !== null,
+    queryKey: [FEED_QUERY_KEY, path, { point, isEnabled }],
+    enabled: isEnabled,
     async queryFn() {
-      const received = await api.sendRequest({ path, point, responseSchema: envelopeSchema });
+      const request = { path, point };
+      const received = await api.sendRequest({ ...request, responseSchema: envelopeSchema });
       const previous =
-        received.data === null ? responseCache.readResponse(cacheKey, envelopeSchema) : undefined;
+        received.data === null ? responseCache.readResponse(request, envelopeSchema) : undefined;
       const envelope = retainKnownData(received, previous);
-      await responseCache.writeResponse(cacheKey, envelope);
+      await responseCache.writeResponse(request, envelope);
       return envelope;
     },
-    initialData: () => responseCache.readResponse(cacheKey, envelopeSchema),
+    initialData: () => (isEnabled ? readCachedEnvelope(responseCache, resource, point) : undefined),
     // Cached data is shown at once and always fetched again.
     initialDataUpdatedAt: CACHED_DATA_UPDATED_AT,
     staleTime: refetchIntervalMs / 2,

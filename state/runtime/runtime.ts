@@ -82,7 +82,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     api,
     analytics: createAnalytics(api, () => selectConsentingToken(accountStore.getState())),
     queryClient: createQueryClient(),
-    responseCache: await loadResponseCache(database),
+    responseCache: await loadResponseCache(database, () => placesStore.getState().places),
     clockStore,
     settingsStore: createStore(() => settings),
     placesStore,

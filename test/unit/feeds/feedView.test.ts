@@ -1,5 +1,10 @@
-import { resolveFeedView, retainKnownData } from '@nordet/core/feeds/feedView';
+import {
+  findFirstRecentEnvelope,
+  resolveFeedView,
+  retainKnownData,
+} from '@nordet/core/feeds/feedView';
 import { MINUTE_MS } from '@nordet/core/time/durations';
+import { formatTimestamp } from '@nordet/core/time/timestamp';
 import { expect, it } from 'vitest';
 
 import { buildEnvelope } from '../../builders/envelope';
@@ -58,3 +63,16 @@ it('keeps earlier data and its time when the server has none', () => {
 
   expect(envelope).toEqual({ ...previous, status: 'unavailable' });
 });
+
+it.each([
+  [5, 'first'],
+  [20, 'newest'],
+])(
+  'with a first envelope %i minutes older than the newest, selects the %s',
+  (minuteCount, expected) => {
+    const fetchedAt = formatTimestamp(TEST_NOW_MS - minuteCount * MINUTE_MS);
+    const envelopes = [buildEnvelope('first', { fetchedAt }), buildEnvelope('newest')];
+
+    expect(findFirstRecentEnvelope('warnings', envelopes)?.data).toBe(expected);
+  },
+);
