@@ -4,12 +4,10 @@ import pTimeout from 'p-timeout';
 
 import type { PermissionStatus } from '../system/permissionStatus';
 import { watchDeviceHeading } from './deviceHeading';
-import type { LocationService } from './locationService';
+import { MAX_FIX_AGE_MS, type LocationService } from './locationService';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const RECENT_FIX_MAX_AGE_MS = 2 * MINUTE_MS;
-// An older fix could show an all-clear for somewhere that the user has left.
-const FALLBACK_FIX_MAX_AGE_MS = 30 * MINUTE_MS;
 
 /** Android reports an expired "Only this time" grant as "denied", although it will ask again. */
 function convertPermission({
@@ -30,7 +28,7 @@ async function acquireFix(): Promise<Location.LocationObject> {
       milliseconds: FIX_TIMEOUT_MS,
     });
   } catch (error) {
-    const olderFix = await Location.getLastKnownPositionAsync({ maxAge: FALLBACK_FIX_MAX_AGE_MS });
+    const olderFix = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
     if (olderFix === null) {
       throw error;
     }

@@ -3,7 +3,7 @@ import type { Coordinates } from '@nordet/core/geo/coordinates';
 import { MINUTE_MS } from '@nordet/core/time/durations';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { LocationService } from '../../services/location/locationService';
+import { MAX_FIX_AGE_MS, type LocationService } from '../../services/location/locationService';
 import { useServices } from '../runtime/runtimeContext';
 
 export type LocationState =
@@ -41,7 +41,13 @@ export function useCurrentLocation(): CurrentLocation {
   const queryClient = useQueryClient();
   const { data = LOADING_STATE } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => readLocation(location),
+    queryFn() {
+      const updatedAtMs = queryClient.getQueryState(QUERY_KEY)?.dataUpdatedAt;
+      if (updatedAtMs && Date.now() - updatedAtMs > MAX_FIX_AGE_MS) {
+        queryClient.setQueryData(QUERY_KEY, LOADING_STATE);
+      }
+      return readLocation(location);
+    },
     staleTime: MINUTE_MS,
     refetchInterval: MINUTE_MS,
   });

@@ -3,11 +3,13 @@ import { memo, type ReactNode } from 'react';
 
 import { WEATHER } from '../../state/feeds/resources';
 import { useFeed } from '../../state/feeds/useFeed';
+import { useCurrentLocation } from '../../state/location/useCurrentLocation';
 import type { SelectablePlace } from '../../state/places/usePlaceSelection';
 import { useNowMs } from '../../state/time/useNow';
 import { Disclaimer } from '../components/Disclaimer';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { HistoryLink } from '../history/HistoryLink';
+import { LocationChip } from '../today/LocationChip';
 import { WarningList } from '../warnings/WarningList';
 import { AqhiCard } from './AqhiCard';
 import { CurrentConditionsCard } from './CurrentConditionsCard';
@@ -30,6 +32,7 @@ export const PlaceForecast = memo(function PlaceForecast({
 }: PlaceForecastProps): ReactNode {
   const { point, timeZone } = place;
   const nowMs = useNowMs();
+  const location = useCurrentLocation();
   const feed = useFeed(WEATHER, point);
   const weather = feed.data;
   const isLoading = feed.status === 'loading';
@@ -43,6 +46,7 @@ export const PlaceForecast = memo(function PlaceForecast({
         <PlaceHeader place={place} community={weather?.community} indicatorWidth={indicatorWidth} />
       }
     >
+      {location.status === 'unavailable' && <LocationChip />}
       <WarningList place={place} />
       {hasFailed && <WeatherFailureCard feed={feed} timeZone={timeZone} />}
       {isLoading && <CurrentConditionsSkeleton />}

@@ -5,6 +5,7 @@ import { getNetworkStateAsync } from 'expo-network';
 import { screen } from 'expo-router/testing-library';
 
 import { buildEnvelope } from '../../builders/envelope';
+import { OTTAWA } from '../../builders/points';
 import { buildWarning } from '../../builders/warning';
 import { buildObservation, buildWeather } from '../../builders/weather';
 import { TEST_NOW_MS } from '../../support/fakeClock';
@@ -61,6 +62,34 @@ describe('a warm start before any response', () => {
     expect(await screen.findByText(CHECKING_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(ALL_CLEAR_TEXT)).toBeNull();
   });
+});
+
+describe('offline, 2 km from the cached position', () => {
+  it.each([
+    ['observation', '41°'],
+    ['warning', WARNING_TITLE],
+  ])('shows the cached %s', async (_name, expectedText) => {
+    const database = await populateCache([buildWarning()]);
+    const position = { ...OTTAWA, lat: OTTAWA.lat - 0.02 };
+
+    await renderApp('/forecast', { database, position, isOnline: false });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+it('shows no all-clear for the old position while a resumed app waits for a fix', async () => {
+  const { api, services } = await renderApp('/forecast', { api: installServer([]) });
+  await screen.findByText(ALL_CLEAR_TEXT);
+  await setAppState('background');
+  jest.setSystemTime(TEST_NOW_MS + HOUR_MS);
+  api.setBody('/warnings', buildEnvelope([], { fetchedAt: formatTimestamp(Date.now()) }));
+  services.location.getPosition = () => new Promise(() => undefined);
+
+  await setAppState('active');
+  await advanceTime(SECOND_MS);
+
+  expect(screen.queryByText(ALL_CLEAR_TEXT)).toBeNull();
 });
 
 describe.each([

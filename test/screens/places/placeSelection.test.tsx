@@ -40,3 +40,17 @@ it('does not show a saved place while the first fix is loading', async () => {
   await screen.findByRole('tab', { name: 'Forecast' });
   expect(screen.queryByText('Work')).toBeNull();
 });
+
+it('says on Forecast that the position is unknown when a saved place replaces it', async () => {
+  const location = {
+    getPermission: async () => 'granted',
+    getPosition: () => Promise.reject(new Error('No position fix')),
+  };
+
+  await renderApp('/forecast', {
+    database: await createPlacesDatabase([WORK]),
+    services: { location },
+  });
+
+  expect(await screen.findByText('Can’t find your location')).toBeOnTheScreen();
+});
