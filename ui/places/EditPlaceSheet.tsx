@@ -26,7 +26,9 @@ interface EditPlaceSheetProps {
 export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNode {
   const t = useTranslator();
   const savedName = getPlaceName(place, useLocale());
-  const nameInput = usePlaceNameInput(savedName);
+  // A sync can change savedName while the sheet is open.
+  const [initialName] = useState(savedName);
+  const nameInput = usePlaceNameInput(initialName);
   const { places, placeLimit, editPlaces } = useSavedPlaces();
   const isReadOnly = useIsPlaceReadOnly(place);
   const { updatePlace, deletePlace } = usePlaceActions();
@@ -50,7 +52,7 @@ export function EditPlaceSheet({ place, onClose }: EditPlaceSheetProps): ReactNo
 
   function handleDismiss(): void {
     const name = nameInput.validateName();
-    if (name !== null && name !== savedName) {
+    if (name !== null && name !== initialName) {
       void updatePlace(id, { name });
     }
     onClose();

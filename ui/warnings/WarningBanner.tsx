@@ -49,6 +49,9 @@ function PlaceBanner({ place }: { place: SelectablePlace }): ReactNode {
     openWarning(warningId);
   }
 
+  if (isListOpen && leadingWarning === undefined) {
+    setIsListOpen(false);
+  }
   if (status === 'available' && leadingWarning === undefined && !areTsunamiAlertsUnavailable) {
     return null;
   }

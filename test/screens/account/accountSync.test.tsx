@@ -6,7 +6,7 @@ import { buildAccount } from '../../builders/account';
 import { BAKER_LAKE } from '../../builders/points';
 import { buildSavedPlace, COTTAGE, HOME, WORK } from '../../builders/savedPlace';
 import { filterGestureLogs } from '../support/gestureLogs';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, setAppState } from '../support/renderApp';
 import { installAccountRoutes, installSession, TEST_TOKEN } from '../support/stubAccount';
 import { installStubApi, type StubApi } from '../support/stubApi';
 
@@ -186,3 +186,17 @@ it.each([
     expect(screen.queryAllByText('Read-only')).toHaveLength(expectedCount);
   },
 );
+
+it('keeps another phone’s rename when the untouched edit sheet closes', async () => {
+  const { api } = await renderSignedIn('/places');
+  await pressElement(await screen.findByRole('button', { name: 'Edit Home' }));
+  api.setBody('/places', { revision: 9, places: [{ ...HOME, name: 'Maison' }] });
+  await setAppState('background');
+  await setAppState('active');
+  await advanceTime(1);
+  api.failPath('/places');
+
+  await pressElement(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByRole('button', { name: 'Edit Maison' })).toBeOnTheScreen();
+});

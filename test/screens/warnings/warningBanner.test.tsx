@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@nordet/core/time/durations';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEnvelope } from '../../builders/envelope';
@@ -42,4 +43,16 @@ it('says that tsunami alerts are unavailable when there is no alert', async () =
   await renderApp('/', { api: installStubApi({ '/warnings': envelope }) });
 
   expect(await screen.findByText('Tsunami alerts unavailable')).toBeOnTheScreen();
+});
+
+it('keeps the list closed after its alerts have ended', async () => {
+  const { api } = await renderTwoAlerts();
+  fireEvent.press(await screen.findByText('Severe thunderstorm warning'));
+  api.setBody('/warnings', buildEnvelope([]));
+  await advanceTime(2 * MINUTE_MS);
+
+  api.failPath('/warnings');
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
 });
