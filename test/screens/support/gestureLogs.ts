@@ -1,5 +1,5 @@
-// Jest has no native views or UI runtime, so the swipeable and sortable lists always log these.
-const GESTURE_LOG_PATTERN = /callbacks in the gesture are worklets|animatedRef is not initialized/;
+// Jest has no native views, so the sortable list always logs this.
+const GESTURE_LOG_PATTERN = /animatedRef is not initialized/;
 
 /** Drops the known gesture logs for the rest of the test file, and prints all others. */
 export function filterGestureLogs() {

@@ -12,7 +12,7 @@ import { buildAccountWrites, sendWrites } from './accountWrites';
 import { listAllRows } from './databaseRows';
 
 const PUBLIC_PATH_PATTERN =
-  /^\/(warnings|weather|aqhi|radar\/(frames|tiles|coverage)|nowcast|storms|lightning|wildfires|watch|auth\/(code|verify)|purchases\/app-store|legal|privacy|terms|account-deletion|health)/;
+  /^\/(warnings|weather|aqhi|radar\/(frames|tiles|coverage)|nowcast|storms|lightning|wildfires|watch|auth\/(code|verify)|purchases\/app-store|legal|fonts|privacy|terms|account-deletion|health)/;
 const NO_JSON_PATH_PATTERN = /^\/(account-deletion|auth\/sign-out|devices\/test)/;
 
 interface Route {
