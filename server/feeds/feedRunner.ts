@@ -66,6 +66,7 @@ export function createFeedRunner(
 ): FeedRunner {
   const failureLog = createFailureLog(logger.child({ feed: feed.name }), 'warn', 'Feed poll');
   let loadedState: StoredFeedState | null = null;
+  let fetchedAt: Timestamp | null = null;
 
   function isPollDue(state: StoredFeedState | null): boolean {
     if (state === null) {
@@ -114,6 +115,7 @@ export function createFeedRunner(
       await feed.loadSnapshot();
     }
     loadedState = state;
+    fetchedAt = state?.fetchedAt ? formatTimestamp(state.fetchedAt) : null;
   }
 
   return {
@@ -133,10 +135,9 @@ export function createFeedRunner(
     },
 
     getFreshness() {
-      if (!loadedState?.fetchedAt) {
+      if (loadedState === null || fetchedAt === null) {
         return { status: 'unavailable', fetchedAt: null };
       }
-      const fetchedAt = formatTimestamp(loadedState.fetchedAt);
       const nowMs = clock.getTimeMs();
       const isStale =
         loadedState.hasFailed ||

@@ -3,7 +3,7 @@ import { constants, gzipSync } from 'node:zlib';
 import type { FeedEnvelope } from '@nordet/core/feeds/envelope';
 import type { Response } from 'express';
 
-import { stringifyWithProperty } from './jsonText';
+import { stringifyWithProperties } from './jsonText';
 
 /** A smaller body fits in one packet. */
 const MIN_SHARED_GZIP_BYTES = 1000;
@@ -41,7 +41,7 @@ function getSharedBody(metadata: object, data: Buffer): SharedBody {
   const metadataJson = JSON.stringify(metadata);
   let body = bodiesByData.get(data);
   if (body?.metadataJson !== metadataJson) {
-    const identity = Buffer.from(stringifyWithProperty(metadata, 'data', data.toString()));
+    const identity = Buffer.from(stringifyWithProperties(metadata, { data: data.toString() }));
     const gzip = identity.length >= MIN_SHARED_GZIP_BYTES ? compressBody(identity) : null;
     body = { metadataJson, identity, gzip };
     bodiesByData.set(data, body);
@@ -55,11 +55,9 @@ export function sendComputedEnvelope<Data>(
   { data, ...metadata }: FeedEnvelope<Data>,
   stringifyData: (data: Data) => string,
 ): void {
-  const json = stringifyWithProperty(
-    metadata,
-    'data',
-    data === null ? 'null' : stringifyData(data),
-  );
+  const json = stringifyWithProperties(metadata, {
+    data: data === null ? 'null' : stringifyData(data),
+  });
   const isCompressed = json.length >= MIN_UNSHARED_GZIP_LENGTH && negotiateGzip(response);
   sendBody(response, isCompressed ? compressBody(json) : json);
 }

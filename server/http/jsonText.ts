@@ -18,7 +18,14 @@ export function stringifySharedItems(items: object[]): string {
   return `[${items.map(stringifyOnce).join()}]`;
 }
 
-/** Stringifies the non-empty `object` with one more property, whose value is already JSON. */
-export function stringifyWithProperty(object: object, name: string, valueJson: string): string {
-  return `${JSON.stringify(object).slice(0, -1)},"${name}":${valueJson}}`;
+/** Stringifies the non-empty `object` with more properties, whose values are already JSON. */
+export function stringifyWithProperties(
+  object: object,
+  jsonByName: Record<string, string>,
+): string {
+  let text = JSON.stringify(object).slice(0, -1);
+  for (const [name, json] of Object.entries(jsonByName)) {
+    text += `,"${name}":${json}`;
+  }
+  return `${text}}`;
 }

@@ -8,7 +8,7 @@ import type { Queryable } from '../database/connection';
 import type { FeatureContext } from '../feature';
 import type { PointReader } from '../feeds/pointReader';
 import { sendComputedEnvelope } from '../http/envelopeResponse';
-import { stringifySharedItems, stringifyWithProperty } from '../http/jsonText';
+import { stringifySharedItems, stringifyWithProperties } from '../http/jsonText';
 import { parsePointQuery } from '../http/pointQuery';
 import { getPublicUrl } from '../http/publicUrl';
 import { getNoDataStatus, loadAnalysis, type Analysis } from './analysis';
@@ -33,7 +33,7 @@ async function readSnapshot(database: Queryable, run: NowcastRun): Promise<Nowca
 }
 
 function stringifyNowcast({ minutes, ...metadata }: Nowcast): string {
-  return stringifyWithProperty(metadata, 'minutes', stringifySharedItems(minutes));
+  return stringifyWithProperties(metadata, { minutes: stringifySharedItems(minutes) });
 }
 
 export function registerNowcast(context: FeatureContext): PointReader<Nowcast> {

@@ -4,13 +4,14 @@ import type { Warning } from '@nordet/core/warnings/warning';
 import { LRUCache } from 'lru-cache';
 
 import type { Queryable } from '../database/connection';
-import { serializeJson } from '../http/jsonText';
+import { serializeJson, stringifySharedItems, stringifyWithProperties } from '../http/jsonText';
 import type { UnreadableAlert } from './alertParser';
 import { createAreaIndex } from './areaIndex';
 import { createUnreadablePredicate } from './unreadableCoverage';
 import { composeShapes, composeWarnings } from './warningComposition';
 import { listWarningRecords, type StoredAlertRecord } from './warningRepository';
 
+const MAX_CACHED_LIST_COUNT = 10_000;
 const CACHE_OPTIONS = {
   maxSize: 32_000_000,
   sizeCalculation: (json: Buffer): number => json.length,
@@ -30,6 +31,15 @@ export interface WarningSnapshot {
   serializeWarning(warningId: string): Promise<Buffer | undefined>;
 }
 
+/** Neighboring zones combine the same areas differently, so each outline is stringified once. */
+function stringifyWarning({ polygon, areas, ...fields }: Warning): string {
+  const coordinates = stringifySharedItems(polygon.coordinates);
+  return stringifyWithProperties(fields, {
+    polygon: stringifyWithProperties({ type: polygon.type }, { coordinates }),
+    areas: stringifySharedItems(areas),
+  });
+}
+
 export function createWarningSnapshot(
   database: Queryable,
   records: StoredAlertRecord[],
@@ -38,13 +48,14 @@ export function createWarningSnapshot(
   const areaIndex = createAreaIndex(records.map(({ area }) => area.polygon));
 
   /** Caches by the set of records, since every point of a zone selects the same ones. */
-  function createSerializer(
-    composeData: (selected: StoredAlertRecord[]) => unknown,
-  ): (indexes: number[], isIncluded: RecordFilter) => Buffer {
-    const cache = new LRUCache<string, Buffer, number[]>({
-      ...CACHE_OPTIONS,
+  function createCachedReader<Value extends object>(
+    createValue: (selected: StoredAlertRecord[]) => Value,
+    options: LRUCache.Options<string, Value, number[]>,
+  ): (indexes: number[], isIncluded: RecordFilter) => Value {
+    const cache = new LRUCache<string, Value, number[]>({
+      ...options,
       memoMethod: (_key, _staleValue, { context: indexes }) =>
-        serializeJson(composeData(indexes.map((index) => records[index]))),
+        createValue(indexes.map((index) => records[index])),
     });
     return (indexes, isIncluded) => {
       const includedIndexes = indexes.filter((index) => isIncluded(records[index]));
@@ -52,8 +63,15 @@ export function createWarningSnapshot(
     };
   }
 
-  const serializeWarnings = createSerializer(composeWarnings);
-  const serializeShapes = createSerializer(composeShapes);
+  const listWarnings = createCachedReader(composeWarnings, { max: MAX_CACHED_LIST_COUNT });
+  const serializeWarnings = createCachedReader(
+    (selected) => Buffer.from(`[${composeWarnings(selected).map(stringifyWarning).join()}]`),
+    CACHE_OPTIONS,
+  );
+  const serializeShapes = createCachedReader(
+    (selected) => serializeJson(composeShapes(selected)),
+    CACHE_OPTIONS,
+  );
   const detailCache = new LRUCache<string, Buffer>({
     ...CACHE_OPTIONS,
     ttl: MINUTE_MS,
@@ -68,10 +86,7 @@ export function createWarningSnapshot(
     isEmpty: records.length === 0,
     unreadableAlerts,
     isUnreadableAt: createUnreadablePredicate(unreadableAlerts),
-    listWarningsAt(point, isIncluded) {
-      const cellRecords = areaIndex.searchCell(point).map((index) => records[index]);
-      return composeWarnings(cellRecords.filter(isIncluded));
-    },
+    listWarningsAt: (point, isIncluded) => listWarnings(areaIndex.searchCell(point), isIncluded),
     serializeWarningsAt: (point, isIncluded) =>
       serializeWarnings(areaIndex.searchCell(point), isIncluded),
     serializeShapes: (isIncluded) => serializeShapes([...records.keys()], isIncluded),

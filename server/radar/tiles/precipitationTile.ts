@@ -29,20 +29,19 @@ interface RampLayer {
 
 /** Returns a layer for each ramp that has an echo. */
 function splitIntoLayers({ rates, types }: Raster): RampLayer[] {
-  const layers = RAMPS.map(({ colorTable }) => ({
-    colorTable,
-    levels: new Uint16Array(rates.length),
-    hasEcho: false,
-  }));
+  const layersByRamp = RAMPS.map((): RampLayer | null => null);
   for (let index = 0; index < rates.length; index++) {
     const level = LEVELS_BY_RATE_CODE[rates[index]];
     if (level > 0) {
-      const layer = layers[RAMP_INDEXES_BY_TYPE_CODE[types[index]]];
-      layer.levels[index] = level;
-      layer.hasEcho = true;
+      const rampIndex = RAMP_INDEXES_BY_TYPE_CODE[types[index]];
+      layersByRamp[rampIndex] ??= {
+        colorTable: RAMPS[rampIndex].colorTable,
+        levels: new Uint16Array(rates.length),
+      };
+      layersByRamp[rampIndex].levels[index] = level;
     }
   }
-  return layers.filter(({ hasEcho }) => hasEcho);
+  return layersByRamp.filter((layer) => layer !== null);
 }
 
 function sumLevels(layers: RampLayer[]): Uint16Array {
