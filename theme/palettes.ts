@@ -22,7 +22,7 @@ const LIGHT_COLORS = {
   stale: '#8A5A00',
   staleSurface: '#FCEFD2',
   danger: '#B3261E',
-  dangerSurface: '#FCE9E7',
+  dangerSurface: '#F9DCD8',
   temperatureHigh: '#BF4038',
   temperatureLow: '#2468B0',
 };

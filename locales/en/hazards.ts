@@ -25,7 +25,7 @@ export const hazards = {
   nearbyStorms: 'Storms nearby · Estimate',
   nearbyWildfires: 'Wildfires nearby · Official',
   lightning: {
-    nearby: 'Lightning {{position}}',
+    nearby: 'Lightning detected {{position}}',
   },
   storm: {
     time: 'From radar, {{time}}',

@@ -27,7 +27,7 @@ export const hazards: typeof english = {
   nearbyStorms: 'Orages à proximité · Estimation',
   nearbyWildfires: 'Feux à proximité · Officiel',
   lightning: {
-    nearby: 'Foudre à {{position}}',
+    nearby: 'Foudre détectée à {{position}}',
   },
   storm: {
     time: 'Selon le radar, {{time}}',

@@ -141,14 +141,14 @@ describe('hazards', () => {
     await renderToday();
 
     expect(
-      await screen.findByText(/^Lightning 25 km west.*Official · 4:\d0 pm$/),
+      await screen.findByText(/^Lightning detected 25 km west.*Official · 4:\d0 pm$/),
     ).toBeOnTheScreen();
   });
 
   it('reports lightning within 30 km on the card', async () => {
     await renderToday();
 
-    expect(await screen.findByText('Lightning 25 km west')).toBeOnTheScreen();
+    expect(await screen.findByText('Lightning detected 25 km west')).toBeOnTheScreen();
   });
 });
 
