@@ -45,3 +45,10 @@ captureState('compass-loading', async (context) => {
   await context.app.open('/compass');
   await context.page.getByRole('heading', { name: /Compass|Boussole/ }).waitFor();
 });
+
+captureState('compass-unavailable', async (context) => {
+  await signInAsPro(context);
+  await context.page.route(/\/storms\?/, (route) => route.abort());
+  await context.app.open('/compass');
+  await context.page.getByRole('button', { name: /Try again|Réessayer/ }).waitFor();
+});

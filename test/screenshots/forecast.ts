@@ -84,6 +84,13 @@ for (const [name, device] of Object.entries({
   });
 }
 
+captureState('forecast-position-lost', async ({ app, page }) => {
+  await app.open('/places');
+  await addPlaces(page, ['Iqaluit']);
+  await app.open('/forecast', { position: null });
+  await page.getByText(HUMIDITY_LABEL).first().waitFor();
+});
+
 captureState('forecast-swipe', async ({ app, page }) => {
   await app.open('/places');
   await addPlaces(page, ['Iqaluit']);

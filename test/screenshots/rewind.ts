@@ -36,3 +36,14 @@ captureState('rewind-failed', async (context) => {
   await context.app.open('/rewind');
   await context.page.getByRole('button', { name: /Try again|Réessayer/ }).waitFor();
 });
+
+captureState('rewind-stale', async (context) => {
+  const { app, page } = context;
+  await signInAsPro(context);
+  await app.open('/rewind');
+  await page.getByRole('slider').waitFor();
+  await page.route('**/radar/rewind', (route) => route.abort());
+  await app.returnToForeground();
+  await page.getByText(/^(Stale|Périmé)/).waitFor();
+  await page.locator('[data-loading=false]').waitFor();
+});

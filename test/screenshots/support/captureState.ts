@@ -10,11 +10,13 @@ import { watchRequests } from './requestWatcher';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 693 };
+const LARGE_PHONE = { width: 430, height: 932 };
 
 const VARIANTS = [
   { name: 'light', locale: 'en', colorScheme: 'light', viewport: REGULAR_PHONE, fontScale: 1 },
   { name: 'dark-fr', locale: 'fr', colorScheme: 'dark', viewport: REGULAR_PHONE, fontScale: 1 },
   { name: 'narrow-fr', locale: 'fr', colorScheme: 'light', viewport: SMALL_PHONE, fontScale: 1 },
+  { name: 'wide-dark', locale: 'en', colorScheme: 'dark', viewport: LARGE_PHONE, fontScale: 1 },
   { name: 'large-text', locale: 'en', colorScheme: 'light', viewport: REGULAR_PHONE, fontScale: 2 },
 ] as const;
 
