@@ -1,4 +1,5 @@
 import { execFile, fork, type ChildProcess } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -10,12 +11,23 @@ import { startLoopbackListener } from '../../../dev/server/loopback';
 
 const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../..');
 const EXPORT_DIRECTORY = resolve(ROOT_DIRECTORY, 'build/preview');
+/** By default, Metro uses one of two cores. */
+const ALL_CORES_OPTION = `--max-workers=${availableParallelism()}`;
 
 /** Exports the preview and serves it until this process exits. Returns its URL. */
 async function serveStaticPreview() {
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', EXPORT_DIRECTORY],
+    [
+      'expo',
+      'export',
+      '--platform',
+      'web',
+      '--no-minify',
+      ALL_CORES_OPTION,
+      '--output-dir',
+      EXPORT_DIRECTORY,
+    ],
     { cwd: resolve(ROOT_DIRECTORY, 'dev/preview'), env: { ...process.env, ...EXPO_ENVIRONMENT } },
   );
   const app = express();
